@@ -1,0 +1,2 @@
+/** A failure that the developer can fix. It is printed as one line, without a stack trace. */
+export class StartupError extends Error {}

@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import {LOCALES} from '../locale';
+import {defineRecord} from '../records/defineRecord';
+import {createTextSchema, timestampSchema} from '../records/fieldSchemas';
+
+export const userRecord = defineRecord(
+  {
+    email: createTextSchema(254),
+    locale: z.enum(LOCALES),
+    createdAt: timestampSchema,
+  },
+  {
+    plan: z.enum(['free', 'premium']).default('free'),
+    billingEnabled: z.boolean().default(false),
+    deletionRequestedAt: timestampSchema.nullable().default(null),
+  },
+);
+
+export type User = z.output<typeof userRecord.schema>;

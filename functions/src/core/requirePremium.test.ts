@@ -1,0 +1,16 @@
+import {setUpBackend} from '../../../test/server/setUpBackend';
+import {requirePremium} from './requirePremium';
+
+const {dependencies, createUser} = setUpBackend();
+
+test('accepts a Premium user', async () => {
+  const userId = await createUser({plan: 'premium'});
+
+  expect(await requirePremium(dependencies, userId)).toMatchObject({userId});
+});
+
+test('refuses a Free user', async () => {
+  await expect(requirePremium(dependencies, await createUser())).rejects.toMatchObject({
+    code: 'premiumRequired',
+  });
+});

@@ -1,0 +1,38 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.m?[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', {targets: {node: 'current'}}], '@babel/preset-typescript'],
+      },
+    ],
+  },
+  transformIgnorePatterns: ['/node_modules/(?!(uuid|paddleocr|@gutenye)/)'],
+  modulePathIgnorePatterns: ['<rootDir>/.dev/'],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {...nodeProject, displayName: 'domain', testMatch: ['<rootDir>/domain/**/*.test.ts']},
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: ['<rootDir>/{functions/src,dev,test/rules,test/integration}/**/*.test.ts'],
+    },
+    {
+      displayName: 'app',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/{src,test/app}/**/*.test.{ts,tsx}'],
+      resolver: '<rootDir>/test/jest/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/test/jest/setupApp.ts'],
+      transform: {'\\.mjs$': 'babel-jest'},
+      transformIgnorePatterns: [
+        '/node_modules/(?!(@?react-native[^/]*|@react-navigation|@gorhom|@shopify|@notifee|@bugsnag|@dr.pogodin|@?firebase|standard-navigation|uuid)/)',
+      ],
+      modulePathIgnorePatterns: ['<rootDir>/.dev/'],
+    },
+  ],
+};

@@ -1,0 +1,4 @@
+import type {AuthErrorCode} from '../../../domain/auth/errorCodes';
+import type {ErrorTable} from './ErrorTable';
+
+export const authErrors: ErrorTable<AuthErrorCode> = {};

@@ -1,0 +1,4 @@
+import type {TaxProfileErrorCode} from '../../../domain/taxProfile/errorCodes';
+import type {ErrorTable} from './ErrorTable';
+
+export const taxProfileErrors: ErrorTable<TaxProfileErrorCode> = {};
