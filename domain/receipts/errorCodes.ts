@@ -1,1 +1,8 @@
-export type ReceiptErrorCode = never;
+export type ReceiptErrorCode =
+  | 'mediaTooLarge'
+  | 'mediaResolutionTooHigh'
+  | 'mediaTypeUnsupported'
+  | 'mediaTypeMismatch'
+  | 'mediaCorrupt'
+  | 'mediaNotFound'
+  | 'receiptUnreadable';
