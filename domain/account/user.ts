@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {subscriptionSchema} from '../billing/subscription';
 import {LOCALES} from '../locale';
 import {defineRecord} from '../records/defineRecord';
 import {createTextSchema, timestampSchema} from '../records/fieldSchemas';
@@ -11,6 +12,8 @@ export const userRecord = defineRecord(
   },
   {
     plan: z.enum(['free', 'premium']).default('free'),
+    /** Null until the first purchase. It stays after expiry, with the status `expired`. */
+    subscription: subscriptionSchema.nullable().default(null),
     billingEnabled: z.boolean().default(false),
     deletionRequestedAt: timestampSchema.nullable().default(null),
   },

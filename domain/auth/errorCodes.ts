@@ -1,1 +1,10 @@
-export type AuthErrorCode = never;
+export type AuthErrorCode =
+  | 'credentialsInvalid'
+  | 'emailInUse'
+  | 'passwordTooShort'
+  | 'accountDisabled'
+  | 'signInCodeFormat'
+  | 'signInCodeIncorrect'
+  | 'signInCodeExpired'
+  | 'signInCodeLocked'
+  | 'signInCodeNotSent';

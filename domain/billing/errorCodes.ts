@@ -1,1 +1,10 @@
-export type BillingErrorCode = never;
+export type BillingErrorCode =
+  | 'storeUnavailable'
+  | 'purchaseInvalid'
+  | 'purchasePending'
+  | 'purchaseAlreadyBound'
+  | 'billingDisabled'
+  | 'ibanOutsideSepa'
+  | 'savingsAccountRequired'
+  | 'transferAboveTarget'
+  | 'transferStatusChanged';

@@ -1,0 +1,9 @@
+/** The subscription product ids. They are the same in App Store Connect and the Play Console. */
+export const PREMIUM_PRODUCT_IDS = {
+  monthly: 'it.daparte.app.premium.monthly',
+  yearly: 'it.daparte.app.premium.yearly',
+} as const;
+
+export type BillingPeriod = keyof typeof PREMIUM_PRODUCT_IDS;
+
+export type ProductId = (typeof PREMIUM_PRODUCT_IDS)[BillingPeriod];
