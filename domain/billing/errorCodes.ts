@@ -1,5 +1,4 @@
 export type BillingErrorCode =
-  | 'storeUnavailable'
   | 'purchaseInvalid'
   | 'purchasePending'
   | 'purchaseAlreadyBound'

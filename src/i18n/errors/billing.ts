@@ -2,10 +2,6 @@ import type {BillingErrorCode} from '../../../domain/billing/errorCodes';
 import type {ErrorTable} from './ErrorTable';
 
 export const billingErrors: ErrorTable<BillingErrorCode> = {
-  storeUnavailable: {
-    message: 'Lo store non risponde. Riprova tra poco.',
-    gloss: 'The app store is not responding. Try again shortly.',
-  },
   purchaseInvalid: {
     message: 'Lo store non ha confermato l’acquisto. Se hai pagato, ripristina gli acquisti.',
     gloss: 'The store did not confirm this purchase. If you paid, restore your purchases.',
