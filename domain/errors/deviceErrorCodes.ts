@@ -1,0 +1,9 @@
+export type DeviceErrorCode =
+  | 'photoCaptureFailed'
+  | 'fileSelectionFailed'
+  | 'downloadFailed'
+  | 'shareSheetFailed'
+  | 'linkOpenFailed'
+  | 'storeUnavailable'
+  | 'storePurchaseFailed'
+  | 'storeProductAlreadyOwned';

@@ -1,0 +1,145 @@
+import {Platform} from 'react-native';
+import * as iap from 'react-native-iap';
+import {PREMIUM_PRODUCT_IDS} from '../../../../domain/billing/products';
+import {AppError} from '../../../../domain/errors/AppError';
+import type {Purchases, StorePurchase} from '../Purchases';
+import {runWithErrorCode} from '../runWithErrorCode';
+import {phoneLinks} from './phoneLinks';
+import {
+  interpretPurchaseError,
+  toPurchaseRequest,
+  toStoreProduct,
+  toStorePurchase,
+} from './storeConversions';
+
+type StoreEvent = {purchase: iap.Purchase} | {error: {code?: iap.ErrorCode; message: string}};
+
+const APP_STORE_MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
+const GOOGLE_PLAY_MANAGEMENT_URL = 'https://play.google.com/store/account/subscriptions';
+
+function isPaid(purchase: iap.Purchase): boolean {
+  return purchase.purchaseState === 'purchased';
+}
+
+function isUnacknowledged(purchase: iap.Purchase): boolean {
+  return 'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === false;
+}
+
+export function createPhonePurchases(): Purchases {
+  const listeners = new Set<(purchase: StorePurchase) => void>();
+  /** `finishTransaction` takes the library's own object. */
+  const purchasesByToken = new Map<string, iap.Purchase>();
+  let resolveActiveRequest: ((event: StoreEvent) => void) | null = null;
+  let isListening = false;
+
+  function registerPurchase(purchase: iap.Purchase): StorePurchase {
+    const storePurchase = toStorePurchase(purchase);
+    purchasesByToken.set(storePurchase.purchaseToken, purchase);
+    return storePurchase;
+  }
+
+  function notifyListeners(purchase: iap.Purchase): void {
+    if (isPaid(purchase)) {
+      const storePurchase = registerPurchase(purchase);
+      listeners.forEach(listener => listener(storePurchase));
+    }
+  }
+
+  function handleStoreEvent(event: StoreEvent): void {
+    if (resolveActiveRequest) {
+      resolveActiveRequest(event);
+      resolveActiveRequest = null;
+    } else if ('purchase' in event) {
+      notifyListeners(event.purchase);
+    }
+  }
+
+  function runConnected<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return runWithErrorCode('storeUnavailable', async () => {
+      if (!isListening) {
+        // With deduplication, a request for a product that the user owns would get no event.
+        iap.purchaseUpdatedListener(purchase => handleStoreEvent({purchase}), {
+          dedupeTransactionIOS: false,
+        });
+        iap.purchaseErrorListener(error => handleStoreEvent({error}));
+        isListening = true;
+      }
+      if (!(await iap.initConnection())) {
+        throw new Error('initConnection returned false');
+      }
+      return operation();
+    });
+  }
+
+  async function fetchSubscriptions(skus: string[]): Promise<iap.ProductOrSubscription[]> {
+    return (await runConnected(() => iap.fetchProducts({skus, type: 'subs'}))) ?? [];
+  }
+
+  /** The outcome of `requestPurchase` arrives as an event, not as its result. */
+  function requestPurchase(product: iap.ProductOrSubscription): Promise<StoreEvent> {
+    return new Promise(resolve => {
+      resolveActiveRequest = resolve;
+      iap.requestPurchase(toPurchaseRequest(product)).catch(error => handleStoreEvent({error}));
+    });
+  }
+
+  return {
+    async listProducts() {
+      const products = await fetchSubscriptions(Object.values(PREMIUM_PRODUCT_IDS));
+      if (products.length === 0) {
+        throw new AppError('storeUnavailable', 'The store returned no products');
+      }
+      return products.map(toStoreProduct);
+    },
+
+    async purchaseProduct(productId) {
+      const [product] = await fetchSubscriptions([productId]);
+      if (!product) {
+        throw new AppError('storeUnavailable', `The store has no product ${productId}`);
+      }
+      const event = await requestPurchase(product);
+      if ('error' in event) {
+        return interpretPurchaseError(event.error);
+      }
+      return isPaid(event.purchase)
+        ? {status: 'purchased', purchase: registerPurchase(event.purchase)}
+        : {status: 'pending'};
+    },
+
+    subscribeToPurchases(listener) {
+      listeners.add(listener);
+      // StoreKit replays unfinished transactions on connection; Google Play must be queried.
+      runConnected(() => iap.getAvailablePurchases()).then(
+        purchases => purchases.filter(isUnacknowledged).forEach(notifyListeners),
+        error => console.info(`Unfinished purchases were not read: ${String(error)}`),
+      );
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+
+    restorePurchases: () =>
+      runConnected(async () => {
+        await iap.restorePurchases().catch(error => {
+          // If the user dismisses the App Store's sign-in, the cached purchases are still valid.
+          if (!iap.isUserCancelledError(error)) {
+            throw error;
+          }
+        });
+        return (await iap.getAvailablePurchases()).filter(isPaid).map(registerPurchase);
+      }),
+
+    async finishPurchase({productId, purchaseToken}) {
+      const purchase = purchasesByToken.get(purchaseToken);
+      if (!purchase) {
+        throw new Error(`The purchase of ${productId} was not reported by this store connection`);
+      }
+      await runConnected(() => iap.finishTransaction({purchase, isConsumable: false}));
+    },
+
+    openSubscriptionManagement: () =>
+      phoneLinks.openUrl(
+        Platform.OS === 'ios' ? APP_STORE_MANAGEMENT_URL : GOOGLE_PLAY_MANAGEMENT_URL,
+      ),
+  };
+}

@@ -1,0 +1,65 @@
+import {
+  ErrorCode,
+  type ProductOrSubscription,
+  type Purchase,
+  type RequestPurchaseProps,
+} from 'react-native-iap';
+import {AppError} from '../../../../domain/errors/AppError';
+import type {PurchaseResult, StoreProduct, StorePurchase} from '../Purchases';
+
+export function toStoreProduct({id, displayPrice, price}: ProductOrSubscription): StoreProduct {
+  return {productId: id, localizedPrice: displayPrice, priceCents: Math.round((price ?? 0) * 100)};
+}
+
+/** The App Store's token is the signed transaction (JWS). */
+export function toStorePurchase({id, store, productId, purchaseToken}: Purchase): StorePurchase {
+  return {
+    store: store === 'apple' ? 'appStore' : 'googlePlay',
+    productId,
+    purchaseToken: purchaseToken ?? id,
+  };
+}
+
+export function toPurchaseRequest({
+  id: sku,
+  subscriptionOffers,
+}: ProductOrSubscription): RequestPurchaseProps {
+  // Google Play requires an offer. The library displays the price of the first one.
+  const offerToken = subscriptionOffers?.[0]?.offerTokenAndroid;
+  return {
+    type: 'subs',
+    request: {
+      apple: {sku},
+      google: {skus: [sku], subscriptionOffers: offerToken ? [{sku, offerToken}] : []},
+    },
+  };
+}
+
+/** The stores report cancelled and deferred purchases as errors. Throws for a real failure. */
+export function interpretPurchaseError({
+  code,
+  message,
+}: {
+  code?: ErrorCode;
+  message: string;
+}): PurchaseResult {
+  const description = `Purchase failed with code ${code}: ${message}`;
+  switch (code) {
+    case ErrorCode.UserCancelled:
+      return {status: 'cancelled'};
+    case ErrorCode.DeferredPayment:
+    case ErrorCode.Pending:
+      return {status: 'pending'};
+    case ErrorCode.AlreadyOwned:
+    case ErrorCode.DuplicatePurchase:
+      throw new AppError('storeProductAlreadyOwned', description);
+    case ErrorCode.NetworkError:
+      throw new AppError('networkUnavailable', description);
+    case ErrorCode.BillingUnavailable:
+    case ErrorCode.IapNotAvailable:
+    case ErrorCode.ServiceDisconnected:
+      throw new AppError('storeUnavailable', description);
+    default:
+      throw new AppError('storePurchaseFailed', description);
+  }
+}
