@@ -12,7 +12,6 @@ import {clientDetailsSchema} from './client';
 import {issuerSnapshotSchema} from './issuer';
 
 export const MAX_LINE_COUNT = 100;
-export const MAX_QUANTITY = 100_000;
 
 /**
  * `undelivered` is mancata consegna: legally issued. `failed` is a transmission of unknown outcome.
@@ -27,7 +26,7 @@ const statusSchema = z.enum([
   'failed',
 ]);
 
-const lineSchema = z.object({
+export const invoiceLineSchema = z.object({
   description: createTextSchema(2000).default(''),
   qty: z.number().nullable().default(1),
   /** Negative for a discount. */
@@ -46,7 +45,15 @@ const vatTreatmentShape = {
 const totalsSchema = z.object({
   /** One entry for each of the invoice's `lines`, in the same order. */
   lines: z.array(z.object({...vatTreatmentShape, totalCents: z.int()})),
-  vatSummaries: z.array(z.object({...vatTreatmentShape, taxableCents: z.int(), vatCents: z.int()})),
+  vatSummaries: z.array(
+    z.object({
+      ...vatTreatmentShape,
+      /** Includes `rivalsaCents` and a recharged bollo. */
+      taxableCents: z.int(),
+      rivalsaCents: z.int().default(0),
+      vatCents: z.int(),
+    }),
+  ),
   /** The sum of the lines. */
   subtotalCents: z.int(),
   rivalsaCents: z.int(),
@@ -69,7 +76,7 @@ export const invoiceContentSchema = z.object({
   /** The saved client from which `client` was copied. */
   clientId: idSchema.nullable().default(null),
   client: clientDetailsSchema.prefault({}),
-  lines: z.array(lineSchema).max(MAX_LINE_COUNT).default([]),
+  lines: z.array(invoiceLineSchema).max(MAX_LINE_COUNT).default([]),
   isBolloRecharged: z.boolean().default(true),
   hasRivalsa: z.boolean().default(false),
   withholdingRate: rateSchema.nullable().default(null),
@@ -110,10 +117,14 @@ export type Invoice = z.output<typeof invoiceRecord.schema>;
 /** The fields that the editor changes. */
 export type InvoiceContent = z.output<typeof invoiceContentSchema>;
 
-export type InvoiceLine = z.output<typeof lineSchema>;
+export type InvoiceLine = z.output<typeof invoiceLineSchema>;
 
 export type InvoiceStatus = z.output<typeof statusSchema>;
 
 export type InvoiceTotals = z.output<typeof totalsSchema>;
 
 export type RejectReason = z.output<typeof rejectReasonSchema>;
+
+export type VatSummary = InvoiceTotals['vatSummaries'][number];
+
+export type VatTreatment = Pick<VatSummary, 'vatRate' | 'natura'>;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {defineRecord} from '../records/defineRecord';
 import {createTextSchema} from '../records/fieldSchemas';
 
-export const MAX_SEQUENCE_NUMBER = 999_999;
+const MAX_SEQUENCE_NUMBER = 999_999;
 
 const fieldSchema = createTextSchema(300).default('');
 

@@ -1,0 +1,65 @@
+import {AppError} from '../errors/AppError';
+import {clientDetailsSchema, type Client, type ClientDetails} from './client';
+import {isEuCountry} from './countries';
+import type {Invoice} from './invoice';
+import {matchesQuery} from './matchesQuery';
+
+/** Removes the spacing and punctuation of a typed code, and converts it to upper case. */
+export function normalizeCode(text: string): string {
+  return text.replace(/[\s./-]/g, '').toUpperCase();
+}
+
+export function getClientName(client: ClientDetails): string {
+  return client.type === 'person' ? `${client.firstName} ${client.lastName}`.trim() : client.name;
+}
+
+export function isItalianBusiness(client: ClientDetails): boolean {
+  return client.type === 'business' && client.country === 'IT';
+}
+
+/** Returns the client's main tax number, without the country prefix of an EU VAT number. */
+export function getTaxNumber(client: ClientDetails): string {
+  const code = normalizeCode(client.vatOrCf || client.codiceFiscale);
+  const prefix = client.country === 'GR' ? 'EL' : client.country;
+  const isEuVatNumber = client.type === 'business' && isEuCountry(client.country);
+  return isEuVatNumber && code.startsWith(prefix) ? code.slice(prefix.length) : code;
+}
+
+/** Compares tax numbers, or names where neither client has a tax number. */
+export function isSameClient(left: ClientDetails, right: ClientDetails): boolean {
+  const getKey = (client: ClientDetails) =>
+    getTaxNumber(client) || getClientName(client).toLowerCase();
+  return left.country === right.country && getKey(left) === getKey(right);
+}
+
+/** Returns the fields that an invoice copies from a saved client, or blank fields. */
+export function toClientDetails(client: Partial<ClientDetails> = {}): ClientDetails {
+  return clientDetailsSchema.parse(client);
+}
+
+/** Matches name, tax numbers and city. Sorted by name. */
+export function searchClients(clients: readonly Client[], query: string): Client[] {
+  return clients
+    .filter(client =>
+      matchesQuery(
+        [getClientName(client), client.vatOrCf, client.codiceFiscale, client.city],
+        query,
+      ),
+    )
+    .sort((left, right) => getClientName(left).localeCompare(getClientName(right)));
+}
+
+export function assertClientDeletable(clientId: string, invoices: readonly Invoice[]): void {
+  const invoiceCount = invoices.filter(
+    invoice => invoice.clientId === clientId && invoice.deletedAt === null,
+  ).length;
+  if (invoiceCount > 0) {
+    throw new AppError(
+      'clientHasInvoices',
+      `${invoiceCount} invoices refer to client ${clientId}`,
+      {
+        invoiceCount,
+      },
+    );
+  }
+}

@@ -1,0 +1,31 @@
+import englishNames from 'i18n-iso-countries/langs/en.json';
+import italianNames from 'i18n-iso-countries/langs/it.json';
+import type {Locale} from '../locale';
+
+const COUNTRY_NAMES: Record<Locale, Record<string, string | string[]>> = {
+  en: englishNames.countries,
+  it: italianNames.countries,
+};
+
+const EU_COUNTRY_CODES =
+  'AT BE BG CY CZ DE DK EE ES FI FR GR HR HU IE IT LT LU LV MT NL PL PT RO SE SI SK'.split(' ');
+
+export function isCountryCode(code: string): boolean {
+  return code in COUNTRY_NAMES.en;
+}
+
+export function isEuCountry(code: string): boolean {
+  return EU_COUNTRY_CODES.includes(code);
+}
+
+export function getCountryName(code: string, locale: Locale): string {
+  const names = COUNTRY_NAMES[locale][code];
+  return (Array.isArray(names) ? names[0] : names) ?? code;
+}
+
+/** Sorted by name. */
+export function listCountries(locale: Locale): {code: string; name: string}[] {
+  return Object.keys(COUNTRY_NAMES[locale])
+    .map(code => ({code, name: getCountryName(code, locale)}))
+    .sort((left, right) => left.name.localeCompare(right.name));
+}

@@ -1,0 +1,87 @@
+import type {IsoDate} from '../dates/isoDate';
+import {sumCents} from '../money/cents';
+import type {Transaction} from '../transactions/transaction';
+import {computeBalances, type InvoiceBalance} from './balances';
+import {getClientName} from './clients';
+import type {Invoice} from './invoice';
+import {applySign} from './invoiceStatus';
+import {getInvoiceTotals, type InvoiceContext} from './invoiceTerms';
+import {matchesQuery} from './matchesQuery';
+
+export const INVOICE_FILTERS = ['all', 'draft', 'unpaid', 'paid', 'needsAction'] as const;
+
+export type InvoiceFilter = (typeof INVOICE_FILTERS)[number];
+
+export interface InvoiceListItem {
+  invoice: Invoice;
+  clientName: string;
+  /** Negative for a credit note. */
+  payableCents: number;
+  /** Null for an editable invoice, and for a credit note, which counts in its invoice's balance. */
+  balance: InvoiceBalance | null;
+  isOverdue: boolean;
+}
+
+const FILTER_PREDICATES: Record<InvoiceFilter, (item: InvoiceListItem) => boolean> = {
+  all: () => true,
+  draft: ({invoice}) => invoice.status === 'draft',
+  unpaid: ({balance}) => getReceivableCents(balance) > 0,
+  paid: ({balance}) => balance?.state === 'paid',
+  needsAction: ({invoice, balance}) =>
+    invoice.status === 'rejected' || invoice.status === 'failed' || balance?.state === 'refundDue',
+};
+
+function getReceivableCents(balance: InvoiceBalance | null): number {
+  return Math.max(0, balance?.outstandingCents ?? 0);
+}
+
+function compareNewestFirst(left: Invoice, right: Invoice): number {
+  if (left.date !== right.date) {
+    return left.date < right.date ? 1 : -1;
+  }
+  if (left.sequenceNumber !== right.sequenceNumber) {
+    return (right.sequenceNumber ?? Infinity) - (left.sequenceNumber ?? Infinity);
+  }
+  return Date.parse(right.createdAt) - Date.parse(left.createdAt);
+}
+
+/** Returns an item for each of `context.invoices`, newest first. */
+export function listInvoiceItems(
+  context: InvoiceContext,
+  transactions: readonly Transaction[],
+  today: IsoDate,
+): InvoiceListItem[] {
+  const balances = computeBalances(context.invoices, transactions);
+  return [...context.invoices].sort(compareNewestFirst).map(invoice => {
+    const balance = balances.get(invoice.id) ?? null;
+    const isPastDueDate = invoice.dueDate !== null && invoice.dueDate < today;
+    return {
+      invoice,
+      clientName: getClientName(invoice.client),
+      payableCents: applySign(invoice, getInvoiceTotals(invoice, context).payableCents),
+      balance,
+      isOverdue: isPastDueDate && getReceivableCents(balance) > 0,
+    };
+  });
+}
+
+/** `query` matches the client's name and the invoice number. */
+export function filterInvoiceItems(
+  items: readonly InvoiceListItem[],
+  filter: InvoiceFilter,
+  query = '',
+): InvoiceListItem[] {
+  return items
+    .filter(FILTER_PREDICATES[filter])
+    .filter(item => matchesQuery([item.clientName, item.invoice.number ?? ''], query));
+}
+
+export function summarizeOutstanding(items: readonly InvoiceListItem[]) {
+  const unpaidItems = items.filter(FILTER_PREDICATES.unpaid);
+  const overdueItems = unpaidItems.filter(item => item.isOverdue);
+  return {
+    unpaidCount: unpaidItems.length,
+    outstandingCents: sumCents(unpaidItems, item => getReceivableCents(item.balance)),
+    overdueCents: sumCents(overdueItems, item => getReceivableCents(item.balance)),
+  };
+}

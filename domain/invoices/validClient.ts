@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import {withErrorCode} from '../errors/AppError';
+import {codiceFiscaleSchema} from '../identifiers/codiceFiscale';
+import {partitaIvaSchema} from '../identifiers/partitaIva';
+import {emailSchema} from '../records/fieldSchemas';
+import {clientDetailsSchema, type ClientDetails} from './client';
+import {normalizeCode} from './clients';
+import {isCountryCode} from './countries';
+import {createLatinTextSchema, createRequiredLatinTextSchema} from './latinText';
+import {addressShape, italianAddressShape, personNameShape} from './partyShapes';
+import {DEFAULT_SDI_CODE, FOREIGN_SDI_CODE, isSdiAddress} from './routing';
+
+type ClientShape = Partial<Record<keyof ClientDetails, z.ZodType<string, string>>>;
+
+const codeSchema = z.string().overwrite(normalizeCode);
+
+const sdiCodeSchema = codeSchema
+  .refine(code => !/^[A-Z\d]{6}$/.test(code), withErrorCode('publicAdministrationUnsupported'))
+  .regex(/^[A-Z\d]{7}$/, withErrorCode('sdiCodeInvalid'))
+  .refine(code => code !== FOREIGN_SDI_CODE, withErrorCode('sdiCodeInvalid'));
+
+const pecSchema = emailSchema.refine(pec => !isSdiAddress(pec), withErrorCode('pecBelongsToSdi'));
+
+const foreignShape = {
+  ...addressShape,
+  postalCode: createLatinTextSchema(12),
+  vatOrCf: codeSchema.regex(/^[A-Z\d]{0,28}$/, withErrorCode('foreignTaxNumberInvalid')),
+  country: z.string().refine(isCountryCode, withErrorCode('countryInvalid')),
+};
+
+function allowBlank(schema: z.ZodType<string, string>) {
+  return z
+    .string()
+    .transform(text => text || null)
+    .pipe(schema.nullable())
+    .transform(text => text ?? '');
+}
+
+function getItalianBusinessShape(client: ClientDetails): ClientShape {
+  // A condominium or an association has only a codice fiscale, and need not have a channel.
+  const hasOnlyCodiceFiscale = client.vatOrCf === '' && client.codiceFiscale !== '';
+  const shape = {
+    vatOrCf: hasOnlyCodiceFiscale ? z.string() : partitaIvaSchema,
+    codiceFiscale: allowBlank(codiceFiscaleSchema),
+    sdiCode: allowBlank(sdiCodeSchema),
+    pec: allowBlank(pecSchema),
+  };
+  if (hasOnlyCodiceFiscale || client.pec !== '') {
+    return shape;
+  }
+  return normalizeCode(client.sdiCode) === DEFAULT_SDI_CODE
+    ? {...shape, pec: z.string().min(1, withErrorCode('pecRequired'))}
+    : {...shape, sdiCode: z.string().min(1, withErrorCode('sdiCodeRequired')).pipe(sdiCodeSchema)};
+}
+
+function getClientShape(client: ClientDetails): ClientShape {
+  const isPerson = client.type === 'person';
+  const nameShape = isPerson ? personNameShape : {name: createRequiredLatinTextSchema(80)};
+  if (client.country !== 'IT') {
+    return {...nameShape, ...foreignShape};
+  }
+  const taxShape = isPerson ? {vatOrCf: codiceFiscaleSchema} : getItalianBusinessShape(client);
+  return {...nameShape, ...taxShape, ...italianAddressShape};
+}
+
+/** Tells a form whether to show `field` for the client's type and country. */
+export function isClientFieldUsed(client: ClientDetails, field: keyof ClientDetails): boolean {
+  return field === 'type' || field === 'country' || field in getClientShape(client);
+}
+
+/** Verifies and normalizes a client, and blanks the fields that its type and country do not use. */
+export const validClientSchema = clientDetailsSchema.transform((client, context) => {
+  const result = z.object(getClientShape(client)).safeParse(client);
+  if (!result.success) {
+    for (const {path, message} of result.error.issues) {
+      context.addIssue({code: 'custom', path, message});
+    }
+    return z.NEVER;
+  }
+  return clientDetailsSchema.parse({...result.data, type: client.type, country: client.country});
+});
