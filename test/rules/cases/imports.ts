@@ -1,0 +1,3 @@
+import type {RuleCase} from '../RuleCase';
+
+export const importCase: RuleCase = {collection: 'imports', isSingleton: false, clientValues: null};
