@@ -1,0 +1,65 @@
+import {buildRows, buildTextBox, buildTextBoxes} from '../../../../test/factories/textBoxes';
+import {extractSupplier} from './extractSupplier';
+import {groupRows} from './groupRows';
+
+const BODY_LINES = ['VIA VERDI 3', 'P.IVA 12345678903', 'DESCRIZIONE|EURO', 'PANE|2,00'];
+
+function extractFromHeader(headerLines: string[]): string | null {
+  return extractSupplier(buildRows([...headerLines, ...BODY_LINES]));
+}
+
+it('prefers the trade name to the legal name below it', () => {
+  expect(extractFromHeader(['BAR CENTRALE', 'ROSSI S.R.L.'])).toBe('Bar Centrale');
+});
+
+it('continues a generic first line with the name below it', () => {
+  expect(extractFromHeader(['RISTORANTE', 'PIZZERIA', 'DA MARIO'])).toBe('Ristorante da Mario');
+});
+
+it('continues a first line that ends with the trade', () => {
+  expect(extractFromHeader(['GRAND HOTEL', 'MIRAMARE'])).toBe('Grand Hotel Miramare');
+});
+
+it('omits the owner below a complete name', () => {
+  expect(extractFromHeader(['SPORT BAR', 'DI BIANCHI LUCA'])).toBe('Sport Bar');
+});
+
+it('skips the acquirer and the card scheme of a card slip', () => {
+  expect(extractFromHeader(['nexi', 'ACQUISTO MASTERCARD', 'OTTICA NERI'])).toBe('Ottica Neri');
+});
+
+it('removes an address from the line of the name', () => {
+  expect(extractFromHeader(['BAR SPORT - VIA ROMA 3'])).toBe('Bar Sport');
+});
+
+it('keeps a name that starts like an address', () => {
+  expect(extractFromHeader(['PIAZZA GRANDE'])).toBe('Piazza Grande');
+});
+
+it('prefers the legal name to a logo', () => {
+  const logo = buildTextBox('LUMlN', {center: {x: 0, y: -60}, height: 70});
+  const boxes = [logo, ...buildTextBoxes(['LA LUCE DI CASA', 'LUMINA SPA', ...BODY_LINES])];
+
+  expect(extractSupplier(groupRows(boxes))).toBe('Lumina S.p.A.');
+});
+
+it.each([
+  ['** BAR R0MA **', 'Bar Roma'],
+  ['ALFA S.r.1.', 'Alfa S.r.l.'],
+  ['ALFASRL', 'Alfa S.r.l.'],
+  ['BETA SNC DI ROSSI & C.', 'Beta S.n.c.'],
+  ['GMP FORNITURE', 'GMP Forniture'],
+  ["L'ANGOLO DEL PANE", "L'Angolo del Pane"],
+])('formats %s as %s', (line, expectedName) => {
+  expect(extractFromHeader([line])).toBe(expectedName);
+});
+
+it('returns null when the header is outside the photo', () => {
+  expect(
+    extractSupplier(buildRows(['DOCUMENTO COMMERCIALE', 'DESCRIZIONE', 'PANE|2,00'])),
+  ).toBeNull();
+});
+
+it('returns null for text that is not a receipt', () => {
+  expect(extractSupplier(buildRows(['Capitolo primo', 'Era una notte buia']))).toBeNull();
+});

@@ -1,0 +1,110 @@
+import {buildRows} from '../../../../test/factories/textBoxes';
+import {extractTotal} from './extractTotal';
+
+it.each([
+  ['a documento commerciale', ['TOTALE COMPLESSIVO|12,40', 'di cui IVA|1,13'], 1240],
+  ['an older scontrino', ['TOTALE EURO|18,00', 'CONTANTI|50,00', 'RESTO|32,00'], 1800],
+  ['a card slip', ['ACQUISTO', 'AUT. 123456', 'IMPORTO EUR|43,20'], 4320],
+  ['a fuel receipt', ['Litri|27,79', 'Prezzo|1,799 E/L', 'Importo|50,00 E'], 5000],
+  ['a fuel receipt with a two-decimal price', ['Prezzo|1,80', 'Importo|50,00'], 5000],
+  ['a fuel receipt printed on one line', ['Litri 27,79 Importo 50,00'], 5000],
+  ['a taxi receipt', ['Importo corsa|21,00', 'Supplemento|3,50', 'Totale|24,50'], 2450],
+  ['a train ticket', ['Partenza 08.35', 'Importo totale*: 49.90 E'], 4990],
+  ['a motorway toll', ['PEDAGGIO E 7,30'], 730],
+  ['a bilingual receipt', ['TOTALE COMPLESSIVO/GESAMTBETRAG|31,00'], 3100],
+  ['a German receipt', ['Zwischensumme|20,00', 'Summe EUR|18,00'], 1800],
+  [
+    'an invoice',
+    ['Totale imponibile|100,00', 'Totale IVA|22,00', 'Totale (IVA inclusa)|122,00'],
+    12200,
+  ],
+])('reads the total of %s', (_layout, lines, expectedCents) => {
+  expect(extractTotal(buildRows(lines))).toBe(expectedCents);
+});
+
+it.each([
+  ['1.234,56', 123456],
+  ['1,234.56', 123456],
+  ['12, 50', 1250],
+  ['12|,50', 1250],
+  ['1O,5O', 1050],
+  ['EUR12.50', 1250],
+])('parses the amount %s', (text, expectedCents) => {
+  expect(extractTotal(buildRows([`TOTALE|${text}`]))).toBe(expectedCents);
+});
+
+it('tolerates recognition errors in the label', () => {
+  expect(extractTotal(buildRows(['T0TALECOHPLESSTUO|7,20']))).toBe(720);
+});
+
+it('prefers the total to the subtotal before a discount', () => {
+  expect(extractTotal(buildRows(['SUBTOTALE|80,00', 'SCONTO|-8,00', 'TOTALE|72,00']))).toBe(7200);
+});
+
+it('selects between two totals by the payment', () => {
+  const lines = ['TOTALE|80,00', 'SCONTO|8,00', 'TOTALE EURO|72,00', 'CONTANTI|72,00'];
+
+  expect(extractTotal(buildRows(lines))).toBe(7200);
+});
+
+it('keeps the exact total when the cash payment is rounded', () => {
+  const lines = ['TOTALE COMPLESSIVO|9,98', 'Pagamento contante|10,00', 'Importo pagato|10,00'];
+
+  expect(extractTotal(buildRows(lines))).toBe(998);
+});
+
+it('ignores the total of the discounts', () => {
+  expect(extractTotal(buildRows(['TOTALE|4,00', 'TOTALE SCONTO|6,00']))).toBe(400);
+});
+
+it('ignores the equivalent in lire', () => {
+  expect(extractTotal(buildRows(['TOTALE EURO|10,00', 'TOTALE L.|19.362,70']))).toBe(1000);
+});
+
+it('keeps the full total when a meal voucher pays part of it', () => {
+  const lines = [
+    'TOTALE COMPLESSIVO|15,00',
+    'Pagamento contante|7,00',
+    'Ticket|8,00',
+    'Importo pagato|7,00',
+  ];
+
+  expect(extractTotal(buildRows(lines))).toBe(1500);
+});
+
+it('corrects a misread total from the items and the payment', () => {
+  const lines = [
+    'TONER|36,28',
+    'TOTALE COMPLESSIVO|36,23',
+    'CONTANTE|40,00',
+    'RESTO|3,72',
+    'IMPORTO PAGATO|36,28',
+  ];
+
+  expect(extractTotal(buildRows(lines))).toBe(3628);
+});
+
+it('reads an amount that is printed below its label', () => {
+  expect(extractTotal(buildRows(['IMPORTO', 'EUR 15,00']))).toBe(1500);
+});
+
+it('finds the total when curled paper shifts the amounts by a row', () => {
+  expect(extractTotal(buildRows(['PIZZA', 'ACQUA|9,00', 'TOTALE|2,00', '11,00']))).toBe(1100);
+});
+
+it.each([
+  ['no amount has a label', ['PANE|2,00', 'LATTE|1,50']],
+  ['only the cash tendered is legible', ['CONTANTI|50,00']],
+  ['only the subtotal is legible', ['SUBTOTALE|64,50']],
+  ['the only figure is a percentage', ['TOTALE|10,00%']],
+  ['the only figure is a unit price', ['Prezzo E/L|1,80']],
+  ['the only label is a column heading', ['DESCRIZIONE|IMPORTO', '3,50']],
+  ['items and payment contradict the total', ['CENA|89,00', 'TOTALE|9,00', 'CONTANTI|89,00']],
+  ['two readings conflict', ['TOTALE COMPLESSIVO|36,23', 'IMPORTO PAGATO|36,28']],
+  ['the currency is not the euro', ['TOTALE|CHF|24,50']],
+  ['a foreign currency follows the amount', ['TOTAL|24.50 GBP']],
+  ['the total is negative', ['TOTALE|-24,50']],
+  ['the document cancels a sale', ['emesso per ANNULLAMENTO', 'TOTALE COMPLESSIVO|20,00']],
+])('returns null when %s', (_reason, lines) => {
+  expect(extractTotal(buildRows(lines))).toBeNull();
+});

@@ -1,0 +1,61 @@
+import {matchesKeyword} from './keywords';
+
+const STREET_PATTERN =
+  /^\W*(?:[VU][I1]A(?!GG)|[VU]\.|P\.?Z+A|P\.?LE\b|PIAZZA|C\.? ?SO\b|CORSO|LARGO|STRADA|S\.? ?[SP]\.? ?\d|VICOLO|LOC(?:\b|ALITA)|FRAZ|C\.DA|CONTRADA|LUNGOMARE|SEDE\b)|STRASSE|STR\. ?\d/i;
+const CONTACT_PATTERN =
+  /^\W*(?:TEL(?:\b|EF|\d)|FAX|CELL\b|P(?:ART\w*)?\W*I\W*[VU]\W*A|C\. ?F\b|COD\W*FISC)|WWW|@|\d{5}/i;
+
+const TABLE_HEADING_KEYWORDS = ['DESCRIZIONE', 'BESCHREIBUNG', 'EURO', 'EUR'];
+
+/** Document titles, greetings, and the acquirer's lines on a card slip. */
+const BOILERPLATE_KEYWORDS = [
+  ...['DOCUMENTO COMMERCIALE', 'DI VENDITA O PRESTAZIONE', 'DOCUMENTO GESTIONALE', 'PRECONTO'],
+  ...['SCONTRINO FISCALE', 'SCONTRINO NON FISCALE', 'NON FISCALE', 'DOCUMENTO NON FISCALE'],
+  ...['RICEVUTA', 'RICEVUTA FISCALE', 'RICEVUTA DI PAGAMENTO', 'RICEVUTA TAXI', 'FATTURA'],
+  ...['BIGLIETTO', 'ATTESTATO DI TRANSITO', 'HANDELSDOKUMENT', 'KASSENBON', 'RECHNUNG'],
+  ...['BENVENUTI', 'BUONGIORNO', 'GRAZIE', 'ARRIVEDERCI', 'ARRIVEDERCI E GRAZIE', 'WILLKOMMEN'],
+  ...['GRAZIE E ARRIVEDERCI', 'COPIA CLIENTE', 'RICEVUTA CLIENTE', 'ACQUISTO', 'PAGAMENTO'],
+  ...['VENDITA', 'BANCOMAT', 'PAGOBANCOMAT', 'MASTERCARD', 'DEBIT MASTERCARD', 'MAESTRO', 'VISA'],
+  ...['VISA DEBIT', 'CONTACTLESS', 'NEXI', 'SUMUP', 'WORLDLINE', 'AXERVE', 'SETEFI', 'NUMIA'],
+];
+
+/** Words that state the kind of business without naming it. */
+const TRADE_KEYWORDS = [
+  ...['BAR', 'CAFFE', 'CAFFETTERIA', 'RISTORANTE', 'RIST', 'PIZZERIA', 'TRATTORIA', 'OSTERIA'],
+  ...['PASTICCERIA', 'GELATERIA', 'PANIFICIO', 'PANETTERIA', 'ROSTICCERIA', 'ENOTECA', 'BIRRERIA'],
+  ...['GASTRONOMIA', 'MACELLERIA', 'SALUMERIA', 'ALIMENTARI', 'SUPERMERCATO', 'MINIMARKET'],
+  ...['HOTEL', 'ALBERGO', 'AGRITURISMO', 'FARMACIA', 'PARAFARMACIA', 'TABACCHERIA', 'TABACCHI'],
+  ...['CARTOLERIA', 'LIBRERIA', 'EDICOLA', 'FERRAMENTA', 'PARCHEGGIO', 'RESTAURANT', 'GASTHOF'],
+  ...['STAZIONE DI SERVIZIO', 'TAVOLA CALDA', 'APOTHEKE'],
+];
+
+function splitWords(text: string): string[] {
+  return text.match(/[\p{L}\d]{2,}/gu) ?? [];
+}
+
+/** True if `text`, or each of its words, is one of `keywords`. */
+function consistsOfKeywords(text: string, keywords: readonly string[]): boolean {
+  return (
+    matchesKeyword(text, keywords) || splitWords(text).every(word => matchesKeyword(word, keywords))
+  );
+}
+
+export function isAddressOrContact(text: string): boolean {
+  return STREET_PATTERN.test(text) || CONTACT_PATTERN.test(text);
+}
+
+export function isTableHeading(text: string): boolean {
+  return matchesKeyword(text, TABLE_HEADING_KEYWORDS);
+}
+
+export function isBoilerplate(text: string): boolean {
+  return text.split('/').every(part => consistsOfKeywords(part, BOILERPLATE_KEYWORDS));
+}
+
+export function isTradeDescription(text: string): boolean {
+  return consistsOfKeywords(text, TRADE_KEYWORDS);
+}
+
+export function endsWithTrade(text: string): boolean {
+  return matchesKeyword(splitWords(text).at(-1) ?? '', TRADE_KEYWORDS);
+}
