@@ -6,4 +6,5 @@ export type BillingErrorCode =
   | 'ibanOutsideSepa'
   | 'savingsAccountRequired'
   | 'transferAboveTarget'
+  | 'transferDeclined'
   | 'transferStatusChanged';

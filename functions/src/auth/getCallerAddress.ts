@@ -1,7 +1,8 @@
+import type {IncomingHttpHeaders} from 'node:http';
 import {isIPv6} from 'node:net';
 
 interface CallerRequest {
-  headers: {'x-forwarded-for'?: string | string[]};
+  headers: IncomingHttpHeaders;
   socket: {remoteAddress?: string};
 }
 

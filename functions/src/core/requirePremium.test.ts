@@ -14,3 +14,14 @@ test('refuses a Free user', async () => {
     code: 'premiumRequired',
   });
 });
+
+test('refuses an account that is being deleted', async () => {
+  const userId = await createUser({
+    plan: 'premium',
+    deletionRequestedAt: '2026-10-15T09:00:00.000Z',
+  });
+
+  await expect(requirePremium(dependencies, userId)).rejects.toMatchObject({
+    code: 'accountDisabled',
+  });
+});

@@ -10,5 +10,9 @@ export async function requirePremium({firestore}: CoreDependencies, userId: stri
   if (user?.plan !== 'premium') {
     throw new AppError('premiumRequired', `plan must be premium, received ${user?.plan}`);
   }
+  // A trigger has no caller whose revoked token would stop it.
+  if (user.deletionRequestedAt !== null) {
+    throw new AppError('accountDisabled', `deletionRequestedAt is ${user.deletionRequestedAt}`);
+  }
   return user;
 }

@@ -30,6 +30,10 @@ export const billingErrors: ErrorTable<BillingErrorCode> = {
     message: 'L’importo supera quanto resta da accantonare, contando i bonifici in attesa.',
     gloss: 'The amount is more than what is left to set aside, counting pending transfers.',
   },
+  transferDeclined: {
+    message: 'Il bonifico è stato rifiutato. Controlla l’IBAN e riprova.',
+    gloss: 'The transfer was declined, and no money moved. Check the IBAN and try again.',
+  },
   transferStatusChanged: {
     message: 'Lo stato del bonifico è cambiato. Aggiorna e controlla.',
     gloss: 'The status of this transfer has changed. Refresh and check it.',
