@@ -19,19 +19,21 @@ const recordedRowSchema = z.object({
     'vat',
     'reverseChargeVat',
     'bollo',
-    'taxInterest',
-    'inpsInterest',
     'custom',
   ]),
   paymentKind: z.enum(['saldo', 'acconto1', 'acconto2', 'q1', 'q2', 'q3', 'q4']),
   /** Counts from 1 in a split F24. */
   instalmentNumber: z.int().min(1).nullable().default(null),
+  /** True for the interest on an instalment. */
+  isInterest: z.boolean().default(false),
   /** The id of the user-added deadline, when `levy` is `custom`. */
   customId: idSchema.nullable().default(null),
   /** Negative for a credit. */
   amountCents: signedCentsSchema,
   /** False when a payment leaves the remainder of its row open. */
   isFinal: z.boolean().default(true),
+  /** The app's estimate at the time of payment, which reveals VAT that is recorded later. */
+  estimateCents: signedCentsSchema.nullable().default(null),
 });
 
 /** What the user recorded about a due date. Estimates and unpaid deadlines are never stored. */
@@ -48,7 +50,7 @@ export const deadlineRecord = defineRecord(
     title: createTextSchema(80).nullable().default(null),
     amountCents: centsSchema.nullable().default(null),
   },
-  {},
+  {importId: idSchema.nullable().default(null)},
 );
 
 export type Deadline = z.output<typeof deadlineRecord.schema>;

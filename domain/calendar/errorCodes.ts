@@ -1,1 +1,2 @@
-export type CalendarErrorCode = never;
+export type CalendarErrorCode =
+  'creditExceedsDebits' | 'deadlineAlreadyPaid' | 'instalmentsUnavailable';

@@ -1,1 +1,1 @@
-export type TaxProfileErrorCode = never;
+export type TaxProfileErrorCode = 'atecoCodeInvalid' | 'addizionaleRateTooHigh';

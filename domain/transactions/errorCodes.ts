@@ -1,1 +1,1 @@
-export type TransactionErrorCode = never;
+export type TransactionErrorCode = 'vatExceedsAmount' | 'withholdingExceedsAmount';

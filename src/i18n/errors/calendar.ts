@@ -1,4 +1,19 @@
 import type {CalendarErrorCode} from '../../../domain/calendar/errorCodes';
 import type {ErrorTable} from './ErrorTable';
 
-export const calendarErrors: ErrorTable<CalendarErrorCode> = {};
+export const calendarErrors: ErrorTable<CalendarErrorCode> = {
+  creditExceedsDebits: {
+    message: 'I crediti non possono superare gli importi a debito.',
+    gloss:
+      'The credits cannot be more than the amounts to pay: an F24 never totals less than zero.',
+  },
+  deadlineAlreadyPaid: {
+    message: 'Per questa scadenza non resta nulla da pagare.',
+    gloss: 'Nothing is left to pay for this deadline.',
+  },
+  instalmentsUnavailable: {
+    message: 'Non è possibile modificare le rate di questa scadenza.',
+    gloss:
+      'The instalments of this deadline cannot be changed. Only a saldo and first acconto with no payment yet can be split.',
+  },
+};

@@ -1,0 +1,52 @@
+import type {IsoDate} from '../dates/isoDate';
+import type {Calculation} from '../tax/calculation/calculation';
+import type {Deadline} from './deadline';
+import type {F24Row} from './f24Rows';
+import type {Filing} from './filings';
+import type {Topic} from './topics';
+
+export type EntryState =
+  'overdue' | 'covered' | 'partlyCovered' | 'notCovered' | 'paid' | 'noAmount';
+
+export interface EntryPayment {
+  record: Deadline;
+  rows: F24Row[];
+  amountCents: number;
+}
+
+/** Everything that is due on one date, or one deadline that the user added. */
+export interface CalendarEntry {
+  /** The date, or the record id of a user-added deadline. */
+  id: string;
+  date: IsoDate;
+  /** The first one names the entry. */
+  topics: Topic[];
+  state: EntryState;
+  /** True while the amount depends on a year or quarter that is still running. */
+  isEstimate: boolean;
+  /** The unpaid rows, then the credits that they use. */
+  rows: F24Row[];
+  /** The unpaid amount after credits. It is never negative. */
+  total: Calculation;
+  /** The part of `total` that the set-aside balance covers, and its share from 0 to 1. */
+  coveredCents: number;
+  coveredShare: number;
+  payments: EntryPayment[];
+  paidCents: number;
+  filings: Filing[];
+  /** The records behind the entry, to edit or delete. */
+  custom: Deadline | null;
+  override: Deadline | null;
+  instalmentPlan: Deadline | null;
+}
+
+/** Returns what still needs the user: overdue entries first, then coming ones. */
+export function listPendingEntries(
+  calendar: readonly CalendarEntry[],
+  today: IsoDate,
+): CalendarEntry[] {
+  return calendar.filter(
+    ({rows, date, state, filings}) =>
+      rows.length > 0 || (date >= today && (state !== 'paid' || filings.length > 0)),
+  );
+}

@@ -1,0 +1,132 @@
+import type {IsoDate} from '../dates/isoDate';
+import {AppError} from '../errors/AppError';
+import {sumCents} from '../money/cents';
+import {setAsideRecord, type SetAside} from '../setAside/setAside';
+import type {TaxPosition} from '../tax/computeTaxPosition';
+import type {CalendarEntry} from './calendarEntry';
+import {createDeadline} from './createDeadline';
+import type {Deadline, RecordedRow} from './deadline';
+import type {F24Row} from './f24Rows';
+
+/** Signed amounts by row id. A row that is absent keeps its own amount. */
+export type RowAmounts = Readonly<Record<string, number>>;
+
+export interface PaymentDetails {
+  paidDate: IsoDate;
+  amounts?: RowAmounts;
+  /** False leaves the remainder of an underpaid row open. Default: true. */
+  isFinal?: boolean;
+  /** True leaves the set-aside balance alone. Default: false. */
+  isPaidFromElsewhere?: boolean;
+}
+
+/** Two records with the same id, to be saved in one batch. */
+export interface PaymentRecords {
+  payment: Deadline;
+  withdrawal: SetAside | null;
+}
+
+function getPaidCents(row: F24Row, amounts: RowAmounts): number {
+  return amounts[row.id] ?? row.amount.amountCents;
+}
+
+/** Returns the figures that a payment form shows before it is saved. */
+export function previewPayment(
+  position: TaxPosition,
+  entry: CalendarEntry,
+  amounts: RowAmounts = {},
+) {
+  const totalCents = sumCents(entry.rows, row => getPaidCents(row, amounts));
+  const debits = entry.rows.filter(row => row.amount.amountCents > 0);
+  return {
+    totalCents,
+    /** When positive, the user must say whether the payment is final. */
+    shortfallCents: sumCents(debits, row =>
+      Math.max(0, row.amount.amountCents - getPaidCents(row, amounts)),
+    ),
+    withdrawalCents: Math.max(0, Math.min(totalCents, position.setAside.balance.amountCents)),
+  };
+}
+
+/** Two devices that record the same payment derive the same id. */
+function getPaymentId(entry: CalendarEntry): string {
+  const usedIds = entry.payments.map(({record}) => record.id);
+  let number = 1;
+  while (usedIds.includes(`payment-${entry.id}-${number}`)) {
+    number++;
+  }
+  return `payment-${entry.id}-${number}`;
+}
+
+function recordRow(
+  {schedule}: TaxPosition,
+  row: F24Row,
+  {amounts = {}, isFinal = true}: PaymentDetails,
+): RecordedRow {
+  const scheduledRow = schedule.rows.find(({id}) => id === row.id);
+  const dueCents = row.amount.amountCents;
+  const amountCents = getPaidCents(row, amounts);
+  // A credit stays available, and an estimate can still grow.
+  const canClose = dueCents > 0 && !scheduledRow?.isEstimate;
+  return {
+    ...row.key,
+    amountCents,
+    isFinal: canClose && (isFinal || amountCents >= dueCents),
+    estimateCents: scheduledRow?.estimateCents ?? null,
+  };
+}
+
+/** Marks the unpaid rows of `entry` as paid, and withdraws their total up to the balance. */
+export function buildPayment(
+  position: TaxPosition,
+  entry: CalendarEntry,
+  details: PaymentDetails,
+): PaymentRecords {
+  const {context} = position;
+  const {paidDate, amounts, isPaidFromElsewhere} = details;
+  const {totalCents, withdrawalCents} = previewPayment(position, entry, amounts);
+  if (entry.rows.length === 0) {
+    throw new AppError('deadlineAlreadyPaid', `entry ${entry.id} has no unpaid rows`);
+  }
+  if (paidDate > context.today) {
+    throw new AppError('dateInFuture', `paidDate ${paidDate} is after today, ${context.today}`);
+  }
+  if (totalCents < 0) {
+    throw new AppError(
+      'creditExceedsDebits',
+      `amounts must total 0 or more, received ${totalCents}`,
+    );
+  }
+  const payment = createDeadline(context, {
+    id: getPaymentId(entry),
+    kind: 'payment',
+    date: entry.date,
+    paidDate,
+    rows: entry.rows.map(row => recordRow(position, row, details)),
+  });
+  if (isPaidFromElsewhere || withdrawalCents === 0) {
+    return {payment, withdrawal: null};
+  }
+  const withdrawal = setAsideRecord.schema.parse({
+    id: payment.id,
+    userId: payment.userId,
+    kind: 'taxPayment',
+    date: paidDate,
+    amountCents: withdrawalCents,
+    deadlineId: payment.id,
+  });
+  return {payment, withdrawal};
+}
+
+/** Returns the tombstones that undo `payment` and its withdrawal. */
+export function buildPaymentUndo(
+  {setAside}: TaxPosition,
+  payment: Deadline,
+  deletedAt: string,
+): PaymentRecords {
+  const withdrawal = setAside.history.find(record => record.deadlineId === payment.id);
+  return {
+    payment: {...payment, deletedAt},
+    withdrawal: withdrawal ? {...withdrawal, deletedAt} : null,
+  };
+}

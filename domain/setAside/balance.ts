@@ -1,0 +1,44 @@
+import {compareText} from '../calendar/ordering';
+import {sumCents} from '../money/cents';
+import type {Calculation, StepSource} from '../tax/calculation/calculation';
+import {CalculationBuilder} from '../tax/calculation/CalculationBuilder';
+import type {TaxContext} from '../tax/taxContext';
+import type {SetAside} from './setAside';
+
+/** The id of the record that holds the money already set aside at setup. */
+export const OPENING_BALANCE_ID = 'opening';
+
+/** Positive for money in, negative for money out. */
+export function getSignedCents({kind, amountCents}: SetAside): number {
+  return kind === 'opening' || kind === 'transfer' ? amountCents : -amountCents;
+}
+
+/** Returns the records, newest first, without the withdrawal of a payment that was undone. */
+export function listHistory({setAsides, deadlines}: TaxContext): SetAside[] {
+  const paymentIds = new Set(deadlines.payments.map(payment => payment.id));
+  return setAsides
+    .filter(({deadlineId}) => deadlineId === null || paymentIds.has(deadlineId))
+    .sort((left, right) => compareText(right.date, left.date) || compareText(left.id, right.id));
+}
+
+export function sumSetAsides(
+  history: readonly SetAside[],
+  kind: SetAside['kind'],
+  status: SetAside['status'] = 'done',
+): number {
+  return sumCents(
+    history.filter(record => record.kind === kind && record.status === status),
+    record => record.amountCents,
+  );
+}
+
+export function computeBalance(history: readonly SetAside[]): Calculation {
+  const source: StepSource = {kind: 'setAsideHistory'};
+  return new CalculationBuilder()
+    .addAmount('openingBalance', sumSetAsides(history, 'opening'), source)
+    .addAmount('transfers', sumSetAsides(history, 'transfer'), source)
+    .subtractAmount('withdrawals', sumSetAsides(history, 'withdrawal'), source)
+    .subtractAmount('taxPayments', sumSetAsides(history, 'taxPayment'), source)
+    .floorAtZero()
+    .build('balance');
+}

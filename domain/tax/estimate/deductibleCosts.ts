@@ -1,0 +1,89 @@
+import {multiplyCents, sumCents} from '../../money/cents';
+import {EXPENSE_CATEGORIES, type Category} from '../../transactions/categories';
+import type {Calculation} from '../calculation/calculation';
+import {CalculationBuilder} from '../calculation/CalculationBuilder';
+import {getExpenseRule} from '../expenseRules';
+import {getYearTotals, type Asset} from '../ledger';
+import type {TaxContext} from '../taxContext';
+import {getYearRules} from './yearRules';
+
+/** The year of purchase counts as half a year. */
+function computeAccumulatedDepreciation(asset: Asset, throughYear: number): number {
+  const {maxAssetCostCents = Infinity} = getExpenseRule(asset.category);
+  const costCents =
+    Math.sign(asset.costCents) * Math.min(Math.abs(asset.costCents), maxAssetCostCents);
+  const yearCount = Math.max(0, throughYear - asset.purchaseYear + 0.5);
+  return multiplyCents(costCents, Math.min(1, yearCount * asset.depreciationRate));
+}
+
+/** The coefficient already allowed for an asset that was bought under regime forfettario. */
+function listDepreciableAssets(context: TaxContext): Asset[] {
+  const {assets, years} = context.ledger;
+  const ordinarioYears = [...years.keys()].filter(
+    year => getYearRules(context, year).regime === 'ordinario',
+  );
+  return assets.filter(asset => ordinarioYears.includes(asset.purchaseYear));
+}
+
+function sumDepreciation(assets: readonly Asset[], category: Category, year: number): number {
+  return sumCents(
+    assets.filter(asset => asset.category === category),
+    asset =>
+      computeAccumulatedDepreciation(asset, year) - computeAccumulatedDepreciation(asset, year - 1),
+  );
+}
+
+interface CategoryCosts {
+  category: Category;
+  costCents: number;
+  depreciationCents: number;
+}
+
+function computeCategoryDeduction(
+  {category, costCents, depreciationCents}: CategoryCosts,
+  year: number,
+  revenueCents: number,
+): Calculation {
+  const {
+    deductibleShare,
+    maxYearlyCostCents = Infinity,
+    maxRevenueShare,
+  } = getExpenseRule(category);
+  const builder = new CalculationBuilder({year, category})
+    .addAmount('categoryCost', costCents, {
+      kind: 'transactions',
+      filter: {category, year, isDepreciated: false},
+    })
+    .addAmount('categoryDepreciation', depreciationCents, {
+      kind: 'transactions',
+      filter: {category, isDepreciated: true},
+    })
+    .capAt('yearlyCostCap', maxYearlyCostCents, 'deductibleCosts')
+    .multiplyBy('deductibleShare', deductibleShare, 'deductibleCosts');
+  if (maxRevenueShare !== undefined) {
+    const maxCents = multiplyCents(Math.max(0, revenueCents), maxRevenueShare);
+    builder.capAt('revenueShareCap', maxCents, 'deductibleCosts', {rate: maxRevenueShare});
+  }
+  return builder.build('categoryDeduction');
+}
+
+export function computeDeductibleCosts(
+  context: TaxContext,
+  year: number,
+  revenueCents: number,
+): Calculation {
+  const {costCentsByCategory} = getYearTotals(context.ledger, year);
+  const assets = listDepreciableAssets(context);
+  const deductions = EXPENSE_CATEGORIES.map(category => ({
+    category,
+    costCents: costCentsByCategory.get(category) ?? 0,
+    depreciationCents: sumDepreciation(assets, category, year),
+  }))
+    .filter(costs => costs.costCents !== 0 || costs.depreciationCents !== 0)
+    .map(costs => computeCategoryDeduction(costs, year, revenueCents));
+  const openingCents = context.openingRemainders.get(year)?.expenseCents ?? 0;
+  return new CalculationBuilder({year})
+    .addResults(deductions)
+    .addAmount('openingRemainder', openingCents, {kind: 'openingFigures'})
+    .build('deductibleCosts', 'euro');
+}

@@ -1,0 +1,90 @@
+import type {CalendarEntry} from '../calendar/calendarEntry';
+import {getMonth, getYear} from '../dates/isoDate';
+import {countActiveMonths} from './estimate/inps';
+import type {OpeningPaymentField} from './estimate/openingPayment';
+import {getYearTotals} from './ledger';
+import type {Schedule} from './schedule/computeSchedule';
+import {listCreditsToClaim, type CreditToClaim} from './schedule/credits';
+import {OPENING_ACCONTI_FIELDS} from './schedule/saldoRows';
+import {isBeforeSetup, type TaxContext} from './taxContext';
+
+/** A blank figure of `openingFigures.priorYear`, and the amount that stands in for it. */
+export interface Assumption {
+  field: OpeningPaymentField;
+  taxYear: number;
+  amountCents: number;
+}
+
+/** What the user should know about the reliability of the figures. */
+export interface Notices {
+  assumptions: Assumption[];
+  /** The years whose revenue, as an opening figure, would complete the estimate. */
+  missingRevenueYears: number[];
+  /** Estimated years that reuse an earlier year's rates and limits. */
+  provisionalYears: number[];
+  creditsToClaim: CreditToClaim[];
+  /** True when a deadline from before setup is unpaid, which figures added later can cause. */
+  hasUnpaidDeadlinesBeforeSetup: boolean;
+}
+
+function listAssumptions({estimates, settlements}: Schedule): Assumption[] {
+  const figures = [
+    ...estimates.map(({taxYear, inpsPaid}) => ({
+      field: 'inpsPaidCents' as const,
+      taxYear,
+      calculation: inpsPaid,
+    })),
+    ...settlements.map(({taxYear, levy, acconti}) => ({
+      field: OPENING_ACCONTI_FIELDS[levy],
+      taxYear,
+      calculation: acconti,
+    })),
+  ];
+  return figures.flatMap(({field, taxYear, calculation: {steps, amountCents}}) =>
+    field && steps.some(step => step.label === 'assumedAmount')
+      ? [{field, taxYear, amountCents}]
+      : [],
+  );
+}
+
+function listMissingRevenueYears({profile, ledger}: TaxContext): number[] {
+  if (!profile.openingFigures) {
+    return [];
+  }
+  const {cutoffDate, priorYear, currentYear} = profile.openingFigures;
+  const cutoffYear = getYear(cutoffDate);
+  const periods = [
+    {year: cutoffYear - 1, monthCount: 12, figures: priorYear},
+    {year: cutoffYear, monthCount: getMonth(cutoffDate) - 1, figures: currentYear},
+  ];
+  return periods
+    .filter(({year, monthCount, figures}) => {
+      const months = getYearTotals(ledger, year).months.slice(0, monthCount);
+      const wasActive =
+        countActiveMonths({startDate: profile.startDate, taxYear: year}, monthCount) > 0;
+      return (
+        wasActive &&
+        figures.revenueCents === null &&
+        months.every(month => month.revenueCents === 0)
+      );
+    })
+    .map(({year}) => year);
+}
+
+export function collectNotices(
+  context: TaxContext,
+  schedule: Schedule,
+  calendar: readonly CalendarEntry[],
+): Notices {
+  return {
+    assumptions: listAssumptions(schedule),
+    missingRevenueYears: listMissingRevenueYears(context),
+    provisionalYears: schedule.estimates
+      .filter(estimate => estimate.parameters.isProvisional)
+      .map(estimate => estimate.taxYear),
+    creditsToClaim: listCreditsToClaim(context, schedule.rows, schedule.offsets),
+    hasUnpaidDeadlinesBeforeSetup: calendar.some(
+      entry => entry.state === 'overdue' && isBeforeSetup(context, entry.date),
+    ),
+  };
+}

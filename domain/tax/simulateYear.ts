@@ -1,0 +1,79 @@
+import {buildCalendar} from '../calendar/buildCalendar';
+import type {CalendarEntry} from '../calendar/calendarEntry';
+import {buildPayment} from '../calendar/payments';
+import {isReturnLevy} from '../calendar/rowKey';
+import {buildDate, countDaysBetween, getYear} from '../dates/isoDate';
+import {multiplyCents, roundToEuro, sumCents} from '../money/cents';
+import type {TaxPosition} from './computeTaxPosition';
+import type {YearEstimate} from './estimate/estimateYear';
+import {computeSchedule} from './schedule/computeSchedule';
+import type {Settlement} from './schedule/saldoRows';
+import {addDeadlines, type HypotheticalIncome} from './taxContext';
+import {summarizeYear, type YearSummary} from './yearSummary';
+
+export interface YearSimulation {
+  summary: YearSummary;
+  estimate: YearEstimate;
+  settlements: Settlement[];
+  /** Next year's saldo and acconti deadlines. */
+  nextYearEntries: CalendarEntry[];
+  nextYearCents: number;
+}
+
+/** Keeps one payment in early January from being projected as a weekly income. */
+const MIN_ELAPSED_DAY_COUNT = 60;
+
+/** Projects this year's total revenue from the pace so far. */
+export function projectYearRevenue({context, currentYear: {year, revenue}}: TaxPosition): number {
+  const {startDate} = context.profile;
+  const firstDate = getYear(startDate) === year ? startDate : buildDate(year, 1, 1);
+  const elapsedDayCount = countDaysBetween(firstDate, context.today) + 1;
+  const remainingDayCount = countDaysBetween(context.today, buildDate(year, 12, 31));
+  const revenueCents = Math.max(0, revenue.amountCents);
+  const dailyCents = revenueCents / Math.max(MIN_ELAPSED_DAY_COUNT, elapsedDayCount);
+  return roundToEuro(revenueCents + dailyCents * remainingDayCount);
+}
+
+function computeMissingIncome(
+  position: TaxPosition,
+  totalRevenueCents: number,
+): HypotheticalIncome {
+  const {year, revenue} = position.currentYear;
+  const {withholding} = position.schedule.currentEstimate;
+  const revenueCents = totalRevenueCents - revenue.amountCents;
+  const withheldShare = revenue.amountCents > 0 ? withholding.amountCents / revenue.amountCents : 0;
+  return {
+    taxYear: year,
+    revenueCents,
+    withholdingCents: multiplyCents(revenueCents, withheldShare),
+  };
+}
+
+/**
+ * Returns this year as it would close with `totalRevenueCents`: every deadline of the year paid,
+ * expenses as recorded, and ritenute at their share of the revenue so far.
+ */
+export function simulateYear(position: TaxPosition, totalRevenueCents: number): YearSimulation {
+  const {today, currentYear} = position.context;
+  const yearEnd = buildDate(currentYear, 12, 31);
+  const assumedPayments = position.calendar
+    .filter(entry => entry.rows.length > 0 && entry.date <= yearEnd)
+    .map(entry => buildPayment(position, entry, {paidDate: today}).payment);
+  const context = {
+    ...addDeadlines(position.context, assumedPayments),
+    today: yearEnd,
+    hypotheticalIncome: computeMissingIncome(position, totalRevenueCents),
+  };
+  const schedule = computeSchedule(context);
+  const nextYearEntries = buildCalendar(context, schedule, 0).filter(
+    ({date, rows}) =>
+      date > yearEnd && rows.some(row => row.amount.amountCents > 0 && isReturnLevy(row.key.levy)),
+  );
+  return {
+    summary: summarizeYear(context, currentYear, schedule.currentEstimate),
+    estimate: schedule.currentEstimate,
+    settlements: schedule.settlements.filter(({taxYear}) => taxYear === currentYear),
+    nextYearEntries,
+    nextYearCents: sumCents(nextYearEntries, entry => entry.total.amountCents),
+  };
+}

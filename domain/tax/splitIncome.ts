@@ -1,0 +1,53 @@
+import {getYear} from '../dates/isoDate';
+import type {Transaction} from '../transactions/transaction';
+import type {TaxPosition} from './computeTaxPosition';
+import {estimateYear} from './estimate/estimateYear';
+
+export type Income = Pick<Transaction, 'date' | 'amountCents' | 'vatCents' | 'withholdingCents'>;
+
+/** `netIncomeCents`, `taxAndInpsCents` and `vatCents` add up to the income's amount. */
+export interface IncomeSplit {
+  netIncomeCents: number;
+  taxAndInpsCents: number;
+  vatCents: number;
+  /** The tax that the client has already paid on the user's behalf. */
+  withholdingCents: number;
+  /** The VAT, and the tax and INPS beyond the ritenuta, up to the money received. */
+  setAsideCents: number;
+  /** True when this income ends regime forfettario. It then bears the whole year's extra tax. */
+  crossesExitLimit: boolean;
+}
+
+/**
+ * Splits `income` by what it adds to its year's estimate. `replacedIncome` is its saved version,
+ * if the position includes one. The duration does not depend on the number of transactions.
+ */
+export function splitIncome(
+  {context}: TaxPosition,
+  income: Income,
+  replacedIncome: Income | null = null,
+): IncomeSplit {
+  const {amountCents, vatCents, withholdingCents} = income;
+  const taxYear = getYear(income.date);
+  const estimateWith = (revenueCents: number) =>
+    estimateYear(
+      {...context, hypotheticalIncome: {taxYear, revenueCents, withholdingCents: 0}},
+      taxYear,
+    );
+  const replacedCents =
+    replacedIncome && getYear(replacedIncome.date) === taxYear
+      ? replacedIncome.amountCents - replacedIncome.vatCents
+      : 0;
+  const before = estimateWith(-replacedCents);
+  const after = estimateWith(amountCents - vatCents - replacedCents);
+  const taxAndInpsCents = after.taxAndInps.amountCents - before.taxAndInps.amountCents;
+  const owedCents = vatCents + Math.max(0, taxAndInpsCents - withholdingCents);
+  return {
+    netIncomeCents: amountCents - vatCents - taxAndInpsCents,
+    taxAndInpsCents,
+    vatCents,
+    withholdingCents,
+    setAsideCents: Math.max(0, Math.min(owedCents, amountCents - withholdingCents)),
+    crossesExitLimit: before.regime === 'forfettario' && after.regime === 'ordinario',
+  };
+}
