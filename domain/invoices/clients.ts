@@ -25,11 +25,13 @@ export function getTaxNumber(client: ClientDetails): string {
   return isEuVatNumber && code.startsWith(prefix) ? code.slice(prefix.length) : code;
 }
 
-/** Compares tax numbers, or names where neither client has a tax number. */
+/** The country with the tax number, or with the name where there is no tax number. */
+export function getClientKey(client: ClientDetails): string {
+  return `${client.country}|${getTaxNumber(client) || getClientName(client).toLowerCase()}`;
+}
+
 export function isSameClient(left: ClientDetails, right: ClientDetails): boolean {
-  const getKey = (client: ClientDetails) =>
-    getTaxNumber(client) || getClientName(client).toLowerCase();
-  return left.country === right.country && getKey(left) === getKey(right);
+  return getClientKey(left) === getClientKey(right);
 }
 
 /** Returns the fields that an invoice copies from a saved client, or blank fields. */

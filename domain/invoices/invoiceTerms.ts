@@ -1,10 +1,11 @@
 import {getYear} from '../dates/isoDate';
 import type {TaxProfile} from '../taxProfile/taxProfile';
 import {getYearSettings} from '../taxProfile/yearSettings';
-import {calculateTotals, type InvoiceTerms} from './calculateTotals';
+import {calculateTotals, RIVALSA_RATE, type InvoiceTerms} from './calculateTotals';
 import {isItalianBusiness} from './clients';
 import {findCreditedInvoice, getCreditableAmounts} from './creditableAmounts';
 import type {Invoice, InvoiceContent, InvoiceTotals} from './invoice';
+import type {LockedInvoice} from './invoiceStatus';
 import type {Issuer} from './issuer';
 import {isSuppliedAbroad} from './vatTreatment';
 
@@ -47,6 +48,12 @@ export function getInvoiceOptions(
   };
 }
 
+/** In an imported invoice, `rivalsaCents` can also be a rounding or another fund's contribution. */
+function hasInpsRivalsa({importId, totals}: LockedInvoice): boolean {
+  const roundedRate = Number((totals.rivalsaCents / totals.subtotalCents).toFixed(2));
+  return importId === null ? totals.rivalsaCents > 0 : roundedRate === RIVALSA_RATE;
+}
+
 export function getInvoiceTerms(content: InvoiceContent, context: InvoiceContext): InvoiceTerms {
   const regime = getRegime(content, context);
   const credited = findCreditedInvoice(content, context.invoices);
@@ -54,7 +61,7 @@ export function getInvoiceTerms(content: InvoiceContent, context: InvoiceContext
     const {rechargedBolloCents} = getCreditableAmounts(credited, context.invoices);
     return {
       regime,
-      hasRivalsa: credited.totals.rivalsaCents > 0,
+      hasRivalsa: hasInpsRivalsa(credited),
       withholdingRate: credited.totals.withholdingCents > 0 ? (credited.withholdingRate ?? 0) : 0,
       isBolloRecharged: content.isBolloRecharged && rechargedBolloCents > 0,
     };

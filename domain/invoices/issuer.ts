@@ -6,7 +6,7 @@ const MAX_SEQUENCE_NUMBER = 999_999;
 
 const fieldSchema = createTextSchema(300).default('');
 
-const identityShape = {
+export const issuerIdentitySchema = z.object({
   firstName: fieldSchema,
   lastName: fieldSchema,
   codiceFiscale: fieldSchema,
@@ -15,12 +15,12 @@ const identityShape = {
   city: fieldSchema,
   province: fieldSchema,
   iban: fieldSchema,
-};
+});
 
 /** The user's own details on an invoice. One record per user. See `validIssuerSchema`. */
 export const issuerRecord = defineRecord(
   {
-    ...identityShape,
+    ...issuerIdentitySchema.shape,
     /** The last invoice number that was used outside the app in `lastUsedNumberYear`. */
     lastUsedNumber: z.int().min(0).max(MAX_SEQUENCE_NUMBER).default(0),
     lastUsedNumberYear: z.int().nullable().default(null),
@@ -32,7 +32,7 @@ export const issuerRecord = defineRecord(
 
 /** The issuer and tax profile as they were when an invoice was sent. */
 export const issuerSnapshotSchema = z.object({
-  ...identityShape,
+  ...issuerIdentitySchema.shape,
   partitaIva: z.string(),
   regime: z.enum(['forfettario', 'ordinario']),
 });

@@ -41,7 +41,7 @@ export function getLegalReference(invoice: ResolvedInvoice, natura: string | nul
     case NATURA.exempt:
       return `Operazione esente, ${citations.exempt}`;
     case NATURA.disbursement:
-      return `Esclusa dalla base imponibile, ${citations.disbursement}`;
+      return `Anticipazioni escluse da IVA, ${citations.disbursement}`;
     default:
       return null;
   }

@@ -1,8 +1,12 @@
 import * as z from 'zod';
+import {getYear, type IsoDate} from '../dates/isoDate';
 import {withErrorCode} from '../errors/AppError';
 import {personalCodiceFiscaleSchema} from '../identifiers/codiceFiscale';
 import {ibanSchema} from '../identifiers/iban';
-import type {Issuer} from './issuer';
+import {findOccupation} from '../taxProfile/occupations';
+import {getYearSettings} from '../taxProfile/yearSettings';
+import type {InvoiceContext} from './invoiceTerms';
+import {issuerIdentitySchema, type Issuer} from './issuer';
 import {italianAddressShape, personNameShape} from './partyShapes';
 
 export const validIssuerSchema = z.object({
@@ -22,6 +26,21 @@ export const issuerFormSchema = validIssuerSchema.extend({
   lastUsedNumberYear: z.int(),
   isHealthProvider: z.boolean(),
 });
+
+/** Returns the form's initial values. It asks for the last number of the year of `invoiceDate`. */
+export function getIssuerFormValues(
+  {issuer, taxProfile}: InvoiceContext,
+  invoiceDate: IsoDate,
+): z.input<typeof issuerFormSchema> {
+  const year = getYear(invoiceDate);
+  const occupation = findOccupation(getYearSettings(taxProfile, year).occupationId);
+  return {
+    ...issuerIdentitySchema.parse(issuer ?? {}),
+    lastUsedNumber: issuer?.lastUsedNumberYear === year ? String(issuer.lastUsedNumber) : '',
+    lastUsedNumberYear: year,
+    isHealthProvider: issuer?.isHealthProvider ?? occupation?.isHealthService ?? false,
+  };
+}
 
 export function isIssuerComplete(issuer: Issuer | null): boolean {
   return validIssuerSchema.safeParse(issuer).success;

@@ -1,10 +1,12 @@
 import {clientDetailsSchema, type Client, type ClientDetails} from '../../domain/invoices/client';
+import {createCreditNote} from '../../domain/invoices/drafts';
 import {invoiceRecord, type Invoice, type InvoiceLine} from '../../domain/invoices/invoice';
 import type {InvoiceContext} from '../../domain/invoices/invoiceTerms';
 import {issuerRecord, type Issuer} from '../../domain/invoices/issuer';
 import {resolveInvoice, type ResolvedInvoice} from '../../domain/invoices/resolveInvoice';
 import {SINGLETON_ID} from '../../domain/records/defineRecord';
 import {yearSettingsSchema, type YearSettings} from '../../domain/taxProfile/taxProfile';
+import {transactionRecord, type Transaction} from '../../domain/transactions/transaction';
 
 const USER_ID = 'user-1';
 
@@ -109,4 +111,25 @@ export function buildIssuedInvoice(
 ): ResolvedInvoice {
   const numbering = {number: '1/2026', sequenceNumber: 1, year: 2026};
   return resolveInvoice(buildInvoice({status: 'delivered', ...numbering, ...overrides}), context);
+}
+
+/** Credits all of `invoice`, or `partialCents` of its lines. */
+export function buildIssuedCreditNote(invoice: Invoice, partialCents?: number): ResolvedInvoice {
+  const content = createCreditNote(invoice, [invoice], invoice.date, partialCents);
+  const numbering = {id: 'note-1', number: '2/2026', sequenceNumber: 2};
+  return buildIssuedInvoice({...content, ...numbering}, buildInvoiceContext({}, [invoice]));
+}
+
+/** Pays the default issued invoice in full. */
+export function buildInvoicePayment(overrides: Partial<Transaction> = {}): Transaction {
+  return transactionRecord.schema.parse({
+    id: 'payment-1',
+    userId: USER_ID,
+    invoiceId: 'invoice-1',
+    type: 'income',
+    category: 'services',
+    date: '2026-10-15',
+    amountCents: 100_200,
+    ...overrides,
+  });
 }

@@ -13,9 +13,9 @@ body { max-width: 720px; margin: 0 auto; padding: 24px 20px 32px; color: ${COLOR
 body > * + * { margin-top: 24px; }
 h1 { font-size: 34px; font-weight: 300; line-height: 1.2; }
 h1 small { display: block; color: ${COLORS.accent}; font-size: 13px; }
-h1 small, h2, th { font-weight: 500; letter-spacing: 0.07em; text-transform: uppercase; }
+h1 small, h2, th { font-weight: 600; letter-spacing: 0.07em; text-transform: uppercase; }
 h2, th { padding-bottom: 4px; color: ${COLORS.secondary}; font-size: 12px; text-align: left; }
-strong { display: block; font-size: 16px; font-weight: 500; }
+strong { display: block; font-size: 16px; font-weight: 600; }
 .facts { display: flex; flex-wrap: wrap; gap: 12px 32px; margin-top: 16px; }
 .parties { display: grid; grid-template-columns: repeat(auto-fit, minmax(240px, 1fr)); gap: 20px; }
 .parties, footer { padding-top: 20px; border-top: 1px solid ${COLORS.border}; }
@@ -28,7 +28,7 @@ td { padding: 12px 0; border-bottom: 1px solid ${COLORS.border}; vertical-align:
 dl { max-width: 400px; margin: 12px 0 0 auto; }
 dl div { display: flex; justify-content: space-between; align-items: baseline; padding: 4px 0; }
 dl div:last-child { flex-wrap: wrap; margin-top: 12px; padding: 14px 16px; border-radius: 12px; background: ${COLORS.tint}; }
-dl div:last-child * { padding: 0; color: ${COLORS.accent}; font-weight: 500; }
+dl div:last-child * { padding: 0; color: ${COLORS.accent}; font-weight: 600; }
 dl div:last-child dd { font-size: 22px; }
 footer p { margin-bottom: 6px; color: ${COLORS.secondary}; font-size: 12px; }
 `;
@@ -50,7 +50,7 @@ function renderBlock({label, heading, lines}: TextBlock): string {
 /** A phone has no room for five columns, so quantity, price and rate go under the description. */
 function renderTable({headerRow, rows, hasVat}: InvoiceDocument): string {
   const body = rows.map(row => {
-    const vatText = hasVat ? ` · ${headerRow.vat} ${row.vat}` : '';
+    const vatText = hasVat ? ` · ${headerRow.vat}\u00a0${row.vat}` : '';
     const description = renderText('p', row.description, 'text');
     const detail = renderText('p', `${row.quantity} × ${row.unitPrice}${vatText}`, 'detail');
     return `<tr><td>${description}${detail}</td>${renderText('td', row.amount, 'amount')}</tr>`;

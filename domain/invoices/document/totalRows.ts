@@ -11,7 +11,7 @@ export interface TotalRow {
   amountCents: number;
 }
 
-/** Returns the non-zero steps from the sum of the lines to `totals.payableCents`, exclusive. */
+/** Returns the non-zero rows that lead from the sum of the lines to `totals.payableCents`. */
 export function listTotalRows(
   invoice: Pick<ResolvedInvoice, 'totals' | 'withholdingRate' | 'importId'>,
   locale: Locale,

@@ -4,7 +4,7 @@ export const GATEWAY_TIMEOUT_MS = 30_000;
 
 /** A timeout does not cancel the submission, which can still reach SdI. */
 export async function submitWithTimeout(
-  gateway: InvoiceGateway,
+  gateway: Pick<InvoiceGateway, 'submitFile'>,
   file: InvoiceFile,
 ): Promise<Notice[]> {
   let timer: ReturnType<typeof setTimeout> | undefined;

@@ -53,7 +53,8 @@ function prepareParagraph(pdf: Pdf, {width, align}: Column, paragraph: Paragraph
   const text = paragraph.text
     .normalize('NFC')
     .replace(/[^\S\n\u00a0]/g, ' ')
-    .replace(MISSING_GLYPH_PATTERN, toLatinText);
+    .replace(MISSING_GLYPH_PATTERN, toLatinText)
+    .replace(/ +/g, ' ');
   return {text, options: {width, align, characterSpacing, lineGap: LINE_GAP}};
 }
 

@@ -1,0 +1,54 @@
+import {
+  buildInvoice,
+  buildInvoiceContext,
+  buildInvoicePayment,
+  buildIssuedInvoice,
+} from '../../test/factories/invoices';
+import {
+  filterInvoiceItems,
+  listInvoiceItems,
+  summarizeOutstanding,
+  type InvoiceFilter,
+} from './invoiceList';
+
+const INVOICES = [
+  buildIssuedInvoice({id: 'paid', date: '2026-08-01'}),
+  buildIssuedInvoice({id: 'overdue', date: '2026-09-01', dueDate: '2026-10-01'}),
+  buildIssuedInvoice({id: 'open', number: '9/2026', sequenceNumber: 9}),
+  buildInvoice({id: 'rejected', status: 'rejected', sequenceNumber: 10}),
+  buildInvoice({id: 'draft'}),
+];
+const ITEMS = listInvoiceItems(
+  buildInvoiceContext({}, INVOICES),
+  [buildInvoicePayment({invoiceId: 'paid'})],
+  '2026-10-15',
+);
+
+function listIds(filter: InvoiceFilter, query?: string) {
+  return filterInvoiceItems(ITEMS, filter, query).map(item => item.invoice.id);
+}
+
+it('lists the newest invoice first', () => {
+  expect(listIds('all')).toEqual(['draft', 'rejected', 'open', 'overdue', 'paid']);
+});
+
+it.each<[InvoiceFilter, string[]]>([
+  ['draft', ['draft']],
+  ['unpaid', ['open', 'overdue']],
+  ['paid', ['paid']],
+  ['needsAction', ['rejected']],
+])('filters by %s', (filter, expectedIds) => {
+  expect(listIds(filter)).toEqual(expectedIds);
+});
+
+it('searches by client and number', () => {
+  expect(listIds('all', 'officina 9/')).toEqual(['open']);
+});
+
+it('sums what clients still owe', () => {
+  expect(summarizeOutstanding(ITEMS)).toEqual({
+    unpaidCount: 2,
+    outstandingCents: 200_400,
+    overdueCents: 100_200,
+  });
+});
