@@ -1,7 +1,8 @@
 import {v4 as generateUuid} from 'uuid';
-import {PREMIUM_PRODUCT_IDS} from '../domain/billing/products';
+import {PREMIUM_PRODUCT_IDS, type ProductId} from '../domain/billing/products';
+import type {Purchase} from '../domain/billing/subscription';
 import {AppError} from '../domain/errors/AppError';
-import type {Purchases, StoreProduct, StorePurchase} from '../src/services/device/Purchases';
+import type {Purchases, StoreProduct} from '../src/services/device/Purchases';
 
 /** Both `localStorage` and `AsyncStorage` satisfy it. */
 export interface KeyValueStorage {
@@ -26,20 +27,20 @@ const PRODUCTS: StoreProduct[] = [
 ];
 
 export function createFakePurchaseStore(storage: KeyValueStorage): Purchases {
-  const listeners = new Set<(purchase: StorePurchase) => void>();
+  const listeners = new Set<(purchase: Purchase) => void>();
 
-  async function readHistory(): Promise<StorePurchase[]> {
+  async function readHistory(): Promise<Purchase[]> {
     return JSON.parse((await storage.getItem(HISTORY_KEY)) ?? '[]');
   }
 
-  async function recordPurchase(productId: string, tokenState: string): Promise<StorePurchase> {
+  async function recordPurchase(productId: ProductId, tokenState: string): Promise<Purchase> {
     const purchaseToken = `dev-${tokenState}-${generateUuid()}`;
-    const purchase: StorePurchase = {store: 'googlePlay', productId, purchaseToken};
+    const purchase: Purchase = {store: 'googlePlay', productId, purchaseToken};
     await storage.setItem(HISTORY_KEY, JSON.stringify([...(await readHistory()), purchase]));
     return purchase;
   }
 
-  async function completePendingPurchase(productId: string): Promise<void> {
+  async function completePendingPurchase(productId: ProductId): Promise<void> {
     const purchase = await recordPurchase(productId, 'active');
     listeners.forEach(listener => listener(purchase));
   }

@@ -1,32 +1,29 @@
+import type {ProductId} from '../../../domain/billing/products';
+import type {Purchase} from '../../../domain/billing/subscription';
+
 export interface StoreProduct {
-  productId: string;
+  productId: ProductId;
   /** Formatted by the store in the buyer's currency, such as `6,99 €`. */
   localizedPrice: string;
   /** Hundredths of the buyer's currency, for comparing products. */
   priceCents: number;
 }
 
-export interface StorePurchase {
-  store: 'appStore' | 'googlePlay';
-  productId: string;
-  purchaseToken: string;
-}
-
 /** A `pending` purchase awaits approval or payment, and arrives through `subscribeToPurchases`. */
 export type PurchaseResult =
-  {status: 'purchased'; purchase: StorePurchase} | {status: 'cancelled'} | {status: 'pending'};
+  {status: 'purchased'; purchase: Purchase} | {status: 'cancelled'} | {status: 'pending'};
 
 export interface Purchases {
   listProducts(): Promise<StoreProduct[]>;
-  purchaseProduct(productId: string): Promise<PurchaseResult>;
+  purchaseProduct(productId: ProductId): Promise<PurchaseResult>;
   /**
    * Reports the purchases that `purchaseProduct` did not return: those completed later or outside
    * the app, and those left unfinished by an earlier run. Returns the unsubscribe function.
    */
-  subscribeToPurchases(listener: (purchase: StorePurchase) => void): () => void;
+  subscribeToPurchases(listener: (purchase: Purchase) => void): () => void;
   /** Resolves with the active subscriptions of the store account. */
-  restorePurchases(): Promise<StorePurchase[]>;
+  restorePurchases(): Promise<Purchase[]>;
   /** Call it once the server has verified `purchase`. Google Play refunds unfinished purchases. */
-  finishPurchase(purchase: StorePurchase): Promise<void>;
+  finishPurchase(purchase: Purchase): Promise<void>;
   openSubscriptionManagement(): Promise<void>;
 }

@@ -1,15 +1,16 @@
 import {Platform} from 'react-native';
 import * as iap from 'react-native-iap';
 import {PREMIUM_PRODUCT_IDS} from '../../../../domain/billing/products';
+import type {Purchase} from '../../../../domain/billing/subscription';
 import {AppError} from '../../../../domain/errors/AppError';
-import type {Purchases, StorePurchase} from '../Purchases';
+import type {Purchases} from '../Purchases';
 import {runWithErrorCode} from '../runWithErrorCode';
 import {phoneLinks} from './phoneLinks';
 import {
   interpretPurchaseError,
   toPurchaseRequest,
   toStoreProduct,
-  toStorePurchase,
+  toProofOfPurchase,
 } from './storeConversions';
 
 type StoreEvent = {purchase: iap.Purchase} | {error: {code?: iap.ErrorCode; message: string}};
@@ -26,22 +27,22 @@ function isUnacknowledged(purchase: iap.Purchase): boolean {
 }
 
 export function createPhonePurchases(): Purchases {
-  const listeners = new Set<(purchase: StorePurchase) => void>();
+  const listeners = new Set<(purchase: Purchase) => void>();
   /** `finishTransaction` takes the library's own object. */
   const purchasesByToken = new Map<string, iap.Purchase>();
   let resolveActiveRequest: ((event: StoreEvent) => void) | null = null;
   let isListening = false;
 
-  function registerPurchase(purchase: iap.Purchase): StorePurchase {
-    const storePurchase = toStorePurchase(purchase);
-    purchasesByToken.set(storePurchase.purchaseToken, purchase);
-    return storePurchase;
+  function registerPurchase(purchase: iap.Purchase): Purchase {
+    const proof = toProofOfPurchase(purchase);
+    purchasesByToken.set(proof.purchaseToken, purchase);
+    return proof;
   }
 
   function notifyListeners(purchase: iap.Purchase): void {
     if (isPaid(purchase)) {
-      const storePurchase = registerPurchase(purchase);
-      listeners.forEach(listener => listener(storePurchase));
+      const proof = registerPurchase(purchase);
+      listeners.forEach(listener => listener(proof));
     }
   }
 
@@ -64,6 +65,7 @@ export function createPhonePurchases(): Purchases {
         iap.purchaseErrorListener(error => handleStoreEvent({error}));
         isListening = true;
       }
+      // It is idempotent, and reconnects after Google Play has dropped the connection.
       if (!(await iap.initConnection())) {
         throw new Error('initConnection returned false');
       }

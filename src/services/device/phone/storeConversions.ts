@@ -1,23 +1,31 @@
 import {
   ErrorCode,
   type ProductOrSubscription,
-  type Purchase,
+  type Purchase as LibraryPurchase,
   type RequestPurchaseProps,
 } from 'react-native-iap';
+import {
+  productIdSchema,
+  type Purchase,
+  purchaseSchema,
+} from '../../../../domain/billing/subscription';
 import {AppError} from '../../../../domain/errors/AppError';
-import type {PurchaseResult, StoreProduct, StorePurchase} from '../Purchases';
+import type {PurchaseResult, StoreProduct} from '../Purchases';
 
 export function toStoreProduct({id, displayPrice, price}: ProductOrSubscription): StoreProduct {
-  return {productId: id, localizedPrice: displayPrice, priceCents: Math.round((price ?? 0) * 100)};
+  return {
+    productId: productIdSchema.parse(id),
+    localizedPrice: displayPrice,
+    priceCents: Math.round((price ?? 0) * 100),
+  };
 }
 
-/** The App Store's token is the signed transaction (JWS). */
-export function toStorePurchase({id, store, productId, purchaseToken}: Purchase): StorePurchase {
-  return {
+export function toProofOfPurchase({store, productId, purchaseToken}: LibraryPurchase): Purchase {
+  return purchaseSchema.parse({
     store: store === 'apple' ? 'appStore' : 'googlePlay',
     productId,
-    purchaseToken: purchaseToken ?? id,
-  };
+    purchaseToken,
+  });
 }
 
 export function toPurchaseRequest({

@@ -1,0 +1,121 @@
+import {nativeFiles} from '../../../../test/jest/nativeFileSystemMock';
+import {nativeModules} from '../../../../test/jest/nativeModuleMocks';
+import {phoneFiles} from './phoneFiles';
+
+const {downloadFile, mkdir, onDownloadProgress, writeFile} = nativeModules.ReactNativeFs;
+const DOWNLOAD_URL = 'https://example.com/export.zip';
+
+function readText(path: string): string | undefined {
+  return nativeFiles.get(`/documents/storage/${path}`)?.toString();
+}
+
+function mockDownload({statusCode = 200, contentLength = 8} = {}): void {
+  downloadFile.mockImplementationOnce(async ({jobId, toFile}) => {
+    const [emitProgress] = onDownloadProgress.mock.lastCall;
+    emitProgress({jobId, bytesWritten: 2, contentLength});
+    nativeFiles.set(toFile, Buffer.from('response'));
+    return {statusCode};
+  });
+}
+
+describe('writing', () => {
+  it('creates the parent directory', async () => {
+    await phoneFiles.write('user-1/exports/note.txt', 'Caffè', 'utf8');
+
+    expect(readText('user-1/exports/note.txt')).toBe('Caffè');
+  });
+
+  it('excludes the directory from iCloud backups', async () => {
+    await phoneFiles.write('user-1/note.txt', '', 'utf8');
+
+    expect(mkdir).toHaveBeenCalledWith('/documents/storage/user-1', {
+      NSURLIsExcludedFromBackupKey: true,
+    });
+  });
+
+  it('appends base64 chunks as bytes', async () => {
+    await phoneFiles.append('export.zip', 'YQ==', 'base64');
+    await phoneFiles.append('export.zip', 'YmM=', 'base64');
+
+    expect(await phoneFiles.readBase64('export.zip')).toBe('YWJj');
+  });
+
+  it('reports a full disk as a storage failure', async () => {
+    writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
+
+    await expect(phoneFiles.write('note.txt', '', 'utf8')).rejects.toMatchObject({
+      code: 'storageFailed',
+    });
+  });
+});
+
+describe('importFile', () => {
+  it('decodes a percent-encoded source URI', async () => {
+    nativeFiles.set('/tmp/my photo.jpg', Buffer.from('photo'));
+
+    await phoneFiles.importFile('file:///tmp/my%20photo.jpg', 'user-1/receipt.jpg');
+
+    expect(readText('user-1/receipt.jpg')).toBe('photo');
+  });
+
+  it('replaces an existing file', async () => {
+    nativeFiles.set('/tmp/photo.jpg', Buffer.from('new'));
+    await phoneFiles.write('receipt.jpg', 'old', 'utf8');
+
+    await phoneFiles.importFile('file:///tmp/photo.jpg', 'receipt.jpg');
+
+    expect(readText('receipt.jpg')).toBe('new');
+  });
+});
+
+describe('download', () => {
+  it('stores the response at the path', async () => {
+    mockDownload();
+
+    await phoneFiles.download(DOWNLOAD_URL, 'export.zip');
+
+    expect(readText('export.zip')).toBe('response');
+  });
+
+  it('reports progress as a fraction', async () => {
+    const onProgress = jest.fn();
+    mockDownload({contentLength: 8});
+
+    await phoneFiles.download(DOWNLOAD_URL, 'export.zip', onProgress);
+
+    expect(onProgress).toHaveBeenCalledWith(0.25);
+  });
+
+  it('reports no progress for a response of unknown length', async () => {
+    const onProgress = jest.fn();
+    mockDownload({contentLength: -1});
+
+    await phoneFiles.download(DOWNLOAD_URL, 'export.zip', onProgress);
+
+    expect(onProgress).not.toHaveBeenCalled();
+  });
+
+  it('leaves no file after an HTTP error', async () => {
+    mockDownload({statusCode: 410});
+
+    await expect(phoneFiles.download(DOWNLOAD_URL, 'export.zip')).rejects.toMatchObject({
+      code: 'downloadFailed',
+    });
+    expect(nativeFiles.size).toBe(0);
+  });
+});
+
+describe('removing', () => {
+  it('accepts a missing file', async () => {
+    await expect(phoneFiles.remove('missing.jpg')).resolves.toBeUndefined();
+  });
+
+  it('removes only the given directory', async () => {
+    await phoneFiles.write('user-1/receipt.jpg', '', 'utf8');
+    await phoneFiles.write('user-10/receipt.jpg', '', 'utf8');
+
+    await phoneFiles.removeDirectory('user-1');
+
+    expect([...nativeFiles.keys()]).toEqual(['/documents/storage/user-10/receipt.jpg']);
+  });
+});
