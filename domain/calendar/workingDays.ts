@@ -39,8 +39,7 @@ function isWorkingDay(date: IsoDate): boolean {
   return weekday !== SATURDAY && weekday !== SUNDAY && !isHoliday;
 }
 
-/** Moves a statutory date from 1–20 August to 20 August, then past weekends and holidays. */
-export function postponeDueDate(statutoryDate: IsoDate): IsoDate {
+function findDueDate(statutoryDate: IsoDate): IsoDate {
   const recessEndDate = buildDate(getYear(statutoryDate), 8, 20);
   const isInRecess = getMonth(statutoryDate) === 8 && statutoryDate < recessEndDate;
   let date = isInRecess ? recessEndDate : statutoryDate;
@@ -48,4 +47,14 @@ export function postponeDueDate(statutoryDate: IsoDate): IsoDate {
     date = addDays(date, 1);
   }
   return date;
+}
+
+/** Every position asks for the same few dozen dates, and dayjs is slow. */
+const dueDateCache = new Map<IsoDate, IsoDate>();
+
+/** Moves a statutory date from 1–20 August to 20 August, then past weekends and holidays. */
+export function postponeDueDate(statutoryDate: IsoDate): IsoDate {
+  const dueDate = dueDateCache.get(statutoryDate) ?? findDueDate(statutoryDate);
+  dueDateCache.set(statutoryDate, dueDate);
+  return dueDate;
 }

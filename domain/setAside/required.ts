@@ -49,15 +49,30 @@ function explainTermRows(context: TaxContext, schedule: Schedule, term: Term): C
   return listTermRows(context, schedule, term).map(row => explainOpenAmount(context, row));
 }
 
-/** Acconti prepay a levy only up to what its ritenute leave of it. */
-function computeCoveredByAcconti(year: number, {settlements}: Schedule): Calculation {
+/** Returns by how much each levy's acconti exceed it, and the part of that which pays another. */
+function listAccontiExcesses(year: number, {settlements, offsets}: Schedule) {
+  const currentOffsets = offsets.filter(
+    ({credit, debit}) => credit.key.taxYear === year && debit.key.taxYear === year,
+  );
+  return settlements
+    .filter(settlement => settlement.taxYear === year)
+    .map(settlement => {
+      const {levy, acconti} = settlement;
+      const excessCents = Math.max(
+        0,
+        acconti.amountCents - getLiabilityAfterWithholding(settlement),
+      );
+      const offsetCents = sumOffsets(currentOffsets.filter(({credit}) => credit.key.levy === levy));
+      return {levy, acconti, excessCents, usedCents: Math.min(excessCents, offsetCents)};
+    });
+}
+
+function computeCoveredByAcconti(year: number, schedule: Schedule): Calculation {
   const builder = new CalculationBuilder({year});
-  for (const settlement of settlements.filter(({taxYear}) => taxYear === year)) {
-    const {levy, acconti} = settlement;
-    const excessCents = Math.max(0, acconti.amountCents - getLiabilityAfterWithholding(settlement));
+  for (const {levy, acconti, excessCents, usedCents} of listAccontiExcesses(year, schedule)) {
     builder
       .addResult(acconti)
-      .subtractAmount('accontiAboveEstimate', excessCents, citeRule('credits'), {levy});
+      .subtractAmount('accontiAboveEstimate', excessCents - usedCents, citeRule('credits'), {levy});
   }
   return builder.build('coveredByAcconti');
 }
@@ -98,9 +113,11 @@ export function startRequired(context: TaxContext, schedule: Schedule): Calculat
     new CalculationBuilder({year}).addResults(explainTermRows(context, schedule, term)).build(term),
   );
   const offsets = schedule.offsets.filter(({debit}) => debit.key.taxYear <= year);
+  // The term for this year's acconti already counts the credit that they cause.
+  const countedCents = sumCents(listAccontiExcesses(year, schedule), excess => excess.usedCents);
   return startCurrentYearTerms(context, schedule)
     .addResults(unpaidTerms)
-    .subtractAmount('credits', sumOffsets(offsets), citeRule('credits'));
+    .subtractAmount('credits', sumOffsets(offsets) - countedCents, citeRule('credits'));
 }
 
 export function computeNextYearAcconti(context: TaxContext, schedule: Schedule): Calculation {

@@ -62,21 +62,32 @@ export interface ExpenseTreatment {
   depreciationRate: number | null;
 }
 
-export function getExpenseTreatment(expense: Expense): ExpenseTreatment {
-  const {vat, maxExpensedAssetCents} = getTaxParameters(getYear(expense.date));
-  const {vatRecoverableShare, defaultDepreciationRate} = getExpenseRule(expense.category);
-  const reverseChargeVatCents = expense.isForeignService
-    ? multiplyCents(expense.amountCents, vat.standardRate)
+function getReverseChargeVat({isForeignService, amountCents, date}: Expense): number {
+  return isForeignService
+    ? multiplyCents(amountCents, getTaxParameters(getYear(date)).vat.standardRate)
     : 0;
+}
+
+function getDepreciationRate(
+  expense: Expense,
+  rule: ExpenseRule,
+  costCents: number,
+): number | null {
+  if (rule.defaultDepreciationRate === undefined) {
+    return null;
+  }
+  const {maxExpensedAssetCents} = getTaxParameters(getYear(expense.date));
+  return Math.abs(costCents) > maxExpensedAssetCents
+    ? (expense.depreciationRate ?? rule.defaultDepreciationRate)
+    : null;
+}
+
+export function getExpenseTreatment(expense: Expense): ExpenseTreatment {
+  const rule = getExpenseRule(expense.category);
+  const reverseChargeVatCents = getReverseChargeVat(expense);
   const documentedVatCents = reverseChargeVatCents + (expense.hasInvoice ? expense.vatCents : 0);
-  const recoverableVatCents = multiplyCents(documentedVatCents, vatRecoverableShare);
+  const recoverableVatCents = multiplyCents(documentedVatCents, rule.vatRecoverableShare);
   const costCents = expense.amountCents + reverseChargeVatCents - recoverableVatCents;
-  const isDepreciated =
-    defaultDepreciationRate !== undefined && Math.abs(costCents) > maxExpensedAssetCents;
-  return {
-    reverseChargeVatCents,
-    recoverableVatCents,
-    costCents,
-    depreciationRate: isDepreciated ? (expense.depreciationRate ?? defaultDepreciationRate) : null,
-  };
+  const depreciationRate = getDepreciationRate(expense, rule, costCents);
+  return {reverseChargeVatCents, recoverableVatCents, costCents, depreciationRate};
 }

@@ -1,4 +1,4 @@
-import {getMonth, getYear, type IsoDate} from '../dates/isoDate';
+import {getYear, type IsoDate} from '../dates/isoDate';
 import type {Category} from '../transactions/categories';
 import type {Transaction} from '../transactions/transaction';
 import {getExpenseTreatment} from './expenseRules';
@@ -70,8 +70,19 @@ export function sumLedger(
   return selectedMonths.reduce((sum, month) => sum + month[field], 0);
 }
 
+const ZERO_CHAR_CODE = 48;
+
+/** Unlike `getYear` and `getMonth` it allocates no substring, which would dominate this pass. */
+function parseDigits(text: string, startIndex: number, endIndex: number): number {
+  let value = 0;
+  for (let index = startIndex; index < endIndex; index++) {
+    value = value * 10 + text.charCodeAt(index) - ZERO_CHAR_CODE;
+  }
+  return value;
+}
+
 function ensureYearTotals(ledger: Ledger, date: IsoDate): YearTotals {
-  const year = getYear(date);
+  const year = parseDigits(date, 0, 4);
   let totals = ledger.years.get(year);
   if (!totals) {
     totals = createYearTotals();
@@ -81,7 +92,7 @@ function ensureYearTotals(ledger: Ledger, date: IsoDate): YearTotals {
 }
 
 function ensureMonthTotals(ledger: Ledger, date: IsoDate): MonthTotals {
-  const totals = ensureYearTotals(ledger, date).months[getMonth(date) - 1];
+  const totals = ensureYearTotals(ledger, date).months[parseDigits(date, 5, 7) - 1];
   if (!totals) {
     throw new RangeError(`date must have a month from 01 to 12, received ${date}`);
   }

@@ -125,7 +125,8 @@ export class CalculationBuilder {
     source: StepSource | null,
     params?: LabelParams,
   ) {
-    this.steps.push({label, source, params: {...this.sharedParams, ...params}, ...operation});
+    const stepParams = params ? {...this.sharedParams, ...params} : this.sharedParams;
+    this.steps.push({label, source, params: stepParams, ...operation});
     return this;
   }
 }

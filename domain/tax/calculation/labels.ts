@@ -47,7 +47,7 @@ type TaxLabel =
   | 'substituteTax'
   | 'declaredTax'
   | 'bracketIncome' // thresholdCents: the bracket's lower bound
-  | 'bracketTax' // rate
+  | 'bracketTax' // rate, thresholdCents
   | 'taxRate'
   | 'grossIrpef'
   | 'detrazione'

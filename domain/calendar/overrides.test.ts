@@ -1,0 +1,51 @@
+import {
+  createPosition,
+  createSecondYearInput,
+  getEntry,
+  getOpenAmounts,
+} from '../../test/factories/tax';
+import {buildOverride, listOverridableRows} from './overrides';
+import type {RowAmounts} from './payments';
+
+const input = createSecondYearInput();
+const position = createPosition(input);
+
+function applyOverride(entryId: string, amounts: RowAmounts) {
+  return createPosition({
+    ...input,
+    deadlines: [buildOverride(position, getEntry(position, entryId), amounts)],
+  });
+}
+
+test('offers a forfettario no addizionali to override', () => {
+  const rows = listOverridableRows(position, getEntry(position, '2027-06-30'));
+
+  expect(rows.map(row => row.key.levy)).toEqual(['incomeTax', 'inps', 'incomeTax', 'inps']);
+});
+
+test.each([
+  ['a debit', 1_600_00, 13_767_54],
+  ['a credit', -200_00, 11_967_54],
+])('replaces an estimate with %s from the accountant', (_title, amountCents, expectedCents) => {
+  const overridden = applyOverride('2027-06-30', {'2026-incomeTax-saldo': amountCents});
+
+  expect(getEntry(overridden, '2027-06-30').total.amountCents).toBe(expectedCents);
+});
+
+test('carries a changed acconto into the later saldo', () => {
+  const overridden = applyOverride('2027-11-30', {'2027-incomeTax-acconto2': 100_00});
+
+  expect(getOpenAmounts(overridden, 'incomeTax')).toMatchObject({'2027-incomeTax-saldo': -880_00});
+});
+
+test('keeps a deadline that was overridden to zero, so that the override can be removed', () => {
+  const overridden = applyOverride('2027-11-30', {
+    '2027-incomeTax-acconto2': 0,
+    '2027-inps-acconto2': 0,
+  });
+
+  expect(getEntry(overridden, '2027-11-30')).toMatchObject({
+    state: 'noAmount',
+    topics: ['secondAcconto'],
+  });
+});

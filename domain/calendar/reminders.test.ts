@@ -1,0 +1,45 @@
+import {
+  createCustomDeadline,
+  createPosition,
+  createSecondYearInput,
+  payEntry,
+} from '../../test/factories/tax';
+import {addDays} from '../dates/isoDate';
+import type {TaxInput} from '../tax/taxContext';
+import {planReminders} from './reminders';
+
+function listJuneTriggers(input: TaxInput, now: string): string[] {
+  return planReminders(createPosition(input).calendar, Date.parse(now))
+    .filter(({entry}) => entry.id === '2027-06-30')
+    .map(({triggerAtMs}) => new Date(triggerAtMs).toISOString());
+}
+
+test('reminds 30, 7 and 1 day before, at 09:00 in Rome', () => {
+  expect(listJuneTriggers(createSecondYearInput(), '2027-01-08T12:00:00Z')).toEqual([
+    '2027-05-31T07:00:00.000Z',
+    '2027-06-23T07:00:00.000Z',
+    '2027-06-29T07:00:00.000Z',
+  ]);
+});
+
+test('plans no reminder in the past', () => {
+  expect(listJuneTriggers(createSecondYearInput(), '2027-06-23T07:00:00Z')).toEqual([
+    '2027-06-29T07:00:00.000Z',
+  ]);
+});
+
+test('plans no reminder for a paid deadline', () => {
+  expect(
+    listJuneTriggers(payEntry(createSecondYearInput(), '2027-06-30'), '2027-01-08T12:00:00Z'),
+  ).toEqual([]);
+});
+
+test('stays within the limit of iOS on pending notifications', () => {
+  const deadlines = Array.from({length: 40}, (_, index) =>
+    createCustomDeadline(addDays('2027-03-01', index), null),
+  );
+
+  expect(
+    planReminders(createPosition({deadlines}).calendar, Date.parse('2026-10-15')),
+  ).toHaveLength(60);
+});

@@ -1,0 +1,117 @@
+import {
+  createCustomDeadline,
+  createIncome,
+  createPosition,
+  createSecondYearInput,
+  createSetAside,
+  createTaxInput,
+  createTaxProfile,
+  payEntry,
+} from '../../test/factories/tax';
+
+describe('the target', () => {
+  test('lists its terms so that each euro counts once', () => {
+    const input = createTaxInput({
+      profile: createTaxProfile({startDate: '2025-01-01'}),
+      transactions: [createIncome('2025-05-10', 30_000_00), createIncome('2026-05-10', 36_000_00)],
+    });
+    const setAsides = [createSetAside('2026-09-01', 4_200_00)];
+
+    const {target} = createPosition({...payEntry(input, '2026-07-20'), setAsides}).setAside;
+
+    expect(target).toMatchObject({
+      amountCents: 1_072_15,
+      steps: [
+        {label: 'taxAndInps', amountCents: 8_297_00},
+        {label: 'coveredByAcconti', amountCents: -6_050_00},
+        {label: 'unpaidAcconti', amountCents: 3_025_15},
+        {label: 'balance', amountCents: -4_200_00},
+      ],
+    });
+  });
+
+  test('keeps last year’s saldo on 1 January', () => {
+    const {target} = createPosition(createSecondYearInput({today: '2027-01-01'})).setAside;
+
+    expect(target.steps.find(step => step.label === 'unpaidEarlierYears')).toMatchObject({
+      amountCents: 9_694_00,
+    });
+  });
+
+  test('does not reserve a paid acconto again', () => {
+    const {target} = createPosition(payEntry(createSecondYearInput(), '2027-06-30')).setAside;
+
+    expect(target.amountCents).toBe(4_033_54);
+  });
+
+  test('does not reserve tax that ritenute cover', () => {
+    const {target} = createPosition({
+      profile: createTaxProfile({regime: 'ordinario', regionalRate: 0, municipalRate: 0}),
+      transactions: [createIncome('2026-05-10', 50_000_00, {withholdingCents: 10_000_00})],
+    }).setAside;
+
+    // IRPEF 13,700 − ritenute 10,000 + INPS 13,035
+    expect(target.amountCents).toBe(16_735_00);
+  });
+
+  test('includes a user-added deadline of next year', () => {
+    const deadlines = [createCustomDeadline('2027-02-16', 180_00)];
+
+    expect(createPosition({deadlines}).setAside.target.amountCents).toBe(180_00);
+  });
+});
+
+describe('the monthly saving', () => {
+  test.each([
+    ['2027-01-08', 2_746_00],
+    ['2027-04-08', 6_864_00],
+    ['2027-06-08', 13_728_00],
+  ])('divides by the months left on %s, not by 12', (today, expectedCents) => {
+    const {monthlySaving} = createPosition(createSecondYearInput({today})).setAside;
+
+    expect(monthlySaving.amountCents).toBe(expectedCents);
+  });
+
+  test('counts this month’s transfer as progress and stays the same', () => {
+    const setAsides = [createSetAside('2027-01-05', 1_000_00)];
+
+    expect(
+      createPosition(createSecondYearInput({today: '2027-01-08', setAsides})).setAside,
+    ).toMatchObject({
+      monthlySaving: {amountCents: 2_746_00},
+      remainingThisMonthCents: 1_746_00,
+    });
+  });
+});
+
+describe('the balance', () => {
+  test.each([
+    ['subtracts a withdrawal', {kind: 'withdrawal'}, 700_00],
+    ['ignores a pending transfer', {source: 'auto', status: 'pending'}, 1_000_00],
+    ['ignores a failed transfer', {source: 'auto', status: 'failed'}, 1_000_00],
+    [
+      'ignores the withdrawal of a removed payment',
+      {kind: 'taxPayment', deadlineId: 'removed'},
+      1_000_00,
+    ],
+  ] as const)('%s', (_title, fields, expectedCents) => {
+    const setAsides = [
+      createSetAside('2026-09-01', 1_000_00),
+      createSetAside('2026-09-02', 300_00, fields),
+    ];
+
+    expect(createPosition({setAsides}).setAside.balance.amountCents).toBe(expectedCents);
+  });
+});
+
+test('announces next year’s fixed INPS and VAT acconto', () => {
+  const {nextYear} = createPosition({
+    profile: createTaxProfile({regime: 'ordinario', inpsFund: 'artcom'}),
+    transactions: [createIncome('2026-10-10', 6_000_00, {vatCents: 1_000_00})],
+  }).setAside;
+
+  expect(nextYear).toMatchObject({
+    fixedInps: {amountCents: 4_521_36},
+    vatAcconto: {amountCents: 880_00},
+  });
+});

@@ -1,0 +1,47 @@
+import {createPosition, createTaxProfile} from '../../test/factories/tax';
+import type {OpeningFigures} from '../taxProfile/taxProfile';
+
+function getNotices(
+  startDate: string,
+  priorYear: Partial<OpeningFigures['priorYear']>,
+  today = '2027-01-08',
+) {
+  const profile = createTaxProfile({startDate, openingFigures: {cutoffDate: today, priorYear}});
+  return createPosition({profile, today}).notices;
+}
+
+test('lists the blank payments of the prior year as assumptions', () => {
+  expect(getNotices('2019-01-01', {revenueCents: 40_000_00}).assumptions).toEqual([
+    {field: 'inpsPaidCents', taxYear: 2026, amountCents: 8_134_00},
+    {field: 'taxAccontiPaidCents', taxYear: 2026, amountCents: 3_460_00},
+    {field: 'inpsAccontiPaidCents', taxYear: 2026, amountCents: 6_507_00},
+  ]);
+});
+
+test('takes an entered zero as a figure, not as a blank', () => {
+  const payments = {inpsPaidCents: 0, taxAccontiPaidCents: 0, inpsAccontiPaidCents: 0};
+
+  expect(getNotices('2019-01-01', {revenueCents: 40_000_00, ...payments}).assumptions).toEqual([]);
+});
+
+test('assumes no payments in the start year', () => {
+  expect(getNotices('2026-01-01', {revenueCents: 40_000_00}).assumptions).toEqual([]);
+});
+
+test('asks for the prior year’s revenue when only its tax is known', () => {
+  expect(getNotices('2019-01-01', {taxCents: 1_000_00}).missingRevenueYears).toEqual([2026]);
+});
+
+test('asks for this year’s revenue after a setup in October without it', () => {
+  expect(getNotices('2027-01-01', {}, '2027-10-15').missingRevenueYears).toEqual([2027]);
+});
+
+test('asks a business that started in the month of setup for nothing', () => {
+  expect(getNotices('2027-10-01', {}, '2027-10-15').missingRevenueYears).toEqual([]);
+});
+
+test('reports an unpaid deadline from before setup', () => {
+  const notices = getNotices('2026-01-01', {revenueCents: 40_000_00}, '2027-10-15');
+
+  expect(notices.hasUnpaidDeadlinesBeforeSetup).toBe(true);
+});

@@ -1,0 +1,39 @@
+import {
+  createIncome,
+  createPosition,
+  createTaxProfile,
+  getOpenAmounts,
+} from '../../test/factories/tax';
+
+const profile = createTaxProfile({
+  regime: 'ordinario',
+  openingFigures: {
+    cutoffDate: '2026-10-15',
+    currentYear: {revenueCents: 30_000_00, unpaidVatCents: 2_000_00},
+  },
+});
+
+test.each([
+  ['itemises the opening revenue with an earlier income', '2026-10-14', 5_000_00, 30_000_00],
+  ['counts earlier income that exceeds the opening revenue', '2026-10-14', 31_000_00, 31_000_00],
+  ['adds an income of the day of setup', '2026-10-15', 5_000_00, 35_000_00],
+])('%s', (_title, date, amountCents, expectedCents) => {
+  const position = createPosition({profile, transactions: [createIncome(date, amountCents)]});
+
+  expect(position.currentYear.revenue.amountCents).toBe(expectedCents);
+});
+
+test('schedules the opening VAT on the next VAT deadline', () => {
+  expect(getOpenAmounts(createPosition({profile}), 'vat')).toEqual({'2026-vat-q3': 2_020_00});
+});
+
+test.each([
+  ['of the unpaid quarter', '2026-08-10'],
+  ['of a quarter that fell due before setup', '2026-02-10'],
+])('owes no further VAT for an itemised income %s', (_title, date) => {
+  const transactions = [createIncome(date, 1_220_00, {vatCents: 220_00})];
+
+  expect(getOpenAmounts(createPosition({profile, transactions}), 'vat')).toEqual({
+    '2026-vat-q3': 2_020_00,
+  });
+});

@@ -1,0 +1,37 @@
+import {createIncome, createPosition, createTaxInput, payEntry} from '../../test/factories/tax';
+import {findPrevisionaleWarning} from './previsionale';
+
+/** 19 October is the 292nd day: four fifths of the year. */
+function createInput(revenueCents: number, today = '2027-10-19') {
+  const transactions = [
+    createIncome('2026-05-10', 40_000_00),
+    createIncome('2027-01-10', revenueCents),
+  ];
+  return createTaxInput({transactions, today});
+}
+
+test('warns when the acconti exceed the likely tax and INPS', () => {
+  const position = createPosition(payEntry(createInput(16_000_00), '2027-06-30'));
+
+  expect(findPrevisionaleWarning(position)).toMatchObject({
+    projectedRevenueCents: 20_000_00,
+    excesses: [
+      {levy: 'incomeTax', reducibleCents: 780_00},
+      {levy: 'inps', likelyCents: 4_067_00, reducibleCents: 2_440_00},
+    ],
+  });
+});
+
+test('does not warn when revenue grows', () => {
+  expect(findPrevisionaleWarning(createPosition(createInput(60_000_00)))).toBeNull();
+});
+
+test('does not warn before the pace is meaningful', () => {
+  expect(findPrevisionaleWarning(createPosition(createInput(100_00, '2027-02-01')))).toBeNull();
+});
+
+test('does not warn after the second acconto was paid', () => {
+  const input = payEntry(createInput(16_000_00), '2027-11-30', {paidDate: '2027-10-19'});
+
+  expect(findPrevisionaleWarning(createPosition(input))).toBeNull();
+});
