@@ -1,1 +1,21 @@
-export type ImportErrorCode = never;
+export const IMPORT_ERROR_CODES = [
+  'importTooLarge',
+  'importTooManyRows',
+  'importTooManyFiles',
+  'importUnpackedTooLarge',
+  'importFormatUnsupported',
+  'importLegacySpreadsheet',
+  'importFileCorrupt',
+  'importFileEmpty',
+  'importQuoteUnbalanced',
+  'importNotInvoice',
+  'importSimplifiedInvoice',
+  'importInvoiceFieldInvalid',
+  'importRatesRequired',
+  'importInvoiceNumberTaken',
+  'importReverted',
+  'importRevertLeavesGap',
+  'importRevertHasDependents',
+] as const;
+
+export type ImportErrorCode = (typeof IMPORT_ERROR_CODES)[number];

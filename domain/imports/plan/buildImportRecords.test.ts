@@ -1,0 +1,158 @@
+import {
+  buildImportContext,
+  buildInvoiceFile,
+  buildIssuedDocument,
+  buildReceivedDocument,
+  buildRow,
+  buildStatementFile,
+  importFiles,
+} from '../../../test/factories/imports';
+import {createSecondYearInput, createSetAside} from '../../../test/factories/tax';
+import type {ParsedFile} from '../parsedFile';
+
+function importInTurn(batches: ParsedFile[][]) {
+  return batches.reduce((context, files) => importFiles(files, context), buildImportContext());
+}
+
+function listOrders(invoice: ParsedFile, statement: ParsedFile): [string, ParsedFile[][]][] {
+  return [
+    ['together', [[invoice, statement]]],
+    ['invoice first', [[invoice], [statement]]],
+    ['statement first', [[statement], [invoice]]],
+    [
+      'together, twice',
+      [
+        [invoice, statement],
+        [invoice, statement],
+      ],
+    ],
+    ['statement first, then both again', [[statement], [invoice], [invoice, statement]]],
+  ];
+}
+
+describe('an invoice and its bank payment', () => {
+  it.each(
+    listOrders(
+      buildInvoiceFile(buildReceivedDocument()),
+      buildStatementFile([buildRow('2026-04-09', -122_00)]),
+    ),
+  )('become one expense with VAT when imported %s', (_order, batches) => {
+    expect(importInTurn(batches).transactions).toMatchObject([
+      {type: 'expense', amountCents: 122_00, vatCents: 22_00, invoiceDate: '2026-03-10'},
+    ]);
+  });
+
+  it.each(
+    listOrders(
+      buildInvoiceFile(buildIssuedDocument({vatCents: 220_00, withholdingCents: 200_00})),
+      buildStatementFile([buildRow('2026-04-09', 1020_00)]),
+    ),
+  )('become one income with VAT and ritenuta when imported %s', (_order, batches) => {
+    const {transactions, invoices} = importInTurn(batches);
+
+    expect(transactions).toMatchObject([
+      {
+        amountCents: 1220_00,
+        vatCents: 220_00,
+        withholdingCents: 200_00,
+        invoiceId: invoices[0]?.id,
+      },
+    ]);
+  });
+
+  it('take the date of the bank payment when imported together', () => {
+    const files = [
+      buildInvoiceFile(buildReceivedDocument()),
+      buildStatementFile([buildRow('2026-04-09', -122_00)]),
+    ];
+
+    expect(importFiles(files).transactions).toMatchObject([{date: '2026-04-09'}]);
+  });
+});
+
+describe('an issued invoice', () => {
+  it('becomes a delivered invoice with its client and sequence number', () => {
+    expect(importFiles([buildInvoiceFile(buildIssuedDocument())]).invoices).toMatchObject([
+      {status: 'delivered', sequenceNumber: 7, year: 2026, client: {vatOrCf: '01234567897'}},
+    ]);
+  });
+
+  it('neither collects nor owes split-payment VAT', () => {
+    const document = buildIssuedDocument({vatCents: 220_00, splitPaymentVatCents: 220_00});
+
+    expect(importFiles([buildInvoiceFile(document)]).invoices).toMatchObject([
+      {totals: {vatCents: 0, payableCents: 1000_00}},
+    ]);
+  });
+});
+
+describe('a credit note', () => {
+  const CREDIT_NOTE = buildIssuedDocument({
+    isCreditNote: true,
+    number: '8/2026',
+    relatedNumber: '7/2026',
+    date: '2026-05-04',
+    taxableCents: 200_00,
+  });
+
+  it('reduces the payment of the invoice that it names', () => {
+    expect(
+      importFiles([buildInvoiceFile(buildIssuedDocument(), CREDIT_NOTE)]).transactions,
+    ).toMatchObject([{amountCents: 800_00}]);
+  });
+
+  it('cancels the invoice of the same total when it names none', () => {
+    const creditNote = buildIssuedDocument({isCreditNote: true, number: '8/2026'});
+
+    expect(importFiles([buildInvoiceFile(buildIssuedDocument(), creditNote)]).transactions).toEqual(
+      [],
+    );
+  });
+
+  it('is a refund when the bank shows its invoice paid in full', () => {
+    const files = [
+      buildInvoiceFile(buildIssuedDocument(), CREDIT_NOTE),
+      buildStatementFile([buildRow('2026-04-09', 1000_00)]),
+    ];
+
+    expect(importFiles(files).transactions).toMatchObject([
+      {amountCents: 1000_00},
+      {amountCents: -200_00},
+    ]);
+  });
+
+  it('is a negative income when its invoice is unknown', () => {
+    expect(importFiles([buildInvoiceFile(CREDIT_NOTE)]).transactions).toMatchObject([
+      {type: 'income', amountCents: -200_00},
+    ]);
+  });
+
+  it('is a negative expense when it comes from a supplier', () => {
+    expect(
+      importFiles([buildInvoiceFile(buildReceivedDocument({isCreditNote: true}))]).transactions,
+    ).toMatchObject([{type: 'expense', amountCents: -122_00, vatCents: -22_00}]);
+  });
+});
+
+describe('an F24 debit of the amount of a deadline', () => {
+  function importF24() {
+    const setAsides = [createSetAside('2027-01-10', 5000_00)];
+    const context = buildImportContext({...createSecondYearInput({setAsides}), invoices: []});
+    return importFiles(
+      [buildStatementFile([buildRow('2027-06-29', -13_727_54, {description: 'Delega F24'})])],
+      context,
+    );
+  }
+
+  it('marks the deadline paid on the day of the debit', () => {
+    expect(importF24().deadlines).toMatchObject([{date: '2027-06-30', paidDate: '2027-06-29'}]);
+  });
+
+  it('withdraws from the set-aside balance', () => {
+    expect(importF24().setAsides[1]).toMatchObject({kind: 'taxPayment', amountCents: 5000_00});
+  });
+
+  it('is not an expense', () => {
+    expect(importF24().transactions).toMatchObject([{type: 'income'}]);
+  });
+});

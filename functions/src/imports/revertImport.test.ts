@@ -1,0 +1,143 @@
+import {setUpImportAccounts} from '../../../test/factories/importAccount';
+import {
+  buildInvoiceFile,
+  buildIssuedDocument,
+  buildReceivedDocument,
+  buildRow,
+  buildStatementFile,
+} from '../../../test/factories/imports';
+import {buildInvoice, buildIssuedInvoice, buildIssuer} from '../../../test/factories/invoices';
+import {createCustomDeadline, createExpense, createSetAside} from '../../../test/factories/tax';
+
+const {createAccount} = setUpImportAccounts();
+
+const STATEMENT = buildStatementFile([buildRow('2026-04-20', 500_00)]);
+const INVOICE = buildInvoiceFile(buildIssuedDocument());
+const NEXT_INVOICE = buildIssuedInvoice({number: '8/2026', sequenceNumber: 8});
+
+async function createAccountWithImport() {
+  const account = await createAccount();
+  await account.importFiles('first', [STATEMENT, INVOICE]);
+  return account;
+}
+
+it.each(['transactions', 'invoices', 'clients'] as const)(
+  'removes the imported %s',
+  async collection => {
+    const account = await createAccountWithImport();
+
+    await account.revertImport('first');
+
+    expect(await account.openRecords(collection).listRecords()).toEqual([]);
+  },
+);
+
+it('releases the invoice numbers', async () => {
+  const account = await createAccountWithImport();
+
+  await account.revertImport('first');
+
+  expect(await account.getLastNumber(2026)).toBe(0);
+});
+
+it('reverts an interrupted import', async () => {
+  const account = await createAccountWithImport();
+  await account.openRecords('imports').updateRecord('first', {status: 'committing'});
+
+  await account.revertImport('first');
+
+  expect(await account.openRecords('transactions').listRecords()).toEqual([]);
+});
+
+it('leaves a second import of the same files alone when it is replayed', async () => {
+  const account = await createAccountWithImport();
+  await account.revertImport('first');
+  await account.importFiles('second', [STATEMENT]);
+
+  await account.revertImport('first');
+
+  expect(await account.openRecords('transactions').listRecords()).toMatchObject([
+    {importId: 'second'},
+  ]);
+});
+
+it('restores an expense that took the VAT of a received invoice', async () => {
+  const account = await createAccount();
+  const transactions = account.openRecords('transactions');
+  await transactions.setRecord(createExpense('2026-03-12', 122_00));
+  await account.importFiles('first', [buildInvoiceFile(buildReceivedDocument())]);
+  expect(await transactions.listRecords()).toMatchObject([{vatCents: 22_00}]);
+
+  await account.revertImport('first');
+
+  expect(await transactions.listRecords()).toMatchObject([{vatCents: 0, invoiceDate: null}]);
+});
+
+it('removes a deadline payment with its withdrawal', async () => {
+  const account = await createAccount();
+  await account.openRecords('deadlines').setRecord(createCustomDeadline('2026-05-18', 90_00));
+  await account.openRecords('setAsides').setRecord(createSetAside('2026-01-10', 500_00));
+  await account.importFiles('first', [
+    buildStatementFile([buildRow('2026-05-18', -90_00, {description: 'F24'})]),
+  ]);
+  expect(await account.openRecords('setAsides').listRecords()).toHaveLength(2);
+
+  await account.revertImport('first');
+
+  expect(await account.openRecords('deadlines').listRecords()).toMatchObject([{kind: 'custom'}]);
+  expect(await account.openRecords('setAsides').listRecords()).toMatchObject([{kind: 'transfer'}]);
+});
+
+it('keeps an imported client that a draft refers to', async () => {
+  const account = await createAccountWithImport();
+  const [client] = await account.openRecords('clients').listRecords();
+  await account.openRecords('invoices').setRecord(buildInvoice({clientId: client!.id}));
+
+  await account.revertImport('first');
+
+  expect(await account.openRecords('clients').listRecords()).toHaveLength(1);
+});
+
+it('is refused once the app has continued the numbering', async () => {
+  const account = await createAccountWithImport();
+  await account.openRecords('invoices').setRecord(NEXT_INVOICE);
+
+  await expect(account.revertImport('first')).rejects.toMatchObject({
+    code: 'importRevertLeavesGap',
+  });
+});
+
+it('is refused once a later import has continued the numbering', async () => {
+  const account = await createAccountWithImport();
+  await account.importFiles('second', [buildInvoiceFile(buildIssuedDocument({number: '8/2026'}))]);
+
+  await expect(account.revertImport('first')).rejects.toMatchObject({
+    code: 'importRevertLeavesGap',
+  });
+});
+
+it('is allowed when the issuer declares the imported numbers as used', async () => {
+  const account = await createAccountWithImport();
+  await account
+    .openRecords('issuer')
+    .setRecord(buildIssuer({lastUsedNumber: 7, lastUsedNumberYear: 2026}));
+  await account.openRecords('invoices').setRecord(NEXT_INVOICE);
+
+  await account.revertImport('first');
+
+  expect(await account.getLastNumber(2026)).toBe(8);
+});
+
+it('is refused when a credit note of the next year refers to an imported invoice', async () => {
+  const account = await createAccountWithImport();
+  const [invoice] = await account.openRecords('invoices').listRecords();
+  await account
+    .openRecords('invoices')
+    .setRecord(
+      buildInvoice({type: 'creditNote', creditedInvoiceId: invoice!.id, date: '2027-01-05'}),
+    );
+
+  await expect(account.revertImport('first')).rejects.toMatchObject({
+    code: 'importRevertHasDependents',
+  });
+});
