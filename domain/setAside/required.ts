@@ -86,8 +86,15 @@ function computeFixedInpsPaid(context: TaxContext, schedule: Schedule): Calculat
   return builder.build('fixedInpsPaid');
 }
 
-/** Starts from this year's estimate and arrives at its unpaid saldo and fixed contributions. */
-function startCurrentYearTerms(context: TaxContext, schedule: Schedule): CalculationBuilder {
+/**
+ * Starts from this year's estimate and arrives at its unpaid saldo and fixed contributions, less
+ * `accontiOffsetCents`: the excess acconti of one levy that pay another.
+ */
+function startCurrentYearTerms(
+  context: TaxContext,
+  schedule: Schedule,
+  accontiOffsetCents: number,
+): CalculationBuilder {
   const {taxAndInps, incomeTax, withholding} = schedule.currentEstimate;
   const withheldCents = Math.min(withholding.amountCents, incomeTax.amountCents);
   const builder = new CalculationBuilder({year: context.currentYear})
@@ -102,7 +109,8 @@ function startCurrentYearTerms(context: TaxContext, schedule: Schedule): Calcula
     ...listTermRows(context, schedule, 'currentSaldo'),
     ...listTermRows(context, schedule, 'currentFixedInps'),
   ];
-  const adjustmentCents = sumCents(unpaidRows, row => row.openCents) - builder.getRunningCents();
+  const unpaidCents = sumCents(unpaidRows, row => row.openCents) - accontiOffsetCents;
+  const adjustmentCents = unpaidCents - builder.getRunningCents();
   return builder.addAmount('saldoAdjustment', adjustmentCents, citeRule('saldo'));
 }
 
@@ -113,11 +121,13 @@ export function startRequired(context: TaxContext, schedule: Schedule): Calculat
     new CalculationBuilder({year}).addResults(explainTermRows(context, schedule, term)).build(term),
   );
   const offsets = schedule.offsets.filter(({debit}) => debit.key.taxYear <= year);
-  // The term for this year's acconti already counts the credit that they cause.
-  const countedCents = sumCents(listAccontiExcesses(year, schedule), excess => excess.usedCents);
-  return startCurrentYearTerms(context, schedule)
+  const accontiOffsetCents = sumCents(
+    listAccontiExcesses(year, schedule),
+    excess => excess.usedCents,
+  );
+  return startCurrentYearTerms(context, schedule, accontiOffsetCents)
     .addResults(unpaidTerms)
-    .subtractAmount('credits', sumOffsets(offsets) - countedCents, citeRule('credits'));
+    .subtractAmount('credits', sumOffsets(offsets) - accontiOffsetCents, citeRule('credits'));
 }
 
 export function computeNextYearAcconti(context: TaxContext, schedule: Schedule): Calculation {

@@ -200,6 +200,16 @@ test('the required amount and next year’s acconti add up to the unpaid calenda
   }
 });
 
+test('without deadline records, the target adjusts for at most three dropped saldi of €12', () => {
+  const adjustments = samples
+    .flatMap(({input}) => computeTaxPosition({...input, deadlines: []}).setAside.target.steps)
+    .flatMap(step =>
+      step.kind === 'add' && step.label === 'saldoAdjustment' ? step.amountCents : [],
+    );
+
+  expect(adjustments.filter(amountCents => Math.abs(amountCents) > 36_00)).toEqual([]);
+});
+
 test('the order of the records changes no amount', () => {
   const listAmounts = (position: TaxPosition) =>
     listCalculations(position).map(calculation => calculation.amountCents);

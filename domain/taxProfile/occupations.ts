@@ -1,5 +1,5 @@
-import {matchesQuery} from '../invoices/matchesQuery';
 import type {Locale} from '../locale';
+import {toSearchText} from '../text/toSearchText';
 import {
   ARTIGIANO_OCCUPATIONS,
   COMMERCIANTE_OCCUPATIONS,
@@ -47,6 +47,6 @@ export function findOccupation(id: string | null): Occupation | null {
 /** Searches both names and the ATECO code. A blank `query` returns every occupation. */
 export function searchOccupations(query: string): Occupation[] {
   return OCCUPATIONS.filter(({name, atecoCode}) =>
-    matchesQuery([name.en, name.it, atecoCode], query),
+    toSearchText(`${name.en} ${name.it} ${atecoCode}`).includes(toSearchText(query)),
   );
 }
