@@ -1,3 +1,16 @@
+// Server dependencies that ship only as ES modules, which Jest must transform.
+const ESM_PACKAGES = [
+  '@exodus',
+  '@noble',
+  '@peculiar',
+  'asn1js',
+  'bytestreamjs',
+  'encoding-sniffer',
+  'ensure-string',
+  'pkijs',
+  'uuid',
+];
+
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
@@ -9,7 +22,7 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!(uuid|paddleocr|@gutenye)/)'],
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
   modulePathIgnorePatterns: ['<rootDir>/.dev/'],
 };
 
@@ -20,6 +33,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'server',
+      moduleNameMapper: {'^pdfkit$': '<rootDir>/test/jest/loadPdfkit.js'},
       testMatch: ['<rootDir>/{functions/src,dev,test/rules,test/integration}/**/*.test.ts'],
     },
     {

@@ -10,10 +10,12 @@ import type {SetAsideErrorCode} from '../setAside/errorCodes';
 import type {TaxProfileErrorCode} from '../taxProfile/errorCodes';
 import type {TransactionErrorCode} from '../transactions/errorCodes';
 import type {CommonErrorCode} from './commonErrorCodes';
+import type {DeviceErrorCode} from './deviceErrorCodes';
 
 /** Every failure that a user can see. `src/i18n/errors` maps each code to its Italian message. */
 export type ErrorCode =
   | CommonErrorCode
+  | DeviceErrorCode
   | AccountErrorCode
   | AccountantErrorCode
   | AuthErrorCode
