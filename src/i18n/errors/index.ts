@@ -6,6 +6,7 @@ import {authErrors} from './auth';
 import {billingErrors} from './billing';
 import {calendarErrors} from './calendar';
 import {commonErrors} from './common';
+import {deviceErrors} from './device';
 import {importErrors} from './imports';
 import {invoiceErrors} from './invoices';
 import {receiptErrors} from './receipts';
@@ -16,6 +17,7 @@ import type {ErrorTable, ErrorText} from './ErrorTable';
 
 const ERROR_TABLE: ErrorTable<ErrorCode> = {
   ...commonErrors,
+  ...deviceErrors,
   ...accountErrors,
   ...accountantErrors,
   ...authErrors,

@@ -1,0 +1,65 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {createThemedStyles} from '../../styles/createThemedStyles';
+import {NARROW_WIDTH, RADIUS, SIZE} from '../../styles/metrics';
+import {AppText} from './AppText';
+import {Touchable} from './Touchable';
+
+const LABEL_COLORS = {
+  page: {selected: 'accent', unselected: 'text'},
+  header: {selected: 'headerStart', unselected: 'onHeader'},
+} as const;
+
+interface Props<Value> {
+  options: readonly {value: Value; label: string}[];
+  value: Value;
+  onChange: (value: Value) => void;
+  surface?: keyof typeof LABEL_COLORS;
+}
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  surface = 'page',
+}: Props<Value>) {
+  const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  return (
+    <View role="tablist" style={[styles.track, styles[`${surface}Track`]]}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="tab"
+            aria-selected={isSelected}
+            style={[styles.segment, options.length === 2 && styles.half]}
+            onPress={() => onChange(option.value)}>
+            <View style={[styles.thumb, isSelected && styles[`${surface}Thumb`]]}>
+              <AppText
+                variant={isNarrow ? 'captionStrong' : 'detailStrong'}
+                color={LABEL_COLORS[surface][isSelected ? 'selected' : 'unselected']}
+                numberOfLines={1}
+                adjustsFontSizeToFit>
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) =>
+  StyleSheet.create({
+    track: {flexDirection: 'row', borderRadius: RADIUS.card},
+    pageTrack: {backgroundColor: colors.track},
+    headerTrack: {backgroundColor: colors.headerPanel},
+    segment: {flexGrow: 1, flexShrink: 1, minHeight: SIZE.touchTarget, padding: 4},
+    half: {flexBasis: 0},
+    thumb: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.chip},
+    pageThumb: {backgroundColor: colors.card},
+    headerThumb: {backgroundColor: colors.onHeader},
+  }),
+);

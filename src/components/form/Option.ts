@@ -1,0 +1,13 @@
+import type {TermId} from '../../i18n/glossary/terms';
+import type {Tone} from '../../styles/theme';
+import type {IconName} from '../common/Icon';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Adds a help icon that opens this term's gloss, in option cards. */
+  termId?: TermId;
+}

@@ -1,0 +1,126 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {Portal} from '@gorhom/portal';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SIZE} from '../../styles/metrics';
+import {AppText} from '../common/AppText';
+import {IconButton} from '../common/IconButton';
+import {Column, Row} from '../common/Stack';
+import {SheetBackdrop, SheetBackground, SheetHandle} from './SheetChrome';
+
+const ANIMATION = {duration: 220};
+const TOP_MARGIN = 24;
+
+interface ContentProps extends PropsWithChildren {
+  title: string;
+  /** Shown before the title, for example a back button. */
+  leading?: ReactNode;
+}
+
+interface Props extends ContentProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/**
+ * A bottom sheet as tall as its content. It renders at the root, so `children` cannot use the
+ * screen's navigation context. While it slides out, it shows its last open content.
+ */
+export function Sheet({isOpen, onClose, title, leading, children}: Props) {
+  const [content, setContent] = useState<ContentProps | null>(null);
+
+  useEffect(() => {
+    if (isOpen) {
+      setContent({title, leading, children});
+    }
+  }, [isOpen, title, leading, children]);
+
+  const isClosing = !isOpen && content !== null;
+  useEffect(() => {
+    const timer = isClosing ? setTimeout(() => setContent(null), ANIMATION.duration) : undefined;
+    return () => clearTimeout(timer);
+  }, [isClosing]);
+
+  return (
+    content && (
+      <Portal>
+        <SheetPanel {...content} isOpen={isOpen} onClose={onClose} />
+      </Portal>
+    )
+  );
+}
+
+function SheetPanel({isOpen, onClose, title, leading, children}: Props) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(() => {
+    if (isOpen) {
+      sheet.current?.expand();
+    } else {
+      sheet.current?.close();
+    }
+  }, [isOpen]);
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      aria-hidden={!isOpen}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+      onAccessibilityEscape={onClose}>
+      <BottomSheet
+        ref={sheet}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        topInset={insets.top + TOP_MARGIN}
+        animationConfigs={ANIMATION}
+        backdropComponent={SheetBackdrop}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        onClose={isOpen ? onClose : undefined}>
+        <BottomSheetScrollView>
+          <Column gap={12} style={[styles.content, {paddingBottom: insets.bottom + SIZE.gutter}]}>
+            <Row gap={16}>
+              {leading}
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton variant="accent" icon="x" label={t('common.close')} onPress={onClose} />
+            </Row>
+            {children}
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  closing: {pointerEvents: 'none'},
+  content: {paddingHorizontal: 24, paddingTop: 12},
+  title: {flex: 1},
+});

@@ -1,0 +1,6 @@
+import {ListTabScreen} from '../../components/layout/TabScreen';
+import type {SectionProps} from '../../navigation/types';
+
+export function AccountantContainer({sectionTabs}: SectionProps) {
+  return <ListTabScreen header={sectionTabs} />;
+}

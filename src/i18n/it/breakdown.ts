@@ -1,0 +1,3 @@
+import type {breakdown as english} from '../en/breakdown';
+
+export const breakdown: typeof english = {};

@@ -1,0 +1,3 @@
+import type {setAside as english} from '../en/setAside';
+
+export const setAside: typeof english = {};

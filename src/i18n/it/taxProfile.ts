@@ -1,0 +1,3 @@
+import type {taxProfile as english} from '../en/taxProfile';
+
+export const taxProfile: typeof english = {};

@@ -1,0 +1,47 @@
+import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {AccountantContainer} from '../containers/accountant/AccountantContainer';
+import {SubscriptionContainer} from '../containers/billing/SubscriptionContainer';
+import {CalendarContainer} from '../containers/calendar/CalendarContainer';
+import {HomeContainer} from '../containers/home/HomeContainer';
+import {ClientListContainer} from '../containers/invoices/ClientListContainer';
+import {InvoiceListContainer} from '../containers/invoices/InvoiceListContainer';
+import {SetAsideContainer} from '../containers/setAside/SetAsideContainer';
+import {SettingsContainer} from '../containers/settings/SettingsContainer';
+import {TransactionListContainer} from '../containers/transactions/TransactionListContainer';
+import {createSectionedTab} from './createSectionedTab';
+import {TabBar} from './TabBar';
+import type {TabParams} from './types';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const InvoicesTab = createSectionedTab({
+  invoices: InvoiceListContainer,
+  clients: ClientListContainer,
+});
+const TaxesTab = createSectionedTab({
+  setAside: SetAsideContainer,
+  calendar: CalendarContainer,
+  accountant: AccountantContainer,
+});
+const AccountTab = createSectionedTab({
+  subscription: SubscriptionContainer,
+  settings: SettingsContainer,
+});
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export function MainTabs() {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false, freezeOnBlur: true}}>
+      <Tabs.Screen name="Home" component={HomeContainer} />
+      <Tabs.Screen name="Transactions" component={TransactionListContainer} />
+      <Tabs.Screen name="Invoices" component={InvoicesTab} initialParams={{section: 'invoices'}} />
+      <Tabs.Screen name="Taxes" component={TaxesTab} initialParams={{section: 'setAside'}} />
+      <Tabs.Screen
+        name="Account"
+        component={AccountTab}
+        initialParams={{section: 'subscription'}}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,4 @@
+import {createStackNavigator} from '@react-navigation/stack';
+import type {RootParams} from './types';
+
+export const RootStack = createStackNavigator<RootParams>();

@@ -1,0 +1,76 @@
+import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../components/common/AppText';
+import {Icon, type IconName} from '../components/common/Icon';
+import {Touchable} from '../components/common/Touchable';
+import {OfflineBanner} from '../components/feedback/OfflineBanner';
+import {useIsOnline} from '../hooks/useRecords';
+import {createThemedStyles} from '../styles/createThemedStyles';
+import type {TabParams} from './types';
+
+const TAB_ICONS: Record<keyof TabParams, IconName> = {
+  Home: 'home',
+  Transactions: 'list',
+  Invoices: 'file-text',
+  Taxes: 'pie-chart',
+  Account: 'user',
+};
+
+export function TabBar({state, navigation, insets}: BottomTabBarProps) {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {!isOnline && <OfflineBanner />}
+      <View
+        role="tablist"
+        aria-label={t('common.mainNavigation')}
+        style={[styles.bar, {paddingBottom: insets.bottom}]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabParams;
+          const isSelected = index === state.index;
+          const color = isSelected ? 'accent' : 'secondary';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              style={styles.tab}
+              onPress={() => navigation.navigate(name, route.params)}>
+              <Icon name={TAB_ICONS[name]} size={22} color={color} />
+              <AppText
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.label}>
+                {t(`common.tabs.${name}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({colors}) =>
+  StyleSheet.create({
+    bar: {
+      flexDirection: 'row',
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+      backgroundColor: colors.card,
+    },
+    tab: {
+      flexGrow: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 3,
+      minWidth: 56,
+      minHeight: 58,
+    },
+    label: {fontSize: 11, lineHeight: 14, fontWeight: '500'},
+  }),
+);

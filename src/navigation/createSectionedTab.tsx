@@ -1,0 +1,34 @@
+import type {ComponentType} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SegmentedControl} from '../components/common/SegmentedControl';
+import type {common} from '../i18n/en/common';
+import type {SectionProps} from './types';
+
+interface Props<Section> {
+  route: {params: {section: Section}};
+  navigation: {setParams: (params: {section: Section}) => void};
+}
+
+/** Creates a bottom tab that shows the container named by its `section` route parameter. */
+export function createSectionedTab<Section extends keyof typeof common.sections>(
+  containers: Record<Section, ComponentType<SectionProps>>,
+) {
+  const sections = Object.keys(containers) as Section[];
+  return function SectionedTab({route, navigation}: Props<Section>) {
+    const {t} = useTranslation();
+    const labels = t('common.sections', {returnObjects: true});
+    const Container: ComponentType<SectionProps> = containers[route.params.section];
+    return (
+      <Container
+        sectionTabs={
+          <SegmentedControl
+            surface="header"
+            options={sections.map(section => ({value: section, label: labels[section]}))}
+            value={route.params.section}
+            onChange={section => navigation.setParams({section})}
+          />
+        }
+      />
+    );
+  };
+}

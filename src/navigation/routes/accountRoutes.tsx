@@ -1,0 +1,3 @@
+export type AccountParams = {};
+
+export const accountRoutes = <></>;

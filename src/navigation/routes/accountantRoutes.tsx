@@ -1,0 +1,3 @@
+export type AccountantParams = {};
+
+export const accountantRoutes = <></>;

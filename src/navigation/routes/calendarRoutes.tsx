@@ -1,0 +1,3 @@
+export type CalendarParams = {};
+
+export const calendarRoutes = <></>;

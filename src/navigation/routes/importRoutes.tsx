@@ -1,0 +1,3 @@
+export type ImportParams = {};
+
+export const importRoutes = <></>;

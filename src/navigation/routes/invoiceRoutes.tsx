@@ -1,0 +1,3 @@
+export type InvoiceParams = {};
+
+export const invoiceRoutes = <></>;

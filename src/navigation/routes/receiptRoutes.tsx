@@ -1,0 +1,3 @@
+export type ReceiptParams = {};
+
+export const receiptRoutes = <></>;

@@ -1,0 +1,3 @@
+export type SetAsideParams = {};
+
+export const setAsideRoutes = <></>;

@@ -1,0 +1,3 @@
+export type TransactionParams = {};
+
+export const transactionRoutes = <></>;

@@ -1,0 +1,13 @@
+import type {StackNavigationOptions} from '@react-navigation/stack';
+import {useReducedMotion} from 'react-native-reanimated';
+import {useTheme} from '../contexts/ThemeContext';
+
+export function useStackOptions(): StackNavigationOptions {
+  const {colors} = useTheme();
+  const isMotionReduced = useReducedMotion();
+  return {
+    headerShown: false,
+    cardStyle: {flex: 1, backgroundColor: colors.page},
+    ...(isMotionReduced && {animation: 'none'}),
+  };
+}

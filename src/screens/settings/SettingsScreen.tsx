@@ -1,0 +1,94 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Locale} from '../../../domain/locale';
+import {AppText} from '../../components/common/AppText';
+import {ListCard} from '../../components/common/Card';
+import {IconCircle} from '../../components/common/IconCircle';
+import {ListRow} from '../../components/common/ListRow';
+import {SectionHeader} from '../../components/common/SectionHeader';
+import {Column, Row} from '../../components/common/Stack';
+import {HeaderPanel} from '../../components/layout/HeaderPanel';
+import {TabScreen} from '../../components/layout/TabScreen';
+import {LANGUAGE_NAMES, LanguageSheet} from '../../components/settings/LanguageSheet';
+import {useFormatters} from '../../hooks/useFormatters';
+import type {PullToRefresh} from '../../hooks/usePullToRefresh';
+
+export type SettingsRoute = 'Glossary';
+
+interface Props {
+  sectionTabs: ReactNode;
+  refresh: PullToRefresh;
+  email: string;
+  isPremium: boolean;
+  onOpen: (route: SettingsRoute) => void;
+  onChangeLocale: (locale: Locale) => void;
+  onSignOut: () => void;
+}
+
+export function SettingsScreen({
+  sectionTabs,
+  refresh,
+  email,
+  isPremium,
+  onOpen,
+  onChangeLocale,
+  onSignOut,
+}: Props) {
+  const {t} = useTranslation();
+  const {locale} = useFormatters();
+  const [isLanguageOpen, setIsLanguageOpen] = useState(false);
+  const header = (
+    <>
+      {sectionTabs}
+      <HeaderPanel>
+        <Row gap={12}>
+          <IconCircle icon="user" size={44} />
+          <Column flex={1}>
+            <AppText variant="bodyStrong" color="onHeader" numberOfLines={1} ellipsizeMode="middle">
+              {email}
+            </AppText>
+            <AppText variant="caption" color="onHeaderSecondary">
+              {t(isPremium ? 'settings.plans.premium' : 'settings.plans.free')}
+            </AppText>
+          </Column>
+        </Row>
+      </HeaderPanel>
+    </>
+  );
+  return (
+    <TabScreen header={header} refresh={refresh}>
+      <SectionHeader title={t('settings.taxSection')} />
+      <ListCard>
+        <ListRow
+          icon="book-open"
+          tone="warning"
+          title={t('settings.glossary')}
+          subtitle={t('settings.glossaryHint')}
+          onPress={() => onOpen('Glossary')}
+        />
+      </ListCard>
+      <SectionHeader title={t('settings.appSection')} />
+      <ListCard>
+        <ListRow
+          icon="globe"
+          tone="blue"
+          title={t('settings.language')}
+          subtitle={LANGUAGE_NAMES[locale]}
+          onPress={() => setIsLanguageOpen(true)}
+        />
+        <ListRow
+          icon="log-out"
+          tone="neutral"
+          title={t('common.signOut.action')}
+          trailing={null}
+          onPress={onSignOut}
+        />
+      </ListCard>
+      <LanguageSheet
+        isOpen={isLanguageOpen}
+        onSelect={onChangeLocale}
+        onClose={() => setIsLanguageOpen(false)}
+      />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import {StatusBar, StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {ErrorState, type ErrorStateProps} from '../../components/feedback/ErrorState';
+import {useTheme} from '../../contexts/ThemeContext';
+import {SIZE} from '../../styles/metrics';
+
+/** A failure that leaves nothing else to show. It needs no navigator. */
+export function FailureScreen(props: ErrorStateProps) {
+  const {colors, isDark} = useTheme();
+  return (
+    <SafeAreaView style={[styles.screen, {backgroundColor: colors.page}]}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <ErrorState {...props} />
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, padding: SIZE.gutter},
+});
