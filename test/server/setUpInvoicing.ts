@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {Firestore} from 'firebase-admin/firestore';
 import {createFakeInvoiceGateway} from '../../dev/functions/fakeInvoiceGateway';
 import type {User} from '../../domain/account/user';
 import type {Invoice} from '../../domain/invoices/invoice';
@@ -14,6 +15,19 @@ import {
 } from '../factories/invoices';
 import {setUpBackend} from './setUpBackend';
 
+export async function createSenderRecords(
+  firestore: Firestore,
+  userId: string,
+  issuer: Partial<Issuer> = {},
+): Promise<void> {
+  await openCollection(firestore, userId, 'issuer').setRecord(buildIssuer(issuer));
+  await openCollection(firestore, userId, 'taxProfile').setRecord({
+    ...buildInvoiceContext().taxProfile,
+    id: SINGLETON_ID,
+    startDate: '2024-01-01',
+  });
+}
+
 /** Extends `setUpBackend` with the fake gateway, and with users who are ready to send. */
 export function setUpInvoicing() {
   const {dependencies: coreDependencies, createUser, setClock} = setUpBackend();
@@ -27,12 +41,7 @@ export function setUpInvoicing() {
   async function createSender(issuer: Partial<Issuer> = {}, plan: User['plan'] = 'premium') {
     const userId = await createUser({plan});
     const invoices = openCollection(firestore, userId, 'invoices');
-    await openCollection(firestore, userId, 'issuer').setRecord(buildIssuer(issuer));
-    await openCollection(firestore, userId, 'taxProfile').setRecord({
-      ...buildInvoiceContext().taxProfile,
-      id: SINGLETON_ID,
-      startDate: '2024-01-01',
-    });
+    await createSenderRecords(firestore, userId, issuer);
 
     /** Returns the input of `sendInvoice`. */
     async function saveDraft(overrides: Partial<Invoice> = {}) {
