@@ -4,7 +4,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['/.dev/', '/android/', '/ios/', '/coverage/', '/functions/lib/'],
+  ignorePatterns: ['/.dev/', '/android/', '/ios/', '/coverage/', '**/functions/lib/'],
   settings: {'import/ignore': ['node_modules']},
   rules: {
     curly: 'error',
@@ -17,7 +17,9 @@ module.exports = {
   },
   overrides: [
     {
-      files: ['*.ts', '*.tsx'],
+      files: ['*.ts', '*.tsx', '*.mts'],
+      parser: '@typescript-eslint/parser',
+      plugins: ['@typescript-eslint'],
       rules: {
         '@typescript-eslint/consistent-type-imports': ['error', {fixStyle: 'inline-type-imports'}],
         '@typescript-eslint/no-explicit-any': 'error',

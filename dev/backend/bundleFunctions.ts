@@ -3,11 +3,12 @@ import path from 'node:path';
 import * as esbuild from 'esbuild';
 import functionsPackage from '../../functions/package.json';
 import type {RegisterCleanup} from '../launcher/runLauncher';
-import {OUTPUT_DIRECTORY, ROOT_DIRECTORY} from '../paths';
+import {ROOT_DIRECTORY} from '../paths';
 
 /** Bundles the development entry point of the functions, and again after each source change. */
 export async function bundleFunctions(registerCleanup: RegisterCleanup): Promise<void> {
-  const bundleDirectory = path.join(OUTPUT_DIRECTORY, 'functions');
+  // Not under .dev/, because the emulator does not reload files in a dot directory.
+  const bundleDirectory = path.join(ROOT_DIRECTORY, 'dev/functions/lib');
   fs.mkdirSync(bundleDirectory, {recursive: true});
   fs.writeFileSync(
     path.join(bundleDirectory, 'package.json'),

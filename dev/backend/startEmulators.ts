@@ -31,6 +31,8 @@ export function startEmulators(registerCleanup: RegisterCleanup): Promise<void> 
         ...NO_METADATA_ENVIRONMENT,
         FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+        // The default starts up to 50 processes for a burst of Firestore triggers.
+        FUNCTIONS_EMULATOR_PARALLEL: '6',
         NO_UPDATE_NOTIFIER: '1',
         XDG_CONFIG_HOME: writeCliConfig(),
         npm_config_offline: 'true',

@@ -1,0 +1,12 @@
+import type {NetworkMonitor} from '../../src/services/network/NetworkMonitor';
+
+export const browserNetworkMonitor: NetworkMonitor = {
+  subscribe(listener) {
+    const subscription = new AbortController();
+    const reportState = () => listener(navigator.onLine);
+    window.addEventListener('online', reportState, {signal: subscription.signal});
+    window.addEventListener('offline', reportState, {signal: subscription.signal});
+    reportState();
+    return () => subscription.abort();
+  },
+};

@@ -1,0 +1,42 @@
+import {expect, test} from '../../test/e2e/support/fixtures';
+import {createEmailAddress} from '../seed/createAccount';
+import {captureScreen} from './captureScreen';
+
+test('intro', async ({page, app, t}) => {
+  await app.open();
+  for (const slideId of ['overview', 'setAside', 'invoicing'] as const) {
+    await expect(page.getByRole('heading', {name: t(`intro.${slideId}.title`)})).toBeVisible();
+    await captureScreen(page, `intro-${slideId}`);
+    await app.pressButton(t('common.continue'));
+  }
+});
+
+test('sign-in', async ({page, app, t}) => {
+  await app.openSignIn();
+  await captureScreen(page, 'auth-sign-in');
+
+  await page.getByRole('tab', {name: t('auth.signUp.tab')}).click();
+  await app.fillField(t('auth.email'), 'name@');
+  await app.pressButton(t('auth.signUp.action'));
+  await captureScreen(page, 'auth-sign-up-errors');
+
+  await app.fillField(t('auth.email'), createEmailAddress());
+  await app.pressButton(t('auth.useCode'));
+  await captureScreen(page, 'auth-request-code');
+
+  await app.pressButton(t('auth.code.send'));
+  await app.fillField(t('auth.code.label'), '12');
+  await app.pressButton(t('auth.signIn.action'));
+  await captureScreen(page, 'auth-enter-code');
+});
+
+test('password reset', async ({page, app, t}) => {
+  await app.openSignIn();
+  await app.pressButton(t('auth.forgotPassword'));
+  await app.fillField(t('auth.email'), createEmailAddress());
+  await captureScreen(page, 'auth-reset');
+
+  await app.pressButton(t('auth.reset.send'));
+  await expect(app.getText(t('auth.reset.sentMessage'))).toBeVisible();
+  await captureScreen(page, 'auth-reset-sent');
+});

@@ -1,0 +1,29 @@
+import {expect, test} from '../../test/e2e/support/fixtures';
+import {getLocalUrl} from '../config';
+import {captureScreen} from './captureScreen';
+
+test('settings', async ({page, app, t, seedAccount}) => {
+  await app.signIn(await seedAccount('empty'));
+  await app.openTab('Account', 'settings');
+  await captureScreen(page, 'settings', {isFullHeight: true});
+
+  await page.getByRole('button', {name: t('settings.language')}).click();
+  await captureScreen(page, 'settings-language');
+  await app.pressButton(t('common.close'));
+
+  await page.getByRole('button', {name: t('settings.glossary')}).click();
+  await captureScreen(page, 'settings-glossary');
+  await page.getByRole('button', {name: /^Acconto/}).click();
+  await captureScreen(page, 'settings-gloss');
+});
+
+test('first load', async ({page, app, t, seedAccount}) => {
+  await page.route(`${getLocalUrl('firestore')}/**`, () => {});
+  await app.openSignIn();
+  await app.submitPassword(await seedAccount('empty'));
+  await expect(page.getByRole('progressbar', {name: t('common.loading')})).toBeVisible();
+  await captureScreen(page, 'startup-loading');
+
+  await app.goOffline();
+  await captureScreen(page, 'startup-offline');
+});

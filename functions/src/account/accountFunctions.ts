@@ -1,0 +1,5 @@
+import type {MediaDependencies} from '../media/mediaDependencies';
+
+export function createAccountFunctions(_getDependencies: () => MediaDependencies) {
+  return {};
+}
