@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Firestore} from 'firebase-admin/firestore';
+import {logger} from 'firebase-functions';
 import {createFakeInvoiceGateway} from '../../dev/functions/fakeInvoiceGateway';
 import type {User} from '../../domain/account/user';
 import type {Invoice} from '../../domain/invoices/invoice';
@@ -36,6 +37,8 @@ export function setUpInvoicing() {
   const dependencies = {...coreDependencies, invoiceGateway};
   const submitFile = jest.spyOn(invoiceGateway, 'submitFile');
   const fetchNotices = jest.spyOn(invoiceGateway, 'fetchNotices');
+  // The failure scenarios log a warning by design.
+  jest.spyOn(logger, 'warn').mockImplementation();
   afterEach(() => jest.clearAllMocks());
 
   async function createSender(issuer: Partial<Issuer> = {}, plan: User['plan'] = 'premium') {

@@ -27,7 +27,7 @@ td { padding: 12px 0; border-bottom: 1px solid ${COLORS.border}; vertical-align:
 .amount { padding-left: 16px; text-align: right; white-space: nowrap; }
 dl { max-width: 400px; margin: 12px 0 0 auto; }
 dl div { display: flex; justify-content: space-between; align-items: baseline; padding: 4px 0; }
-dl div:last-child { flex-wrap: wrap; margin-top: 12px; padding: 14px 16px; border-radius: 12px; background: ${COLORS.tint}; }
+dl div:last-child { flex-wrap: wrap; column-gap: 12px; margin-top: 12px; padding: 14px 16px; border-radius: 12px; background: ${COLORS.tint}; }
 dl div:last-child * { padding: 0; color: ${COLORS.accent}; font-weight: 600; }
 dl div:last-child dd { font-size: 22px; }
 footer p { margin-bottom: 6px; color: ${COLORS.secondary}; font-size: 12px; }

@@ -1,3 +1,4 @@
+import {logger} from 'firebase-functions';
 import {
   buildCertifiedMail,
   buildProviderReceipt,
@@ -14,6 +15,10 @@ const DELIVERED = {status: 'delivered', fileName: SUBMITTED_FILE_NAME};
 const {firestore} = setUpBackend().dependencies;
 let servers: Awaited<ReturnType<typeof startPecServers>>;
 const gateway = createPecGateway(firestore, () => servers.settings);
+
+// The gateway logs every message that it skips.
+jest.spyOn(logger, 'debug').mockImplementation();
+jest.spyOn(logger, 'error').mockImplementation();
 
 beforeEach(async () => {
   servers = await startPecServers();
