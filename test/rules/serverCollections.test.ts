@@ -11,6 +11,7 @@ const SERVER_COLLECTION_PATHS = [
   'signInCodes',
   'signInRateLimits',
   'users',
+  'users/owner/imports/import-1/undoLog',
   'users/owner/invoiceCounters',
   'users/owner/invoiceFiles',
   'users/owner/invoiceSubmissions',

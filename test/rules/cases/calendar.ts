@@ -15,6 +15,8 @@ export const deadlineCase: RuleCase = {
         customId: null,
         amountCents: 93_600,
         isFinal: true,
+        isInterest: false,
+        estimateCents: 93_600,
       },
     ],
     paidDate: '2026-11-27',
