@@ -4,7 +4,7 @@ import type {Invoice} from '../../invoices/invoice';
 import type {Transaction} from '../../transactions/transaction';
 import {matchInvoices, type CashFlow} from './matchPayments';
 
-export interface OpenInvoice extends CashFlow {
+interface OpenInvoice extends CashFlow {
   number: string;
 }
 

@@ -1,6 +1,5 @@
 import {compareText, groupBy} from '../../calendar/ordering';
-import type {IsoDate} from '../../dates/isoDate';
-import {DAY_MS} from '../../dates/romeTime';
+import {addDays, type IsoDate} from '../../dates/isoDate';
 import {getNameWords} from '../../receipts/counterpartyName';
 import type {Transaction} from '../../transactions/transaction';
 import {getCashFlowCents} from '../../transactions/transactionAmounts';
@@ -37,35 +36,49 @@ export function toCashFlow(transaction: Transaction): CashFlow {
   };
 }
 
+function memoizeByText<Value>(computeValue: (text: string) => Value): (text: string) => Value {
+  const valuesByText = new Map<string, Value>();
+  return text => {
+    const value = valuesByText.get(text) ?? computeValue(text);
+    valuesByText.set(text, value);
+    return value;
+  };
+}
+
 function sortByDate<Flow extends CashFlow>(flows: readonly Flow[]): Flow[] {
   return [...flows].sort((left, right) => compareText(left.date, right.date));
 }
 
-/** Avoids dayjs, which is too slow for tens of thousands of comparisons on a phone. */
-function getDelayDays(payment: CashFlow, target: CashFlow): number {
-  return (Date.parse(payment.date) - Date.parse(target.date)) / DAY_MS;
+/** Caches the dates that a target may have, because many payments share one date. */
+function createRangeLookup({daysBefore, daysAfter}: DateWindow) {
+  return memoizeByText(paymentDate => ({
+    firstDate: addDays(paymentDate, -daysAfter),
+    lastDate: addDays(paymentDate, daysBefore),
+  }));
 }
 
 /**
  * Gives each payment, in date order, the oldest unclaimed target of the same amount within
- * `window`. Returns the targets by payment id.
+ * `dateWindow`. Returns the targets by payment id.
  */
 export function matchPayments<Target extends CashFlow>(
   payments: readonly CashFlow[],
   targets: readonly Target[],
-  {daysBefore, daysAfter}: DateWindow,
+  dateWindow: DateWindow,
   isCompatible: (payment: CashFlow, target: Target) => boolean = () => true,
 ): Map<string, Target> {
+  const getTargetRange = createRangeLookup(dateWindow);
   const queuesByAmount = groupBy(sortByDate(targets), target => String(target.cashCents));
   const candidates = payments.filter(payment => queuesByAmount.has(String(payment.cashCents)));
   const matches = new Map<string, Target>();
   for (const payment of sortByDate(candidates)) {
     const queue = queuesByAmount.get(String(payment.cashCents)) ?? [];
-    while (queue[0] && getDelayDays(payment, queue[0]) > daysAfter) {
+    const {firstDate, lastDate} = getTargetRange(payment.date);
+    while (queue[0] && queue[0].date < firstDate) {
       queue.shift();
     }
     for (const [index, target] of queue.entries()) {
-      if (getDelayDays(payment, target) < -daysBefore) {
+      if (target.date > lastDate) {
         break;
       }
       if (isCompatible(payment, target)) {
@@ -79,12 +92,7 @@ export function matchPayments<Target extends CashFlow>(
 }
 
 function createNameComparator() {
-  const wordsByText = new Map<string, string[]>();
-  function getWords(text: string): string[] {
-    const words = wordsByText.get(text) ?? getNameWords(text);
-    wordsByText.set(text, words);
-    return words;
-  }
+  const getWords = memoizeByText(getNameWords);
   return (payment: CashFlow, invoice: CashFlow) =>
     getWords(invoice.counterparty).some(
       word =>

@@ -22,10 +22,10 @@ function identifyRows(fileName: string, rows: StatementRow[]): IdentifiedRow[] {
     return `${key}_${occurrenceIndex}`;
   }
   return rows.map(row => ({
-    ...row,
     fileName,
     id: appendOccurrence(getRowKey(row)),
     amountKey: appendOccurrence(`${row.date}_${row.amountCents}_${row.currency}`),
+    ...row,
   }));
 }
 

@@ -1,4 +1,4 @@
-import {ContentInfo, SignedData} from 'pkijs';
+import {ContentInfo, EncapsulatedContentInfo} from 'pkijs';
 
 const ASN1_SEQUENCE_TAG = 0x30;
 const PEM_BOUNDARY_PATTERN = /-----[A-Z0-9 ]+-----/g;
@@ -10,7 +10,9 @@ export function extractSignedContent(bytes: Buffer): Buffer {
       ? bytes
       : Buffer.from(bytes.toString().replace(PEM_BOUNDARY_PATTERN, ''), 'base64');
   const {content} = ContentInfo.fromBER(new Uint8Array(envelope));
-  const {eContent} = new SignedData({schema: content}).encapContentInfo;
+  // Decoding the whole SignedData would also decode its certificates, which dominate the cost.
+  const [_version, _digestAlgorithms, encapContentInfo] = content.valueBlock.value;
+  const {eContent} = new EncapsulatedContentInfo({schema: encapContentInfo});
   if (!eContent) {
     throw new Error('CMS envelope has a detached signature and no content');
   }

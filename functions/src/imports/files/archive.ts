@@ -1,7 +1,7 @@
 import {unzipSync, type UnzipFileInfo} from 'fflate';
 import type {AddUsage} from './usageMeter';
 
-export interface ArchiveEntry {
+interface ArchiveEntry {
   name: string;
   /** Null if the entry is corrupt or encrypted. */
   bytes: Buffer | null;

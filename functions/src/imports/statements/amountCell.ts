@@ -4,7 +4,7 @@ import {extractCurrency} from './currency';
 import type {Cell} from './grid';
 import type {Readings} from './inferNotation';
 
-export interface AmountCell {
+interface AmountCell {
   text: string;
   /** Signed cents. An empty cell reads as 0. */
   readings: Readings<DecimalSeparator, number>;

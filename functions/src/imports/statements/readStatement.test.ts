@@ -164,6 +164,14 @@ describe('skipped rows', () => {
     });
   });
 
+  it('skips a pending table whose title shares its row with a note', () => {
+    expect(
+      readLines(['Operazioni non contabilizzate;;nota', HEADER, '23/05/2026;Bar;-1,50']),
+    ).toMatchObject({
+      skippedRows: [{reason: 'notBooked'}],
+    });
+  });
+
   it('keeps a payment whose description mentions a saldo', () => {
     expect(readLines([HEADER, '23/05/2026;Saldo finale fattura 12;900,00'])).toMatchObject({
       rows: [{amountCents: 90_000}],

@@ -33,13 +33,12 @@ export function findTables(grid: Grid): Table[] {
   const headers = grid.flatMap(({cells}, index) => (isHeaderRow(cells) ? [{cells, index}] : []));
   const accountCurrency = findAccountCurrency(grid.slice(0, headers[0]?.index ?? 0));
   return headers.map(({cells, index}, tableIndex) => {
-    const titleRow = grid[index - 1];
-    const title = titleRow ? normalizeText(getRowText(titleRow)) : '';
+    const titles = grid[index - 1]?.cells.map(cell => normalizeText(String(cell))) ?? [];
     return {
       headerCells: cells,
       columns: recognizeColumns(cells),
       rows: grid.slice(index + 1, headers[tableIndex + 1]?.index),
-      isPending: PENDING_TITLE_PATTERN.test(title),
+      isPending: titles.some(title => PENDING_TITLE_PATTERN.test(title)),
       accountCurrency,
     };
   });
