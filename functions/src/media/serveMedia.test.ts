@@ -37,7 +37,7 @@ it('serves the file of a signed URL', async () => {
 it('forbids content sniffing and scripts', async () => {
   expect((await requestMedia()).headers).toMatchObject({
     'X-Content-Type-Options': 'nosniff',
-    'Content-Security-Policy': "default-src 'none'",
+    'Content-Security-Policy': "script-src 'none'",
   });
 });
 

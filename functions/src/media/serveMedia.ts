@@ -11,7 +11,7 @@ interface MediaResponse {
 const COMMON_HEADERS = {
   'Access-Control-Allow-Origin': '*',
   'Cross-Origin-Resource-Policy': 'cross-origin',
-  'Content-Security-Policy': "default-src 'none'",
+  'Content-Security-Policy': "script-src 'none'",
   'X-Content-Type-Options': 'nosniff',
   'Referrer-Policy': 'no-referrer',
   'Cache-Control': 'private, no-store',
@@ -35,6 +35,7 @@ export async function serveMedia(
   }
   const headers = {
     ...COMMON_HEADERS,
+    'Cache-Control': 'private, max-age=300',
     'Content-Type': file.contentType,
     'Content-Disposition': `inline; filename="${getMediaFileName(reference.key)}"`,
   };

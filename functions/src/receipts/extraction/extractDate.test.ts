@@ -47,6 +47,7 @@ it('accepts today', () => {
 it.each([
   ['a future date', ['16/10/2026']],
   ['a date that does not exist', ['31/02/2026']],
+  ['a day that has lost a digit', ['1/04/26']],
   ['an expiry date', ['Punti in scadenza il 30/09/2026']],
   ['a telephone number', ['Tel. 02.11.20.45']],
   ['two equally likely dates', ['01/09/2026', '03/09/2026']],

@@ -15,7 +15,8 @@ const MONTH_PREFIXES = [
 
 // Recognition can drop the space before the time: `09/08/2000:05` is 2020 at 00:05.
 const YEAR = String.raw`(?<year>20\d\d|\d\d)(?=\d\d[:.]\d\d|\d:\d\d|[^\d:]|$)`;
-const DAY = String.raw`(?<day>\d\d|(?<!\d)\d)`;
+// A one-digit day before a zero-padded month has lost a digit.
+const DAY = String.raw`(?<day>\d\d|(?<!\d)\d(?!\W+0))`;
 const DATE_PATTERNS = [
   /(?<!\d)(?<year>20\d\d)[-/](?<month>\d\d)[-/](?<day>\d\d)/,
   new RegExp(String.raw`${DAY} ?[-/] ?(?<month>\d\d?) ?[-/] ?${YEAR}`),

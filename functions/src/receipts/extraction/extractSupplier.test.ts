@@ -36,6 +36,17 @@ it('keeps a name that starts like an address', () => {
   expect(extractFromHeader(['PIAZZA GRANDE'])).toBe('Piazza Grande');
 });
 
+it('ignores text beside the receipt', () => {
+  const background = buildTextBox('GAZZETTA', {center: {x: 900, y: -24}});
+  const boxes = [background, ...buildTextBoxes(['OTTICA NERI', ...BODY_LINES])];
+
+  expect(extractSupplier(groupRows(boxes))).toBe('Ottica Neri');
+});
+
+it('corrects a misread trade', () => {
+  expect(extractFromHeader(['FARHAC IA', 'SAN LUCA'])).toBe('Farmacia San Luca');
+});
+
 it('prefers the legal name to a logo', () => {
   const logo = buildTextBox('LUMlN', {center: {x: 0, y: -60}, height: 70});
   const boxes = [logo, ...buildTextBoxes(['LA LUCE DI CASA', 'LUMINA SPA', ...BODY_LINES])];
@@ -48,6 +59,7 @@ it.each([
   ['ALFA S.r.1.', 'Alfa S.r.l.'],
   ['ALFASRL', 'Alfa S.r.l.'],
   ['BETA SNC DI ROSSI & C.', 'Beta S.n.c.'],
+  ['TERME RESORT & SPA', 'Terme Resort & Spa'],
   ['GMP FORNITURE', 'GMP Forniture'],
   ["L'ANGOLO DEL PANE", "L'Angolo del Pane"],
 ])('formats %s as %s', (line, expectedName) => {
@@ -58,6 +70,10 @@ it('returns null when the header is outside the photo', () => {
   expect(
     extractSupplier(buildRows(['DOCUMENTO COMMERCIALE', 'DESCRIZIONE', 'PANE|2,00'])),
   ).toBeNull();
+});
+
+it('does not take the table of a bill for its supplier', () => {
+  expect(extractSupplier(buildRows(['PRECONTO', 'TAVOLO 4', 'PIZZA|9,00']))).toBeNull();
 });
 
 it('returns null for text that is not a receipt', () => {

@@ -1,8 +1,9 @@
 import {MAX_SUPPLIER_LENGTH} from '../../../../domain/receipts/receipt';
 import {getWeightedMedian} from '../geometry';
 import {parseAmountRow} from './amountRows';
-import type {Row} from './groupRows';
+import {groupRows, type Row} from './groupRows';
 import {
+  correctTradeSpelling,
   endsWithTrade,
   isAddressOrContact,
   isBoilerplate,
@@ -18,6 +19,11 @@ const MAX_NAME_ROW_COUNT = 6;
 
 const OWNER_PREFIX_PATTERN = /^DI\b/i;
 const TRAILING_ADDRESS_PATTERN = /(?<=\w{3}\.?)[ ,-]+(?:VIA|VIALE|PIAZZA|CORSO|P\. ?IVA)\b.*\d.*$/i;
+
+function hasLabelAndAmount(row: Row): boolean {
+  const {hasLabel, amountCents} = parseAmountRow(row);
+  return hasLabel && amountCents !== null;
+}
 
 function startsBody(row: Row): boolean {
   const hasAmount = parseAmountRow(row).amountCents !== null && !isAddressOrContact(row.text);
@@ -42,6 +48,22 @@ function isNameText(text: string): boolean {
   return letterCount >= 3 && letterCount > digitCount && !isBoilerplate(text);
 }
 
+/** Drops the boxes beside the paper, whose width the rows with a label and an amount span. */
+function removeBackgroundText(rows: readonly Row[]): readonly Row[] {
+  const bodyBoxes = rows.filter(hasLabelAndAmount).flatMap(row => row.boxes);
+  if (bodyBoxes.length === 0) {
+    return rows;
+  }
+  const leftX = Math.min(...bodyBoxes.map(box => box.center.x - box.width / 2));
+  const rightX = Math.max(...bodyBoxes.map(box => box.center.x + box.width / 2));
+  const allBoxes = rows.flatMap(row => row.boxes);
+  return groupRows(
+    allBoxes.filter(
+      ({center, width}) => center.x + width / 2 > leftX && center.x - width / 2 < rightX,
+    ),
+  );
+}
+
 /** Returns the rows above both the address and the items. Text with neither has no header. */
 function listNameRows(rows: readonly Row[]): Row[] {
   const endIndex = rows.findIndex((row, index) => startsBody(row) || startsAddress(row, index));
@@ -56,14 +78,14 @@ function composeName([firstLine = '', ...otherLines]: string[]): string {
   const nextLine = otherLines.find(line => !isTradeDescription(line)) ?? '';
   const isOwnerNext = OWNER_PREFIX_PATTERN.test(nextLine) || hasLegalForm(nextLine);
   const isIncomplete = isTradeDescription(firstLine) || (endsWithTrade(firstLine) && !isOwnerNext);
-  return isIncomplete ? `${firstLine} ${nextLine}` : firstLine;
+  return isIncomplete ? `${correctTradeSpelling(firstLine)} ${nextLine}` : firstLine;
 }
 
 /** Returns the first name in the header, which is the trade name where the legal name differs. */
 export function extractSupplier(rows: readonly Row[]): string | null {
   const allBoxes = rows.flatMap(row => row.boxes);
   const logoHeight = getWeightedMedian(allBoxes, box => box.height) * MIN_LOGO_HEIGHT_RATIO;
-  const nameRows = listNameRows(rows);
+  const nameRows = listNameRows(removeBackgroundText(rows));
   const lines = nameRows.map(getLegibleText);
   // A logo is often misread or followed by a slogan, so the legal name takes precedence over it.
   const startsWithLogo = nameRows[0]?.boxes.some(box => box.height >= logoHeight);

@@ -1,9 +1,12 @@
-import {matchesKeyword} from './keywords';
+import {findKeyword, matchesKeyword} from './keywords';
 
 const STREET_PATTERN =
   /^\W*(?:[VU][I1]A(?!GG)|[VU]\.|P\.?Z+A|P\.?LE\b|PIAZZA|C\.? ?SO\b|CORSO|LARGO|STRADA|S\.? ?[SP]\.? ?\d|VICOLO|LOC(?:\b|ALITA)|FRAZ|C\.DA|CONTRADA|LUNGOMARE|SEDE\b)|STRASSE|STR\. ?\d/i;
 const CONTACT_PATTERN =
   /^\W*(?:TEL(?:\b|EF|\d)|FAX|CELL\b|P(?:ART\w*)?\W*I\W*[VU]\W*A|C\. ?F\b|COD\W*FISC)|WWW|@|\d{5}/i;
+
+/** The table, till or operator. */
+const SERVICE_PATTERN = /^\W*(?:TAVOL[O0]|SALA|CASSA|OPERATORE|CAMERIERE|COPERTI) ?(?:[\d:]|N\b)/i;
 
 const TABLE_HEADING_KEYWORDS = ['DESCRIZIONE', 'BESCHREIBUNG', 'EURO', 'EUR'];
 
@@ -17,6 +20,7 @@ const BOILERPLATE_KEYWORDS = [
   ...['GRAZIE E ARRIVEDERCI', 'COPIA CLIENTE', 'RICEVUTA CLIENTE', 'ACQUISTO', 'PAGAMENTO'],
   ...['VENDITA', 'BANCOMAT', 'PAGOBANCOMAT', 'MASTERCARD', 'DEBIT MASTERCARD', 'MAESTRO', 'VISA'],
   ...['VISA DEBIT', 'CONTACTLESS', 'NEXI', 'SUMUP', 'WORLDLINE', 'AXERVE', 'SETEFI', 'NUMIA'],
+  ...['INTESA SANPAOLO', 'UNICREDIT', 'BANCO BPM', 'BPER BANCA', 'BANCA SELLA', 'BCC PAY'],
 ];
 
 /** Words that state the kind of business without naming it. */
@@ -49,11 +53,18 @@ export function isTableHeading(text: string): boolean {
 }
 
 export function isBoilerplate(text: string): boolean {
-  return text.split('/').every(part => consistsOfKeywords(part, BOILERPLATE_KEYWORDS));
+  return (
+    SERVICE_PATTERN.test(text) ||
+    text.split('/').every(part => consistsOfKeywords(part, BOILERPLATE_KEYWORDS))
+  );
 }
 
 export function isTradeDescription(text: string): boolean {
   return consistsOfKeywords(text, TRADE_KEYWORDS);
+}
+
+export function correctTradeSpelling(text: string): string {
+  return findKeyword(text, TRADE_KEYWORDS) ?? text;
 }
 
 export function endsWithTrade(text: string): boolean {

@@ -2,7 +2,7 @@
 const LEGAL_FORMS = [
   {spelling: 'S.r.l.s.', pattern: /S[., ]*R[., ]*[L1I][., ]*S\b\.?/i},
   {spelling: 'S.r.l.', pattern: /(?:\bS[., ]*R[., ]*[L1I]|S\.?R\.?L)\b\.?/i},
-  {spelling: 'S.p.A.', pattern: /(?:\bS[., ]*P[., ]*A|S\.P\.A)\b\.?/i},
+  {spelling: 'S.p.A.', pattern: /(?:(?<!& )\bS[., ]*P[., ]*A|S\.P\.A)\b\.?/i},
   {spelling: 'S.n.c.', pattern: /(?:\bS[., ]*N[., ]*C|S\.?N\.?C)\b\.?/i},
   {spelling: 'S.a.s.', pattern: /(?:\bS[., ]*A[., ]*[S5]|S\.A\.S)\b\.?/i},
 ];
