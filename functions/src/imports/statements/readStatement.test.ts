@@ -164,9 +164,9 @@ describe('skipped rows', () => {
     });
   });
 
-  it('skips a pending table whose title shares its row with a note', () => {
+  it('skips a pending table with notes beside and below its title', () => {
     expect(
-      readLines(['Operazioni non contabilizzate;;nota', HEADER, '23/05/2026;Bar;-1,50']),
+      readLines(['Operazioni non contabilizzate;;nota', ';;nota', HEADER, '23/05/2026;Bar;-1,50']),
     ).toMatchObject({
       skippedRows: [{reason: 'notBooked'}],
     });

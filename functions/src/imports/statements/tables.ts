@@ -16,6 +16,8 @@ export interface Table {
   accountCurrency: string | null;
 }
 
+/** A table's title is within this many rows above its header. */
+const TITLE_ROW_COUNT = 3;
 const EXAMPLE_ROW_COUNT = 3;
 const MAX_MAPPED_COLUMN_COUNT = 50;
 
@@ -33,7 +35,8 @@ export function findTables(grid: Grid): Table[] {
   const headers = grid.flatMap(({cells}, index) => (isHeaderRow(cells) ? [{cells, index}] : []));
   const accountCurrency = findAccountCurrency(grid.slice(0, headers[0]?.index ?? 0));
   return headers.map(({cells, index}, tableIndex) => {
-    const titles = grid[index - 1]?.cells.map(cell => normalizeText(String(cell))) ?? [];
+    const titleRows = grid.slice(Math.max(0, index - TITLE_ROW_COUNT), index);
+    const titles = titleRows.flatMap(row => row.cells).map(cell => normalizeText(String(cell)));
     return {
       headerCells: cells,
       columns: recognizeColumns(cells),
