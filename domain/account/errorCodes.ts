@@ -1,1 +1,1 @@
-export type AccountErrorCode = never;
+export type AccountErrorCode = 'exportRequired' | 'exportExpired' | 'deletionStarted';

@@ -1,1 +1,11 @@
-export type AccountantErrorCode = never;
+export type AccountantErrorCode =
+  | 'neededKindRequired'
+  | 'periodReversed'
+  | 'shareEmpty'
+  | 'shareTooLarge'
+  | 'shareDocumentMissing'
+  | 'shareReceiptMissing'
+  | 'shareLimitReached'
+  | 'shareMailFailed'
+  | 'shareInactive'
+  | 'shareLinkLimitReached';

@@ -1,3 +1,8 @@
-export type AccountParams = {};
+export type AccountParams = {
+  ExportData: undefined;
+  DeleteAccount: undefined;
+  PendingDeletion: undefined;
+  Privacy: undefined;
+};
 
 export const accountRoutes = <></>;
