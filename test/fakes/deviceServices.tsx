@@ -8,26 +8,12 @@ import type {DeviceServices} from '../../src/services/device/DeviceServices';
 import type {Files} from '../../src/services/device/Files';
 import type {HtmlViewProps} from '../../src/services/device/HtmlView';
 import type {Permission} from '../../src/services/device/Permission';
-import type {SecureStorage} from '../../src/services/device/SecureStorage';
+import {createMemoryStorage} from './memoryStorage';
 
 const GRANTED_PERMISSION: Permission = {
   getPermissionStatus: async () => 'granted',
   requestPermission: async () => 'granted',
 };
-
-function createMemoryStorage(): SecureStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: async key => values.get(key) ?? null,
-    async setItem(key, value) {
-      values.set(key, value);
-    },
-    async removeItem(key) {
-      values.delete(key);
-    },
-    clear: async () => values.clear(),
-  };
-}
 
 /** The content of an imported or downloaded file is its source URI. */
 function createMemoryFiles(): Files {

@@ -1,13 +1,9 @@
-import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
-import {
-  useEffect,
-  useEffectEvent,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import {useEffect, useEffectEvent, useRef, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -22,8 +18,8 @@ const TOP_MARGIN = 24;
 
 interface ContentProps extends PropsWithChildren {
   title: string;
-  /** Shown before the title, for example a back button. */
-  leading?: ReactNode;
+  /** Adds a back button, and takes Android's back press instead of `onClose`. */
+  onBack?: () => void;
 }
 
 interface Props extends ContentProps {
@@ -35,14 +31,14 @@ interface Props extends ContentProps {
  * A bottom sheet as tall as its content. It renders at the root, so `children` cannot use the
  * screen's navigation context. While it slides out, it shows its last open content.
  */
-export function Sheet({isOpen, onClose, title, leading, children}: Props) {
+export function Sheet({isOpen, onClose, title, onBack, children}: Props) {
   const [content, setContent] = useState<ContentProps | null>(null);
 
   useEffect(() => {
     if (isOpen) {
-      setContent({title, leading, children});
+      setContent({title, onBack, children});
     }
-  }, [isOpen, title, leading, children]);
+  }, [isOpen, title, onBack, children]);
 
   const isClosing = !isOpen && content !== null;
   useEffect(() => {
@@ -59,12 +55,13 @@ export function Sheet({isOpen, onClose, title, leading, children}: Props) {
   );
 }
 
-function SheetPanel({isOpen, onClose, title, leading, children}: Props) {
+function SheetPanel({isOpen, onClose, title, onBack, children}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
   const handleBackPress = useEffectEvent(() => {
-    onClose();
+    (onBack ?? onClose)();
     return true;
   });
 
@@ -81,6 +78,10 @@ function SheetPanel({isOpen, onClose, title, leading, children}: Props) {
       sheet.current?.close();
     }
   }, [isOpen]);
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({y: 0, animated: false});
+  }, [title]);
 
   return (
     <View
@@ -102,10 +103,17 @@ function SheetPanel({isOpen, onClose, title, leading, children}: Props) {
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onClose={isOpen ? onClose : undefined}>
-        <BottomSheetScrollView>
+        <BottomSheetScrollView ref={scrollView}>
           <Column gap={12} style={[styles.content, {paddingBottom: insets.bottom + SIZE.gutter}]}>
             <Row gap={16}>
-              {leading}
+              {onBack && (
+                <IconButton
+                  variant="accent"
+                  icon="chevron-left"
+                  label={t('common.back')}
+                  onPress={onBack}
+                />
+              )}
               <AppText role="heading" variant="heading" style={styles.title}>
                 {title}
               </AppText>
