@@ -50,3 +50,23 @@ export function listPendingEntries(
       rows.length > 0 || (date >= today && (state !== 'paid' || filings.length > 0)),
   );
 }
+
+/** Returns what was paid for a paid entry, and what is left to pay for any other. */
+export function getEntryAmountCents({state, paidCents, total}: CalendarEntry): number {
+  return state === 'paid' ? paidCents : total.amountCents;
+}
+
+export function findInstalmentNumber({rows, payments}: CalendarEntry): number | null {
+  const allRows = [...rows, ...payments.flatMap(payment => payment.rows)];
+  return allRows.find(row => row.key.instalmentNumber !== null)?.key.instalmentNumber ?? null;
+}
+
+export function findEntry(calendar: readonly CalendarEntry[], id: string): CalendarEntry | null {
+  return calendar.find(entry => entry.id === id) ?? null;
+}
+
+export function listEntryRecords(entry: CalendarEntry): Deadline[] {
+  const {custom, override, instalmentPlan, payments} = entry;
+  const records = [custom, override, instalmentPlan, ...payments.map(payment => payment.record)];
+  return records.filter(record => record !== null);
+}

@@ -1,2 +1,2 @@
 export type CalendarErrorCode =
-  'creditExceedsDebits' | 'deadlineAlreadyPaid' | 'instalmentsUnavailable';
+  'creditExceedsDebits' | 'deadlineAlreadyPaid' | 'finalAnswerRequired' | 'instalmentsUnavailable';

@@ -17,6 +17,10 @@ export interface F24Row {
   fields: F24Fields | null;
 }
 
+export function isCreditRow(row: F24Row): boolean {
+  return row.amount.amountCents < 0;
+}
+
 export function createF24Row(
   context: TaxContext,
   {estimates}: Schedule,

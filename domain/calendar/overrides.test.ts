@@ -1,3 +1,4 @@
+import {createCreditInput} from '../../test/factories/calendar';
 import {
   createPosition,
   createSecondYearInput,
@@ -48,4 +49,11 @@ test('keeps a deadline that was overridden to zero, so that the override can be 
     state: 'noAmount',
     topics: ['secondAcconto'],
   });
+});
+
+test('restores the estimate of a row whose amount is null', () => {
+  const overridden = createPosition(createCreditInput());
+  const entry = getEntry(overridden, '2027-06-30');
+
+  expect(buildOverride(overridden, entry, {'2026-incomeTax-saldo': null}).rows).toEqual([]);
 });

@@ -9,8 +9,10 @@ import {createDeadline} from './createDeadline';
 import type {Deadline} from './deadline';
 import {getOverrideId} from './entrySources';
 import {createF24Row, type F24Row} from './f24Rows';
-import type {RowAmounts} from './payments';
 import {getRowId, isReturnLevy, type RowKey} from './rowKey';
+
+/** Signed amounts by row id. Null restores a row's estimate, and an absent row is unchanged. */
+export type OverrideAmounts = Readonly<Record<string, number | null>>;
 
 /** A row that is estimated at zero is offered only where an accountant could find an amount. */
 function isOverridable(context: TaxContext, {key, amount, estimateCents}: TaxRow): boolean {
@@ -39,20 +41,23 @@ export function listOverridableRows(
 function mergeOverride(
   context: TaxContext,
   date: IsoDate,
-  rows: (RowKey & {amountCents: number})[],
+  rows: (RowKey & {amountCents: number | null})[],
 ): Deadline {
   const id = getOverrideId(date);
   const savedRows = context.deadlines.overrides.find(record => record.id === id)?.rows ?? [];
   const rowIds = rows.map(getRowId);
   const keptRows = savedRows.filter(row => !rowIds.includes(getRowId(row)));
-  return createDeadline(context, {id, kind: 'override', date, rows: [...keptRows, ...rows]});
+  const newRows = rows.flatMap(({amountCents, ...key}) =>
+    amountCents === null ? [] : [{...key, amountCents}],
+  );
+  return createDeadline(context, {id, kind: 'override', date, rows: [...keptRows, ...newRows]});
 }
 
 /** Replaces estimates with `amounts`. Deleting `entry.override` restores them. */
 export function buildOverride(
   position: TaxPosition,
   entry: CalendarEntry,
-  amounts: RowAmounts,
+  amounts: OverrideAmounts,
 ): Deadline {
   const rows = listOverridableRows(position, entry).flatMap(({id, key}) => {
     const amountCents = amounts[id];

@@ -30,6 +30,12 @@ function getPaidCents(row: F24Row, amounts: RowAmounts): number {
   return amounts[row.id] ?? row.amount.amountCents;
 }
 
+/** A credit stays available, and an estimate can still grow. */
+function canCloseRow({schedule}: TaxPosition, row: F24Row): boolean {
+  const isEstimate = schedule.rows.find(({id}) => id === row.id)?.isEstimate;
+  return row.amount.amountCents > 0 && !isEstimate;
+}
+
 /** Returns the figures that a payment form shows before it is saved. */
 export function previewPayment(
   position: TaxPosition,
@@ -37,11 +43,11 @@ export function previewPayment(
   amounts: RowAmounts = {},
 ) {
   const totalCents = sumCents(entry.rows, row => getPaidCents(row, amounts));
-  const debits = entry.rows.filter(row => row.amount.amountCents > 0);
+  const closableRows = entry.rows.filter(row => canCloseRow(position, row));
   return {
     totalCents,
     /** When positive, the user must say whether the payment is final. */
-    shortfallCents: sumCents(debits, row =>
+    shortfallCents: sumCents(closableRows, row =>
       Math.max(0, row.amount.amountCents - getPaidCents(row, amounts)),
     ),
     withdrawalCents: Math.max(0, Math.min(totalCents, position.setAside.balance.amountCents)),
@@ -59,19 +65,17 @@ function getPaymentId(entry: CalendarEntry): string {
 }
 
 function recordRow(
-  {schedule}: TaxPosition,
+  position: TaxPosition,
   row: F24Row,
   {amounts = {}, isFinal = true}: PaymentDetails,
 ): RecordedRow {
-  const scheduledRow = schedule.rows.find(({id}) => id === row.id);
+  const scheduledRow = position.schedule.rows.find(({id}) => id === row.id);
   const dueCents = row.amount.amountCents;
   const amountCents = getPaidCents(row, amounts);
-  // A credit stays available, and an estimate can still grow.
-  const canClose = dueCents > 0 && !scheduledRow?.isEstimate;
   return {
     ...row.key,
     amountCents,
-    isFinal: canClose && (isFinal || amountCents >= dueCents),
+    isFinal: canCloseRow(position, row) && (isFinal || amountCents >= dueCents),
     estimateCents: scheduledRow?.estimateCents ?? null,
   };
 }

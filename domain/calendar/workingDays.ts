@@ -28,7 +28,7 @@ export function getEasterMonday(year: number): IsoDate {
   return addDays(buildDate(year, 3, 23), fullMoonOffset + sundayOffset + correction);
 }
 
-function isWorkingDay(date: IsoDate): boolean {
+export function isWorkingDay(date: IsoDate): boolean {
   const weekday = toDayjs(date).day();
   const year = getYear(date);
   const monthDay = date.slice(5);

@@ -11,6 +11,10 @@ export const calendarErrors: ErrorTable<CalendarErrorCode> = {
     message: 'Per questa scadenza non resta nulla da pagare.',
     gloss: 'Nothing is left to pay for this deadline.',
   },
+  finalAnswerRequired: {
+    message: 'Indica se l’importo è definitivo o se pagherai il resto.',
+    gloss: 'Say whether this is the final amount or you will pay the rest later.',
+  },
   instalmentsUnavailable: {
     message: 'Non è possibile modificare le rate di questa scadenza.',
     gloss:

@@ -1,0 +1,59 @@
+import {createPosition, createSecondYearInput, payEntry} from '../../test/factories/tax';
+import {
+  getInitialMonth,
+  groupAllEntries,
+  groupSelectedEntries,
+  type EntryGroup,
+} from './entryGroups';
+
+const TODAY = '2027-10-15';
+
+const input = createSecondYearInput({today: TODAY});
+const {calendar} = createPosition(input);
+
+function summarizeGroups(groups: EntryGroup[]) {
+  return groups.map(({kind, entries}) => [kind, ...entries.map(entry => entry.id)]);
+}
+
+test('lists overdue deadlines first, then the coming ones by year', () => {
+  expect(summarizeGroups(groupAllEntries(calendar, TODAY))).toEqual([
+    ['overdue', '2027-06-30'],
+    ['upcoming', '2027-11-02', '2027-11-30'],
+    ['upcoming', '2028-10-31'],
+  ]);
+});
+
+test('lists a paid deadline last', () => {
+  const position = createPosition(payEntry(input, '2027-06-30'));
+
+  expect(summarizeGroups(groupAllEntries(position.calendar, TODAY)).pop()).toEqual([
+    'past',
+    '2027-06-30',
+  ]);
+});
+
+test('shows each day of a month that has a deadline, then the later deadlines', () => {
+  expect(
+    summarizeGroups(groupSelectedEntries(calendar, TODAY, {month: '2027-11', date: null})),
+  ).toEqual([
+    ['day', '2027-11-02'],
+    ['day', '2027-11-30'],
+    ['later', '2028-10-31'],
+  ]);
+});
+
+test('shows a selected day without deadlines as an empty group', () => {
+  const selection = {month: '2027-11', date: '2027-11-10'};
+
+  expect(summarizeGroups(groupSelectedEntries(calendar, TODAY, selection))).toEqual([
+    ['day'],
+    ['later', '2027-11-30', '2028-10-31'],
+  ]);
+});
+
+test.each([
+  ['the month of a deadline that is due soon', '2027-10-15', '2027-11'],
+  ['the current month when the next deadline is far off', '2027-01-08', '2027-01'],
+])('opens on %s', (_title, today, expectedMonth) => {
+  expect(getInitialMonth(createPosition({...input, today}).calendar, today)).toBe(expectedMonth);
+});
