@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import type {PrevisionaleWarning} from '../../../domain/tax/previsionale';
+import {useFormatters} from '../../hooks/useFormatters';
+import {AmountRow} from '../common/AmountRow';
+import {Button} from '../common/Button';
+import {Card} from '../common/Card';
+import {Column} from '../common/Stack';
+import {TermText} from '../common/TermText';
+import {Notice} from '../feedback/Notice';
+import {CardHeading} from './CardHeading';
+
+interface Props {
+  warning: PrevisionaleWarning;
+  onEnterAmounts: () => void;
+}
+
+export function PrevisionaleCard({warning, onEnterAmounts}: Props) {
+  const {t} = useTranslation();
+  const {formatAmount, formatPercent} = useFormatters();
+  const formatEuro = (amountCents: number) => formatAmount(amountCents, {precision: 'euro'});
+  return (
+    <Card>
+      <CardHeading icon="trending-down" title={t('calendar.previsionale.title')} />
+      <TermText variant="detail" color="secondary">
+        {t('calendar.previsionale.explanation', {
+          revenue: formatEuro(warning.projectedRevenueCents),
+          amount: formatEuro(warning.reducibleCents),
+        })}
+      </TermText>
+      <Column>
+        {warning.excesses.map(({levy, accontiCents, likelyCents, reducibleCents}) => (
+          <AmountRow
+            key={levy}
+            label={t(`calendar.levies.${levy}`)}
+            caption={t('calendar.previsionale.comparison', {
+              acconti: formatEuro(accontiCents),
+              likely: formatEuro(likelyCents),
+            })}
+            value={formatEuro(-reducibleCents)}
+          />
+        ))}
+      </Column>
+      <Notice
+        tone="warning"
+        message={t('calendar.previsionale.risk', {rate: formatPercent(warning.penaltyRate)})}
+      />
+      <Button
+        variant="secondary"
+        label={t('calendar.previsionale.action')}
+        onPress={onEnterAmounts}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,122 @@
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  getInitialMonth,
+  groupAllEntries,
+  groupSelectedEntries,
+  type MonthSelection,
+} from '../../../domain/calendar/entryGroups';
+import {getIsoMonth, type IsoDate} from '../../../domain/dates/isoDate';
+import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
+import {CalendarNotice} from '../../components/calendar/CalendarNotice';
+import {EntryGroupCard} from '../../components/calendar/EntryGroupCard';
+import type {DeadlineSync} from '../../components/calendar/EntryRefusals';
+import {MonthCard} from '../../components/calendar/MonthCard';
+import {ReminderRow} from '../../components/calendar/ReminderRow';
+import type {ButtonAction} from '../../components/common/Button';
+import {ListCard} from '../../components/common/Card';
+import {ListRow} from '../../components/common/ListRow';
+import {Column} from '../../components/common/Stack';
+import {RecordList} from '../../components/layout/RecordList';
+import {ListTabScreen} from '../../components/layout/TabScreen';
+import {useToday} from '../../contexts/TodayContext';
+import type {ReminderPermission} from '../../hooks/useDeadlineReminders';
+import type {PullToRefresh} from '../../hooks/usePullToRefresh';
+import {SIZE} from '../../styles/metrics';
+
+interface Props {
+  sectionTabs: ReactNode;
+  position: TaxPosition;
+  sync: DeadlineSync;
+  refresh: PullToRefresh;
+  reminderPermission: ReminderPermission;
+  onOpenEntry: (entryId: string) => void;
+  onAddDeadline: (date?: IsoDate) => void;
+  onAddIncome: () => void;
+}
+
+export function CalendarScreen({
+  sectionTabs,
+  position,
+  sync,
+  refresh,
+  reminderPermission,
+  onOpenEntry,
+  onAddDeadline,
+  onAddIncome,
+}: Props) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {calendar} = position;
+  const [isList, setIsList] = useState(false);
+  const [selection, setSelection] = useState<MonthSelection>(() => ({
+    month: getInitialMonth(calendar, today),
+    date: null,
+  }));
+
+  const firstGroupAction: ButtonAction = isList
+    ? {icon: 'calendar', label: t('calendar.showMonth'), onPress: () => setIsList(false)}
+    : {
+        label: t('calendar.showToday'),
+        onPress: () => setSelection({month: getIsoMonth(today), date: today}),
+      };
+
+  const header = (
+    <Column gap={SIZE.cardGap} style={styles.header}>
+      <CalendarNotice position={position} onOpenEntry={onOpenEntry} onAddIncome={onAddIncome} />
+      {!isList && (
+        <MonthCard
+          calendar={calendar}
+          selection={selection}
+          onSelect={setSelection}
+          onShowList={() => setIsList(true)}
+        />
+      )}
+    </Column>
+  );
+
+  const footer = (
+    <Column style={styles.footer}>
+      <ListCard>
+        <ListRow
+          icon="plus"
+          title={t('calendar.custom.add')}
+          subtitle={t('calendar.custom.addHint')}
+          onPress={() => onAddDeadline()}
+        />
+        <ReminderRow {...reminderPermission} />
+      </ListCard>
+    </Column>
+  );
+
+  return (
+    <ListTabScreen header={sectionTabs}>
+      <RecordList
+        {...refresh}
+        data={
+          isList
+            ? groupAllEntries(calendar, today)
+            : groupSelectedEntries(calendar, today, selection)
+        }
+        keyExtractor={({kind, period}) => `${kind}-${period}`}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        renderItem={({item, index}) => (
+          <EntryGroupCard
+            group={item}
+            sync={sync}
+            action={index === 0 ? firstGroupAction : undefined}
+            onOpenEntry={onOpenEntry}
+            onAddDeadline={onAddDeadline}
+          />
+        )}
+      />
+    </ListTabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {paddingBottom: 8},
+  footer: {paddingTop: SIZE.gutter},
+});
