@@ -15,6 +15,9 @@ export function createMemoryMediaStore(): MediaStore {
     async read(reference) {
       return fileByPath.get(getPath(reference)) ?? null;
     },
+    async getByteCount(reference) {
+      return fileByPath.get(getPath(reference))?.bytes.length ?? null;
+    },
     async getUrl(reference) {
       const path = getPath(reference);
       const mediaUrl = {url: `memory:${path}`, expiresAt: '2100-01-01T00:00:00.000Z'};

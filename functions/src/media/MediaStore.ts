@@ -21,6 +21,8 @@ export interface MediaStore {
   put(reference: MediaReference, file: MediaFile): Promise<void>;
   /** Returns null for a missing file. */
   read(reference: MediaReference): Promise<MediaFile | null>;
+  /** Returns the size without reading the content, or null for a missing file. */
+  getByteCount(reference: MediaReference): Promise<number | null>;
   /** Returns a short-lived URL that needs no session, or null for a missing file. */
   getUrl(reference: MediaReference): Promise<MediaUrl | null>;
   /** Does nothing for a missing file. */

@@ -29,6 +29,12 @@ it('keeps the first content when a key is stored again', async () => {
   expect(await mediaStore.read(reference)).toEqual(buildPdfFile('first'));
 });
 
+it('reports the size of a file', async () => {
+  const reference = await storeFile({contentType: 'application/pdf', bytes: Buffer.alloc(1234)});
+
+  expect(await mediaStore.getByteCount(reference)).toBe(1234);
+});
+
 it('signs a URL that expires after 15 minutes', async () => {
   expect(await mediaStore.getUrl(await storeFile())).toEqual({
     url: expect.stringContaining('https://example.com/serveMedia?'),

@@ -10,14 +10,15 @@ const CHUNK_BYTE_COUNT = 900_000;
 
 const manifestSchema = z.object({
   contentType: z.enum(MEDIA_TYPES),
-  chunkCount: z.int(),
+  byteCount: z.int(),
   sha256: z.string(),
 });
 
 type Manifest = z.output<typeof manifestSchema>;
 
 /** Chunk ids contain the digest, so that concurrent uploads to one key cannot mix their content. */
-function listChunkDocuments(manifestDocument: DocumentReference, {chunkCount, sha256}: Manifest) {
+function listChunkDocuments(manifestDocument: DocumentReference, {byteCount, sha256}: Manifest) {
+  const chunkCount = Math.ceil(byteCount / CHUNK_BYTE_COUNT);
   return Array.from({length: chunkCount}, (_, index) =>
     manifestDocument.collection('chunks').doc(`${sha256}-${index}`),
   );
@@ -32,19 +33,20 @@ export function createFirestoreMediaStore(
     return firestore.doc(`users/${userId}/media/${key}`);
   }
 
-  async function hasFile(reference: MediaReference): Promise<boolean> {
-    return (await getManifestDocument(reference).get()).exists;
+  async function findManifest(reference: MediaReference): Promise<Manifest | null> {
+    const snapshot = await getManifestDocument(reference).get();
+    return snapshot.exists ? manifestSchema.parse(snapshot.data()) : null;
   }
 
   return {
     async put(reference, {contentType, bytes}) {
-      if (await hasFile(reference)) {
+      if (await findManifest(reference)) {
         return;
       }
       const manifestDocument = getManifestDocument(reference);
       const manifest: Manifest = {
         contentType,
-        chunkCount: Math.ceil(bytes.length / CHUNK_BYTE_COUNT),
+        byteCount: bytes.length,
         sha256: createHash('sha256').update(bytes).digest('hex'),
       };
       for (const [index, chunk] of listChunkDocuments(manifestDocument, manifest).entries()) {
@@ -56,12 +58,12 @@ export function createFirestoreMediaStore(
     },
 
     async read(reference) {
-      const snapshot = await getManifestDocument(reference).get();
-      if (!snapshot.exists) {
+      const manifest = await findManifest(reference);
+      if (!manifest) {
         return null;
       }
-      const manifest = manifestSchema.parse(snapshot.data());
-      const chunks = await firestore.getAll(...listChunkDocuments(snapshot.ref, manifest));
+      const chunkDocuments = listChunkDocuments(getManifestDocument(reference), manifest);
+      const chunks = await firestore.getAll(...chunkDocuments);
       const isBeingRemoved = chunks.some(chunk => !chunk.exists);
       if (isBeingRemoved) {
         return null;
@@ -70,8 +72,12 @@ export function createFirestoreMediaStore(
       return {contentType: manifest.contentType, bytes};
     },
 
+    async getByteCount(reference) {
+      return (await findManifest(reference))?.byteCount ?? null;
+    },
+
     async getUrl(reference) {
-      return (await hasFile(reference)) ? urlSigner.signUrl(reference) : null;
+      return (await findManifest(reference)) ? urlSigner.signUrl(reference) : null;
     },
 
     async remove(reference) {
