@@ -1,8 +1,8 @@
 import {v4 as generateUuid} from 'uuid';
-import {PREMIUM_PRODUCT_IDS, type ProductId} from '../domain/billing/products';
+import {PREMIUM_PRODUCT_IDS, type ProductId, type StoreProduct} from '../domain/billing/products';
 import type {Purchase} from '../domain/billing/subscription';
 import {AppError} from '../domain/errors/AppError';
-import type {Purchases, StoreProduct} from '../src/services/device/Purchases';
+import type {Purchases} from '../src/services/device/Purchases';
 
 /** Both `localStorage` and `AsyncStorage` satisfy it. */
 export interface KeyValueStorage {
@@ -19,7 +19,12 @@ export interface KeyValueStorage {
 export const NEXT_OUTCOME_KEY = 'dev.purchases.nextOutcome';
 export const PENDING_DURATION_MS = 10_000;
 
-const HISTORY_KEY = 'dev.purchases.history';
+/** While it is `unavailable`, listing the products fails. While it is `loading`, it never ends. */
+export const PRODUCTS_STATE_KEY = 'dev.purchases.productsState';
+
+/** Holds the purchases of the store account as a JSON array. */
+export const HISTORY_KEY = 'dev.purchases.history';
+const UNFINISHED_KEY = 'dev.purchases.unfinished';
 
 const PRODUCTS: StoreProduct[] = [
   {productId: PREMIUM_PRODUCT_IDS.monthly, localizedPrice: '€6.99', priceCents: 699},
@@ -29,24 +34,38 @@ const PRODUCTS: StoreProduct[] = [
 export function createFakePurchaseStore(storage: KeyValueStorage): Purchases {
   const listeners = new Set<(purchase: Purchase) => void>();
 
-  async function readHistory(): Promise<Purchase[]> {
-    return JSON.parse((await storage.getItem(HISTORY_KEY)) ?? '[]');
+  async function readPurchases(key: string): Promise<Purchase[]> {
+    return JSON.parse((await storage.getItem(key)) ?? '[]');
   }
 
   async function recordPurchase(productId: ProductId, tokenState: string): Promise<Purchase> {
     const purchaseToken = `dev-${tokenState}-${generateUuid()}`;
     const purchase: Purchase = {store: 'googlePlay', productId, purchaseToken};
-    await storage.setItem(HISTORY_KEY, JSON.stringify([...(await readHistory()), purchase]));
+    for (const key of [HISTORY_KEY, UNFINISHED_KEY]) {
+      await storage.setItem(key, JSON.stringify([...(await readPurchases(key)), purchase]));
+    }
     return purchase;
   }
 
-  async function completePendingPurchase(productId: ProductId): Promise<void> {
-    const purchase = await recordPurchase(productId, 'active');
+  function notifyListeners(purchase: Purchase): void {
     listeners.forEach(listener => listener(purchase));
   }
 
+  async function completePendingPurchase(productId: ProductId): Promise<void> {
+    notifyListeners(await recordPurchase(productId, 'active'));
+  }
+
   return {
-    listProducts: async () => PRODUCTS,
+    async listProducts() {
+      switch (await storage.getItem(PRODUCTS_STATE_KEY)) {
+        case 'unavailable':
+          throw new AppError('storeUnavailable', `${PRODUCTS_STATE_KEY} is "unavailable"`);
+        case 'loading':
+          return new Promise(() => {});
+        default:
+          return PRODUCTS;
+      }
+    },
 
     async purchaseProduct(productId) {
       const outcome = (await storage.getItem(NEXT_OUTCOME_KEY)) ?? 'active';
@@ -69,8 +88,20 @@ export function createFakePurchaseStore(storage: KeyValueStorage): Purchases {
       return () => listeners.delete(listener);
     },
 
-    restorePurchases: readHistory,
-    finishPurchase: async () => {},
+    async replayUnfinishedPurchases() {
+      (await readPurchases(UNFINISHED_KEY)).forEach(notifyListeners);
+    },
+
+    restorePurchases: () => readPurchases(HISTORY_KEY),
+
+    async finishPurchase({purchaseToken}) {
+      const remainingPurchases = (await readPurchases(UNFINISHED_KEY)).filter(
+        purchase => purchase.purchaseToken !== purchaseToken,
+      );
+      await storage.setItem(UNFINISHED_KEY, JSON.stringify(remainingPurchases));
+    },
+
     openSubscriptionManagement: async () => console.info('Subscription management requested'),
+    openTermsOfUse: async () => console.info('Terms of use requested'),
   };
 }

@@ -7,3 +7,15 @@ export const PREMIUM_PRODUCT_IDS = {
 export type BillingPeriod = keyof typeof PREMIUM_PRODUCT_IDS;
 
 export type ProductId = (typeof PREMIUM_PRODUCT_IDS)[BillingPeriod];
+
+export interface StoreProduct {
+  productId: ProductId;
+  /** Formatted by the store in the buyer's currency, such as `6,99 €`. */
+  localizedPrice: string;
+  /** Hundredths of the buyer's currency, for comparing products. */
+  priceCents: number;
+}
+
+export function getBillingPeriod(productId: ProductId): BillingPeriod {
+  return productId === PREMIUM_PRODUCT_IDS.yearly ? 'yearly' : 'monthly';
+}

@@ -4,6 +4,8 @@ import {PREMIUM_PRODUCT_IDS} from './products';
 
 const storeSchema = z.enum(['appStore', 'googlePlay']);
 
+export type StoreName = z.output<typeof storeSchema>;
+
 export const productIdSchema = z.enum(PREMIUM_PRODUCT_IDS);
 
 /** The proof of purchase that the phone receives. On iOS, `purchaseToken` is a JWS. */

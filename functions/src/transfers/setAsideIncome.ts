@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 import {getTransferLimitCents} from '../../../domain/billing/transferLimit';
+import {isNewIncome} from '../../../domain/billing/transferRule';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
 import {splitIncome} from '../../../domain/tax/splitIncome';
 import type {Transaction} from '../../../domain/transactions/transaction';
@@ -8,11 +9,6 @@ import {requireTransferSettings} from './requireTransferSettings';
 import {reserveTransfer} from './reserveTransfer';
 import {submitTransfer} from './submitTransfer';
 import type {TransferDependencies} from './TransferGateway';
-
-/** An imported income is history, and a negative one is a refund. */
-function isNewIncome({type, amountCents, importId, deletedAt}: Transaction): boolean {
-  return type === 'income' && amountCents > 0 && importId === null && deletedAt === null;
-}
 
 /** A replayed event derives the same id. The hash keeps it within the length limit of an id. */
 function getTransferId(income: Transaction): string {

@@ -1,3 +1,173 @@
 import type {billing as english} from '../en/billing';
 
-export const billing: typeof english = {};
+export const billing: typeof english = {
+  plan: {
+    name: 'Daparte Premium',
+    withoutSubscription: {free: 'Stai usando il piano Free', premium: 'Il tuo piano è attivo'},
+    summaries: {
+      active: 'Rinnovo: {{date}}',
+      ending: 'Ultimo giorno: {{date}}',
+      gracePeriod: 'Da pagare entro: {{date}}',
+      onHold: 'Sospeso: {{date}}',
+      expired: 'Scaduto: {{date}}',
+    },
+    notices: {
+      ending: {
+        title: 'Il rinnovo è disattivato',
+        message: 'Passerai al piano Free e terrai tutti i tuoi dati.',
+        action: 'Riattiva il rinnovo',
+      },
+      gracePeriod: {
+        title: 'Il rinnovo non è stato pagato',
+        message: 'Premium resta attivo mentre lo store ritenta il pagamento.',
+        action: 'Aggiorna il pagamento',
+      },
+      onHold: {
+        title: 'Premium è sospeso',
+        message: 'Torna attivo appena lo store riesce a rinnovarlo. I tuoi dati sono tutti qui.',
+        action: 'Controlla nello store',
+      },
+      expired: {
+        title: 'Sei di nuovo sul piano Free',
+        message: 'Puoi ancora consultare ed esportare tutto, fatture comprese.',
+      },
+    },
+    periods: {yearly: 'Annuale', monthly: 'Mensile'},
+    stores: {appStore: 'App Store', googlePlay: 'Google Play'},
+    manage: 'Gestisci abbonamento',
+  },
+  features: {
+    invoicing: {title: 'Fatture elettroniche', description: 'Invia allo SdI e segui ogni stato'},
+    automaticSetAside: {
+      title: 'Da parte in automatico',
+      description: 'La quota tasse di ogni incasso',
+    },
+    accountantSharing: {
+      title: 'Invio al commercialista',
+      description: 'Un link con tutti i documenti',
+    },
+  },
+  checkout: {
+    offers: 'Durata dell’abbonamento',
+    loadingPrices: 'Caricamento dei prezzi',
+    priceUnits: {yearly: 'all’anno', monthly: 'al mese'},
+    upgrade: 'Passa a Premium',
+    resubscribe: 'Torna a Premium',
+    purchasing: 'In attesa dello store',
+    verifying: 'Attivazione in corso',
+    restore: 'Ripristina gli acquisti',
+    switchAccount: 'Usa un altro account',
+    welcome: 'Ora hai Premium',
+    offline: {title: 'Sei offline', message: 'Collegati per abbonarti o ripristinare un acquisto.'},
+    results: {
+      activated: {title: 'Premium è attivo', message: 'Tutte le funzioni sono pronte.'},
+      cancelled: {title: 'Acquisto annullato', message: 'Non ti è stato addebitato nulla.'},
+      pending: {
+        title: 'In attesa del pagamento',
+        message:
+          'Premium si attiva da solo quando lo store lo conferma. Non serve ripetere l’acquisto.',
+      },
+      unverified: {
+        title: 'Il tuo acquisto è al sicuro',
+        message:
+          'Riproviamo a confermarlo, anche se riapri l’app più tardi. Non pagherai due volte.',
+      },
+      nothingToRestore: {
+        title: 'Niente da ripristinare',
+        message: 'L’account dello store su questo telefono non ha abbonamenti Daparte attivi.',
+      },
+    },
+  },
+  terms: {
+    renewal:
+      'Premium è addebitato sul tuo account dello store e si rinnova in automatico per la stessa durata, salvo disdetta nello store almeno 24 ore prima della scadenza.',
+    termsOfUse: 'Termini d’uso',
+    privacy: 'Privacy',
+  },
+  billingSwitch: {
+    label: 'Addebiti',
+    hint: 'Consente i bonifici automatici',
+    offlineHint: 'Collegati per modificare',
+  },
+  automatic: {
+    title: 'Da parte in automatico',
+    billingOff: {
+      title: 'Gli addebiti sono disattivati',
+      message:
+        'Attivali perché Daparte possa preparare i bonifici verso i tuoi risparmi. Non costa nulla in più.',
+      action: 'Attiva gli addebiti',
+    },
+    setup: {
+      title: 'Le tasse, subito da parte',
+      action: 'Aggiungi il conto',
+      steps: {
+        income: {title: 'Registri un incasso', description: 'Daparte calcola la quota tasse'},
+        transfer: {title: 'Il bonifico è pronto', description: 'Copia i dati nell’app della banca'},
+        confirm: {title: 'Lo confermi', description: 'Solo allora risulta da parte'},
+      },
+    },
+    limit: 'Ancora da trasferire',
+    limitCaptions: {
+      open: 'per raggiungere l’obiettivo stimato',
+      pending: 'oltre a {{amount}} ancora da confermare',
+      covered: 'Per ora niente da mettere da parte',
+    },
+    rule: 'Da parte a ogni incasso',
+    ruleHint: 'Prepara il bonifico della quota tasse, mai oltre il tuo obiettivo.',
+    ruleExample: 'Oggi sono circa {{share}} ogni {{income}}, più l’eventuale IVA.',
+    openTransfers: 'Da completare',
+    recentTransfers: 'Ultimi bonifici',
+    transferNow: 'Trasferisci ora',
+  },
+  savingsAccount: {
+    title: 'Conto di risparmio',
+    iban: 'IBAN',
+    ibanHint: 'Un conto intestato a te, nell’area SEPA.',
+    holder: 'Intestatario',
+    holderHint: 'Esattamente come lo scrive la tua banca.',
+    notice: 'Daparte non ha accesso alla tua banca. Usa questi dati solo per preparare i bonifici.',
+  },
+  start: {
+    amount: 'Importo',
+    limit: 'Fino a {{amount}}, per raggiungere l’obiettivo',
+    notice: 'Al passo successivo trovi i dati da copiare nell’app della banca.',
+    offline: 'Collegati per preparare un bonifico.',
+    action: 'Prepara il bonifico',
+  },
+  transfer: {
+    title: 'Bonifico ai risparmi',
+    statuses: {pending: 'Da confermare', done: 'Messo da parte', failed: 'Non inviato'},
+    dates: {pending: 'Preparato {{date}}', done: 'Completato {{date}}', failed: 'Tentato {{date}}'},
+    toasts: {
+      pending: 'Bonifico di {{amount}} per le tasse pronto da inviare',
+      done: '{{amount}} messi da parte per le tasse',
+      failed: 'Un bonifico di {{amount}} è da controllare',
+    },
+    view: 'Apri',
+    pending: {
+      title: 'Invialo dall’app della banca',
+      message: 'Daparte non ha spostato questi soldi. Copia i dati, invia, poi conferma qui.',
+    },
+    done: 'Questo importo conta per il tuo obiettivo.',
+    failed: 'Nessuna somma è stata spostata: quanto hai da parte non cambia.',
+    previousAccount: 'Questo bonifico è stato preparato per il tuo conto di risparmio precedente.',
+    offline: 'Collegati per aggiornare il bonifico.',
+    recipient: 'Beneficiario',
+    reference: 'Causale',
+    income: 'Da un incasso di {{amount}}',
+    confirm: {
+      action: 'L’ho inviato',
+      title: 'Hai inviato {{amount}}?',
+      message: 'Conferma quando la banca mostra il bonifico. Da quel momento risulta da parte.',
+      accept: 'Sì, l’ho inviato',
+      dismiss: 'Non ancora',
+    },
+    cancel: {
+      action: 'Annulla il bonifico',
+      title: 'Annullare il bonifico?',
+      message: 'Lo togli da Daparte. Un bonifico già disposto in banca non viene fermato.',
+      dismiss: 'Tienilo',
+    },
+    cancelled: {title: 'Bonifico annullato', message: 'Non conta per il tuo obiettivo.'},
+  },
+};

@@ -1,13 +1,5 @@
-import type {ProductId} from '../../../domain/billing/products';
-import type {Purchase} from '../../../domain/billing/subscription';
-
-export interface StoreProduct {
-  productId: ProductId;
-  /** Formatted by the store in the buyer's currency, such as `6,99 €`. */
-  localizedPrice: string;
-  /** Hundredths of the buyer's currency, for comparing products. */
-  priceCents: number;
-}
+import type {ProductId, StoreProduct} from '../../../domain/billing/products';
+import type {Purchase, StoreName} from '../../../domain/billing/subscription';
 
 /** A `pending` purchase awaits approval or payment, and arrives through `subscribeToPurchases`. */
 export type PurchaseResult =
@@ -16,14 +8,15 @@ export type PurchaseResult =
 export interface Purchases {
   listProducts(): Promise<StoreProduct[]>;
   purchaseProduct(productId: ProductId): Promise<PurchaseResult>;
-  /**
-   * Reports the purchases that `purchaseProduct` did not return: those completed later or outside
-   * the app, and those left unfinished by an earlier run. Returns the unsubscribe function.
-   */
+  /** Reports the purchases completed later or outside the app. Returns the unsubscribe function. */
   subscribeToPurchases(listener: (purchase: Purchase) => void): () => void;
+  /** Reports to the subscribers the paid purchases that were left unfinished, by any run. */
+  replayUnfinishedPurchases(): Promise<void>;
   /** Resolves with the active subscriptions of the store account. */
   restorePurchases(): Promise<Purchase[]>;
   /** Call it once the server has verified `purchase`. Google Play refunds unfinished purchases. */
   finishPurchase(purchase: Purchase): Promise<void>;
-  openSubscriptionManagement(): Promise<void>;
+  /** `store` sold the subscription. It may belong to the other platform. */
+  openSubscriptionManagement(store: StoreName): Promise<void>;
+  openTermsOfUse(): Promise<void>;
 }

@@ -1,4 +1,3 @@
-import {setImmediate as flushPromises} from 'node:timers/promises';
 import type {Purchase} from '../../../../domain/billing/subscription';
 import {buildNativeProduct, buildNativePurchase} from '../../../../test/factories/device';
 import {mockHybridObjects} from '../../../../test/jest/nativeModuleMocks';
@@ -36,7 +35,7 @@ function mockErrorEvent(code: string): void {
 async function subscribeListener(purchases = createPhonePurchases()) {
   const listener = jest.fn();
   purchases.subscribeToPurchases(listener);
-  await flushPromises();
+  await purchases.replayUnfinishedPurchases();
   return listener;
 }
 

@@ -15,8 +15,15 @@ import {
 
 type StoreEvent = {purchase: iap.Purchase} | {error: {code?: iap.ErrorCode; message: string}};
 
-const APP_STORE_MANAGEMENT_URL = 'https://apps.apple.com/account/subscriptions';
-const GOOGLE_PLAY_MANAGEMENT_URL = 'https://play.google.com/store/account/subscriptions';
+const MANAGEMENT_URLS = {
+  appStore: 'https://apps.apple.com/account/subscriptions',
+  googlePlay: 'https://play.google.com/store/account/subscriptions',
+};
+
+const TERMS_URLS = {
+  appStore: 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
+  googlePlay: 'https://play.google.com/about/play-terms/',
+};
 
 function isPaid(purchase: iap.Purchase): boolean {
   return purchase.purchaseState === 'purchased';
@@ -110,14 +117,15 @@ export function createPhonePurchases(): Purchases {
 
     subscribeToPurchases(listener) {
       listeners.add(listener);
-      // StoreKit replays unfinished transactions on connection; Google Play must be queried.
-      runConnected(() => iap.getAvailablePurchases()).then(
-        purchases => purchases.filter(isUnacknowledged).forEach(notifyListeners),
-        error => console.info(`Unfinished purchases were not read: ${String(error)}`),
-      );
       return () => {
         listeners.delete(listener);
       };
+    },
+
+    async replayUnfinishedPurchases() {
+      // StoreKit replays unfinished transactions on connection; Google Play must be queried.
+      const purchases = await runConnected(() => iap.getAvailablePurchases());
+      purchases.filter(isUnacknowledged).forEach(notifyListeners);
     },
 
     restorePurchases: () =>
@@ -139,9 +147,9 @@ export function createPhonePurchases(): Purchases {
       await runConnected(() => iap.finishTransaction({purchase, isConsumable: false}));
     },
 
-    openSubscriptionManagement: () =>
-      phoneLinks.openUrl(
-        Platform.OS === 'ios' ? APP_STORE_MANAGEMENT_URL : GOOGLE_PLAY_MANAGEMENT_URL,
-      ),
+    openSubscriptionManagement: store => phoneLinks.openUrl(MANAGEMENT_URLS[store]),
+
+    openTermsOfUse: () =>
+      phoneLinks.openUrl(Platform.OS === 'ios' ? TERMS_URLS.appStore : TERMS_URLS.googlePlay),
   };
 }

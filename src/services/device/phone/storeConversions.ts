@@ -4,13 +4,14 @@ import {
   type Purchase as LibraryPurchase,
   type RequestPurchaseProps,
 } from 'react-native-iap';
+import type {StoreProduct} from '../../../../domain/billing/products';
 import {
   productIdSchema,
   type Purchase,
   purchaseSchema,
 } from '../../../../domain/billing/subscription';
 import {AppError} from '../../../../domain/errors/AppError';
-import type {PurchaseResult, StoreProduct} from '../Purchases';
+import type {PurchaseResult} from '../Purchases';
 
 export function toStoreProduct({id, displayPrice, price}: ProductOrSubscription): StoreProduct {
   return {

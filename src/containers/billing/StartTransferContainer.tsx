@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import {startTransferContract} from '../../../domain/billing/contracts';
+import {getTransferLimitCents} from '../../../domain/billing/transferLimit';
+import {useRepository} from '../../contexts/SessionContext';
+import {useIsOnline, useSingleton} from '../../hooks/useRecords';
+import {useTaxPosition} from '../../hooks/useTaxPosition';
+import type {RootScreenProps} from '../../navigation/types';
+import {StartTransferScreen} from '../../screens/billing/StartTransferScreen';
+import {createId} from '../../utils/createId';
+
+export function StartTransferContainer({navigation}: RootScreenProps<'StartTransfer'>) {
+  const repository = useRepository();
+  const settings = useSingleton('transferSettings');
+  const position = useTaxPosition();
+  const isOnline = useIsOnline();
+  // Every attempt uses one id, so that a retry after a lost response creates no second transfer.
+  const [setAsideId] = useState(createId);
+
+  async function startTransfer(amountCents: number) {
+    await repository.callFunction(startTransferContract, {setAsideId, amountCents});
+    if (navigation.isFocused()) {
+      navigation.replace('AutomaticTransfer', {setAsideId});
+    }
+  }
+
+  return (
+    <StartTransferScreen
+      limitCents={getTransferLimitCents(position.setAside)}
+      savingsIban={settings?.savingsIban}
+      isOnline={isOnline}
+      onSubmit={startTransfer}
+      onEditAccount={() => navigation.navigate('SavingsAccount')}
+      onBack={navigation.goBack}
+    />
+  );
+}

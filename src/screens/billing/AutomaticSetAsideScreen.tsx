@@ -1,0 +1,77 @@
+import {useTranslation} from 'react-i18next';
+import type {TransferGroups} from '../../../domain/billing/groupTransfers';
+import type {TransferSettings} from '../../../domain/billing/transferSettings';
+import type {RecordSyncState} from '../../../domain/records/RecordSyncState';
+import {RuleCard} from '../../components/billing/RuleCard';
+import {SavingsAccountCard} from '../../components/billing/SavingsAccountCard';
+import {TransferLimitSummary} from '../../components/billing/TransferLimitSummary';
+import {TransferList} from '../../components/billing/TransferList';
+import {Button} from '../../components/common/Button';
+import {RefusalMessage, WaitingLabel} from '../../components/feedback/SyncStatus';
+import {StackScreen} from '../../components/layout/StackScreen';
+import type {PullToRefresh} from '../../hooks/usePullToRefresh';
+import type {RefusalActions} from '../../hooks/useRefusalActions';
+
+interface Props {
+  settings: TransferSettings;
+  syncState: RecordSyncState | undefined;
+  refusalActions: RefusalActions;
+  limitCents: number;
+  pendingCents: number;
+  exampleShareCents: number;
+  transfers: TransferGroups;
+  refresh: PullToRefresh;
+  onChangeRule: (isRuleEnabled: boolean) => void;
+  onEditAccount: () => void;
+  onStartTransfer: () => void;
+  onOpenTransfer: (setAsideId: string) => void;
+  onBack: () => void;
+}
+
+export function AutomaticSetAsideScreen({
+  settings,
+  syncState,
+  refusalActions,
+  limitCents,
+  pendingCents,
+  exampleShareCents,
+  transfers,
+  refresh,
+  ...actions
+}: Props) {
+  const {t} = useTranslation();
+  const footer = limitCents > 0 && (
+    <Button
+      icon="arrow-up-right"
+      label={t('billing.automatic.transferNow')}
+      onPress={actions.onStartTransfer}
+    />
+  );
+  return (
+    <StackScreen
+      title={t('billing.automatic.title')}
+      refresh={refresh}
+      footer={footer}
+      onBack={actions.onBack}>
+      <TransferLimitSummary limitCents={limitCents} pendingCents={pendingCents} />
+      <RuleCard
+        isEnabled={settings.isRuleEnabled}
+        exampleShareCents={exampleShareCents}
+        onChange={actions.onChangeRule}
+      />
+      <SavingsAccountCard iban={settings.savingsIban} onEdit={actions.onEditAccount} />
+      {syncState?.status === 'waiting' && <WaitingLabel />}
+      <RefusalMessage recordId={settings.id} syncState={syncState} actions={refusalActions} />
+      <TransferList
+        title={t('billing.automatic.openTransfers')}
+        transfers={transfers.open}
+        onOpen={actions.onOpenTransfer}
+      />
+      <TransferList
+        title={t('billing.automatic.recentTransfers')}
+        transfers={transfers.recent}
+        onOpen={actions.onOpenTransfer}
+      />
+    </StackScreen>
+  );
+}
