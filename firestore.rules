@@ -144,6 +144,25 @@ service cloud.firestore {
           && isValidAccount(request.resource.data);
       }
 
+      match /accountantRequests/{recordId} {
+        function isValidRequest(data) {
+          return isText(data.title, 80) && data.title != ''
+            && isDate(data.periodFrom)
+            && isDate(data.periodTo)
+            && isText(data.recipientEmail, 254) && data.recipientEmail != ''
+            && isList(data.neededKinds, 1, 4)
+            && data.neededKinds.hasOnly(['invoice', 'receipt', 'transaction', 'payment'])
+            && isList(data.excludedDocumentIds, 0, 5000)
+            && isTimestamp(data.createdAt)
+            && isOptionalTimestamp(data.closedAt);
+        }
+
+        allow create, update: if isOwnerWrite(recordId, [
+          'title', 'periodFrom', 'periodTo', 'recipientEmail', 'neededKinds',
+          'excludedDocumentIds', 'createdAt', 'closedAt'
+        ]) && isValidRequest(request.resource.data);
+      }
+
       match /clients/{recordId} {
         allow create, update: if isOwnerWrite(recordId, getClientDetailKeys())
           && isValidClient(request.resource.data);
@@ -257,6 +276,18 @@ service cloud.firestore {
         allow create, update: if isOwnerWrite(recordId, [
           'kind', 'date', 'amountCents', 'note', 'deadlineId'
         ]) && isManual() && isValidSetAside(request.resource.data);
+      }
+
+      match /taxPractice/main {
+        function isValidTaxPractice(data) {
+          return isText(data.name, 80) && data.name != ''
+            && isText(data.email, 254) && data.email != ''
+            && data.isEnabled is bool
+            && isDate(data.enabledDate);
+        }
+
+        allow create, update: if isOwnerWrite('main', ['name', 'email', 'isEnabled', 'enabledDate'])
+          && isValidTaxPractice(request.resource.data);
       }
 
       match /taxProfile/main {

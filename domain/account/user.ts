@@ -15,6 +15,11 @@ export const userRecord = defineRecord(
     /** Null until the first purchase. It stays after expiry, with the status `expired`. */
     subscription: subscriptionSchema.nullable().default(null),
     billingEnabled: z.boolean().default(false),
+    /** The latest export that the user saved. `invoiceCount` is its number of sent invoices. */
+    lastExport: z
+      .object({createdAt: timestampSchema, invoiceCount: z.int()})
+      .nullable()
+      .default(null),
     deletionRequestedAt: timestampSchema.nullable().default(null),
   },
 );

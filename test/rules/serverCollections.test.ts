@@ -4,10 +4,14 @@ import {setUpRules} from './setUpRules';
 const {dependencies, connectAsUser, connectSignedOut} = setUpRules();
 
 const SERVER_COLLECTION_PATHS = [
+  'deletions',
+  'exports',
   'invoiceGateway',
   'purchases',
+  'retainedInvoices',
   'revocations',
   'shares',
+  'shares/owner/contentChunks',
   'signInCodes',
   'signInRateLimits',
   'users',

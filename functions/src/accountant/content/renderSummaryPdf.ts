@@ -1,0 +1,54 @@
+import {buffer} from 'node:stream/consumers';
+import {DOCUMENT_COLORS} from '../../../../domain/invoices/document/colors';
+import {formatAmount} from '../../../../domain/money/formatAmount';
+import {
+  CONTENT_WIDTH,
+  drawRow,
+  drawRule,
+  ensureSpace,
+  MARGINS,
+  registerFonts,
+  type Paragraph,
+  type Pdf,
+} from '../../invoices/pdf/pdfLayout';
+import type {Sender, SummarySection, TaxSummary} from './ShareContent';
+
+const TITLE = 'Posizione fiscale';
+const FULL_WIDTH = {x: 0, width: CONTENT_WIDTH};
+const ROW_HEIGHT = 26;
+
+function drawParagraphs(pdf: Pdf, paragraphs: Paragraph[]): void {
+  drawRow(pdf, [{...FULL_WIDTH, paragraphs}]);
+}
+
+function drawSection(pdf: Pdf, {heading, caption, rows}: SummarySection): void {
+  ensureSpace(pdf, (rows.length + 3) * ROW_HEIGHT);
+  drawParagraphs(pdf, [
+    {text: heading, style: 'heading', marginTop: 28},
+    {text: caption, style: 'detail'},
+  ]);
+  for (const {label, amountCents, isTotal} of rows) {
+    const style = isTotal ? 'payableLabel' : 'body';
+    drawRule(pdf, 7);
+    drawRow(pdf, [
+      {...FULL_WIDTH, paragraphs: [{text: label, style}]},
+      {...FULL_WIDTH, align: 'right', paragraphs: [{text: formatAmount(amountCents, 'it'), style}]},
+    ]);
+  }
+}
+
+export async function renderSummaryPdf(sender: Sender, summary: TaxSummary): Promise<Buffer> {
+  const {default: PDFDocument} = await import('pdfkit');
+  const pdf = new PDFDocument({size: 'A4', margins: MARGINS, lang: 'it', info: {Title: TITLE}});
+  registerFonts(pdf);
+  pdf.rect(0, 0, pdf.page.width, 8).fill(DOCUMENT_COLORS.accent);
+  drawParagraphs(pdf, [
+    {text: TITLE.toUpperCase(), style: 'title'},
+    {text: sender.name, style: 'number'},
+    {text: `Partita IVA ${sender.partitaIva}`, style: 'detail'},
+  ]);
+  summary.sections.forEach(section => drawSection(pdf, section));
+  drawParagraphs(pdf, [{text: summary.disclaimer, style: 'footnote', marginTop: 28}]);
+  pdf.end();
+  return buffer(pdf);
+}

@@ -1,0 +1,78 @@
+import type {Deadline, Levy, PaymentKind, RecordedRow} from '../../../../domain/calendar/deadline';
+import {getF24Fields} from '../../../../domain/calendar/f24Fields';
+import {getYearRules} from '../../../../domain/tax/estimate/yearRules';
+import type {TaxContext} from '../../../../domain/tax/taxContext';
+import type {Regime} from '../../../../domain/taxProfile/taxProfile';
+import {createInlineFile, type PackageFile} from '../packageFile';
+import {buildCsv, formatAmountCell, formatDateCell, type CsvColumns} from './buildCsv';
+
+const INCOME_TAX_NAMES: Record<Regime, string> = {
+  forfettario: 'Imposta sostitutiva',
+  ordinario: 'IRPEF',
+};
+
+const LEVY_NAMES: Record<Exclude<Levy, 'incomeTax'>, string> = {
+  regionalTax: 'Addizionale regionale',
+  municipalTax: 'Addizionale comunale',
+  inps: 'Contributi INPS',
+  inpsFixed: 'Contributi fissi INPS',
+  vat: 'IVA',
+  reverseChargeVat: 'IVA in inversione contabile',
+  bollo: 'Imposta di bollo',
+  custom: 'Altro versamento',
+};
+
+const PAYMENT_KIND_NAMES: Record<PaymentKind, string> = {
+  saldo: 'saldo',
+  acconto1: 'primo acconto',
+  acconto2: 'secondo acconto',
+  q1: '1° trimestre',
+  q2: '2° trimestre',
+  q3: '3° trimestre',
+  q4: '4° trimestre',
+};
+
+/** One row of a paid F24. */
+interface PaymentLine {
+  payment: Deadline;
+  row: RecordedRow;
+  description: string;
+  /** The codice tributo or the INPS causale. */
+  code: string | null;
+}
+
+function describeRow(row: RecordedRow, regime: Regime): string {
+  const {levy, paymentKind, instalmentNumber, isInterest} = row;
+  return [
+    levy === 'incomeTax' ? INCOME_TAX_NAMES[regime] : LEVY_NAMES[levy],
+    levy !== 'custom' && PAYMENT_KIND_NAMES[paymentKind],
+    instalmentNumber !== null && `rata ${instalmentNumber}`,
+    isInterest && 'interessi',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function listPaymentLines(context: TaxContext, payment: Deadline): PaymentLine[] {
+  return payment.rows.map(row => {
+    const rules = getYearRules(context, row.taxYear);
+    // The number of instalments changes only the rateazione field, which is not listed.
+    const code = getF24Fields(row, rules, 1)?.code ?? null;
+    return {payment, row, code, description: describeRow(row, rules.regime)};
+  });
+}
+
+const COLUMNS: CsvColumns<PaymentLine> = {
+  'Data versamento': ({payment}) => formatDateCell(payment.paidDate),
+  Scadenza: ({payment}) => formatDateCell(payment.date),
+  Descrizione: line => line.description,
+  'Codice tributo o causale': line => line.code,
+  'Anno di riferimento': ({row}) => String(row.taxYear),
+  'A debito': ({row}) => formatAmountCell(Math.max(0, row.amountCents)),
+  'A credito': ({row}) => formatAmountCell(Math.max(0, -row.amountCents)),
+};
+
+export function createPaymentCsv(context: TaxContext, payments: readonly Deadline[]): PackageFile {
+  const lines = payments.flatMap(payment => listPaymentLines(context, payment));
+  return createInlineFile('versamenti-f24.csv', buildCsv(COLUMNS, lines));
+}
