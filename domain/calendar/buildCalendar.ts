@@ -1,13 +1,12 @@
 import {getYear, type IsoDate} from '../dates/isoDate';
 import {sumCents} from '../money/cents';
-import {CalculationBuilder} from '../tax/calculation/CalculationBuilder';
 import type {Schedule} from '../tax/schedule/computeSchedule';
 import type {TaxContext} from '../tax/taxContext';
 import type {CalendarEntry, EntryPayment, EntryState} from './calendarEntry';
 import type {Deadline} from './deadline';
 import {explainPayment, listPaidRows} from './deadlineIndex';
 import {groupEntrySources, type EntrySources} from './entrySources';
-import {buildF24Rows, createF24Row} from './f24Rows';
+import {buildF24Rows, createF24Row, sumF24Rows} from './f24Rows';
 import {toRowKey} from './rowKey';
 import {listTopics, type Topic} from './topics';
 
@@ -49,9 +48,7 @@ function buildEntry(
 ): CalendarEntry {
   const {id, date, debits, filings, custom, override} = sources;
   const rows = buildF24Rows(context, schedule, debits);
-  const total = new CalculationBuilder({date})
-    .addResults(rows.map(row => row.amount))
-    .build('deadlineTotal');
+  const total = sumF24Rows(rows, date);
   const coveredCents = Math.min(availableCents, total.amountCents);
   const coveredShare = total.amountCents === 0 ? 1 : coveredCents / total.amountCents;
   const payments = sources.payments.map(record => describePayment(context, schedule, record));

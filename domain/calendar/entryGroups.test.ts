@@ -32,12 +32,11 @@ test('lists a paid deadline last', () => {
   ]);
 });
 
-test('shows each day of a month that has a deadline, then the later deadlines', () => {
+test('shows the deadlines of a month, then the later ones', () => {
   expect(
     summarizeGroups(groupSelectedEntries(calendar, TODAY, {month: '2027-11', date: null})),
   ).toEqual([
-    ['day', '2027-11-02'],
-    ['day', '2027-11-30'],
+    ['month', '2027-11-02', '2027-11-30'],
     ['later', '2028-10-31'],
   ]);
 });

@@ -27,9 +27,9 @@ const MAX_LATER_COUNT = 3;
 
 const DUE_SOON_DAY_COUNT = 90;
 
-function groupByPeriod(kind: EntryGroup['kind'], entries: CalendarEntry[]): EntryGroup[] {
-  const groups = groupBy(entries, ({date}) => (kind === 'day' ? date : String(getYear(date))));
-  return [...groups].map(([period, periodEntries]) => ({kind, period, entries: periodEntries}));
+function groupByYear(kind: EntryGroup['kind'], entries: CalendarEntry[]): EntryGroup[] {
+  const groups = groupBy(entries, ({date}) => String(getYear(date)));
+  return [...groups].map(([period, yearEntries]) => ({kind, period, entries: yearEntries}));
 }
 
 function listUpcomingEntries(calendar: readonly CalendarEntry[], today: IsoDate) {
@@ -40,8 +40,13 @@ export function listOverdueEntries(calendar: readonly CalendarEntry[]): Calendar
   return calendar.filter(entry => entry.state === 'overdue');
 }
 
-export function isDueSoon(date: IsoDate, today: IsoDate): boolean {
+function isDueSoon(date: IsoDate, today: IsoDate): boolean {
   return date >= today && countDaysBetween(today, date) <= DUE_SOON_DAY_COUNT;
+}
+
+/** True when the number of days to or since the due date matters to the user. */
+export function hasCountdown({date, state}: CalendarEntry, today: IsoDate): boolean {
+  return state === 'overdue' || (state !== 'paid' && isDueSoon(date, today));
 }
 
 /** Returns the month of the next deadline if that is due soon, and otherwise the current month. */
@@ -56,13 +61,13 @@ export function groupAllEntries(calendar: readonly CalendarEntry[], today: IsoDa
   const pastEntries = calendar.filter(entry => !pendingEntries.includes(entry)).reverse();
   const groups: EntryGroup[] = [
     {kind: 'overdue', period: today, entries: listOverdueEntries(calendar)},
-    ...groupByPeriod('upcoming', listUpcomingEntries(calendar, today)),
-    ...groupByPeriod('past', pastEntries),
+    ...groupByYear('upcoming', listUpcomingEntries(calendar, today)),
+    ...groupByYear('past', pastEntries),
   ];
   return groups.filter(group => group.entries.length > 0);
 }
 
-/** Returns the selected days with entries, or one empty group, and then the next few deadlines. */
+/** Returns the selected month or day, even if it is empty, and then the next few deadlines. */
 export function groupSelectedEntries(
   calendar: readonly CalendarEntry[],
   today: IsoDate,
@@ -70,13 +75,8 @@ export function groupSelectedEntries(
 ): EntryGroup[] {
   const period = date ?? month;
   const endDate = date ?? getMonthEnd(month);
-  const groups = groupByPeriod(
-    'day',
-    calendar.filter(entry => entry.date.startsWith(period)),
-  );
-  if (groups.length === 0) {
-    groups.push({kind: date ? 'day' : 'month', period, entries: []});
-  }
+  const entries = calendar.filter(entry => entry.date.startsWith(period));
+  const groups: EntryGroup[] = [{kind: date ? 'day' : 'month', period, entries}];
   const laterEntries = listUpcomingEntries(calendar, today).filter(entry => entry.date > endDate);
   if (laterEntries.length > 0) {
     groups.push({kind: 'later', period: endDate, entries: laterEntries.slice(0, MAX_LATER_COUNT)});

@@ -33,14 +33,11 @@ export interface F24Value {
 
 const SECTION_ORDER = ['erario', 'inps', 'regioni', 'tributiLocali'] as const;
 
-function listLateLines({row, penalty, penaltyCode, interest, interestCode}: LateRow): F24Line[] {
-  const {id, key, fields} = row;
-  if (!fields) {
-    return [];
-  }
+function listLateLines(line: F24Line, lateRow: LateRow): F24Line[] {
+  const {id, key, fields} = line;
   const charges = [
-    {lateCharge: 'penalty', code: penaltyCode, amount: penalty},
-    {lateCharge: 'lateInterest', code: interestCode, amount: interest},
+    {lateCharge: 'penalty', code: lateRow.penaltyCode, amount: lateRow.penalty},
+    {lateCharge: 'lateInterest', code: lateRow.interestCode, amount: lateRow.interest},
   ] as const;
   return charges
     .filter(({amount}) => amount.amountCents > 0)
@@ -53,14 +50,18 @@ function listLateLines({row, penalty, penaltyCode, interest, interestCode}: Late
     }));
 }
 
+function listRowLines({fields, ...row}: F24Row, ravvedimento: Ravvedimento | null): F24Line[] {
+  if (!fields) {
+    return [];
+  }
+  const line = {...row, fields, lateCharge: null};
+  const lateRow = ravvedimento?.lateRows.find(candidate => candidate.row.id === row.id);
+  return lateRow ? [line, ...listLateLines(line, lateRow)] : [line];
+}
+
 /** Lays out the unpaid rows of `entry` in the order of the printed form. */
 export function buildF24Form(entry: CalendarEntry, ravvedimento: Ravvedimento | null): F24Form {
-  const allLines: F24Line[] = [
-    ...entry.rows.flatMap(({fields, ...row}) =>
-      fields ? [{...row, fields, lateCharge: null}] : [],
-    ),
-    ...(ravvedimento?.lateRows.flatMap(listLateLines) ?? []),
-  ];
+  const allLines = entry.rows.flatMap(row => listRowLines(row, ravvedimento));
   const sections = SECTION_ORDER.map(name => {
     const lines = allLines.filter(line => line.fields.section === name);
     const externalFields = [...new Set(lines.flatMap(line => line.fields.externalFields))];

@@ -1,3 +1,4 @@
+import type {IsoDate} from '../dates/isoDate';
 import type {Calculation} from '../tax/calculation/calculation';
 import {CalculationBuilder, citeRule} from '../tax/calculation/CalculationBuilder';
 import {getYearRules} from '../tax/estimate/yearRules';
@@ -54,4 +55,10 @@ export function buildF24Rows(
     return createF24Row(context, schedule, credit.key, amount);
   });
   return [...debitRows, ...creditRows];
+}
+
+export function sumF24Rows(rows: readonly F24Row[], date: IsoDate): Calculation {
+  return new CalculationBuilder({date})
+    .addResults(rows.map(row => row.amount))
+    .build('deadlineTotal');
 }

@@ -30,7 +30,9 @@ test('continues in August after an extension to 20 July', () => {
 });
 
 test('loses no cent of the principal', () => {
-  expect(sumCents(plan.instalments, item => item.amountCents - item.interestCents)).toBe(13_727_54);
+  expect(sumCents(plan.instalments, item => item.total.amountCents - item.interestCents)).toBe(
+    13_727_54,
+  );
 });
 
 test('gives an instalment its codes, and its interest rows of at least €1.03', () => {

@@ -1,9 +1,9 @@
 import {getYear, type IsoDate} from '../dates/isoDate';
 import {AppError} from '../errors/AppError';
 import {sumCents} from '../money/cents';
+import type {Calculation} from '../tax/calculation/calculation';
 import type {TaxPosition} from '../tax/computeTaxPosition';
 import {computeSchedule} from '../tax/schedule/computeSchedule';
-import {sumOffsets} from '../tax/schedule/credits';
 import {listInstalmentTerms, type InstalmentTerm} from '../tax/schedule/instalments';
 import type {TaxRow} from '../tax/schedule/taxRow';
 import {addDeadlines} from '../tax/taxContext';
@@ -11,13 +11,14 @@ import type {CalendarEntry} from './calendarEntry';
 import {createDeadline} from './createDeadline';
 import type {Deadline} from './deadline';
 import {getSaldoDueDate} from './dueDates';
+import {buildF24Rows, sumF24Rows} from './f24Rows';
 import {isSplittable} from './rowKey';
 
 export interface InstalmentPlan {
   /** Saving it splits the F24. Deleting `entry.instalmentPlan` joins it again. */
   record: Deadline;
-  /** `amountCents` includes the interest and is after credits. */
-  instalments: (InstalmentTerm & {amountCents: number; interestCents: number})[];
+  /** `total` includes the interest and is after credits. */
+  instalments: (InstalmentTerm & {total: Calculation; interestCents: number})[];
   interestCents: number;
 }
 
@@ -63,17 +64,17 @@ export function buildInstalmentPlan(
     date,
     instalmentCount,
   });
-  const {rows, offsets} = computeSchedule(addDeadlines(position.context, [record]));
+  const context = addDeadlines(position.context, [record]);
+  const schedule = computeSchedule(context);
   const instalments = listInstalmentTerms(date)
     .slice(0, instalmentCount)
     .map(term => {
-      const debits = listSplittableRows(rows, date).filter(
+      const debits = listSplittableRows(schedule.rows, date).filter(
         row => row.dueDate === term.dueDate && row.openCents > 0,
       );
-      const creditCents = sumOffsets(offsets.filter(offset => debits.includes(offset.debit)));
       return {
         ...term,
-        amountCents: sumCents(debits, row => row.openCents) - creditCents,
+        total: sumF24Rows(buildF24Rows(context, schedule, debits), term.dueDate),
         interestCents: sumCents(debits, row => (row.key.isInterest ? row.openCents : 0)),
       };
     });

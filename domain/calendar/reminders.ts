@@ -13,10 +13,7 @@ const DAYS_BEFORE = [30, 7, 1];
 
 const ROME_HOUR = 9;
 
-/** iOS keeps at most 64 pending notifications for an app. */
-const MAX_REMINDER_COUNT = 60;
-
-/** Returns the next reminders of the pending deadlines, soonest first. */
+/** Returns the future reminders of the pending deadlines, soonest first. */
 export function planReminders(
   calendar: readonly CalendarEntry[],
   nowMs: number,
@@ -31,6 +28,5 @@ export function planReminders(
       })),
     )
     .filter(reminder => reminder.triggerAtMs > nowMs)
-    .sort((left, right) => left.triggerAtMs - right.triggerAtMs)
-    .slice(0, MAX_REMINDER_COUNT);
+    .sort((left, right) => left.triggerAtMs - right.triggerAtMs);
 }

@@ -74,9 +74,15 @@ export function DayCell({date, entries, isSelected, onPress}: Props) {
 const useStyles = createThemedStyles(({colors, tones}) =>
   StyleSheet.create({
     cell: {height: SIZE.touchTarget, alignItems: 'center', justifyContent: 'center'},
-    ring: {padding: 1.5, borderWidth: 2, borderColor: colors.card, borderRadius: RADIUS.pill},
-    today: {borderColor: colors.fieldBorder},
-    selected: {borderColor: colors.progress},
+    ring: {
+      width: 40,
+      height: 40,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADIUS.pill,
+    },
+    today: {borderWidth: 1, borderColor: colors.controlBorder},
+    selected: {borderWidth: 2, borderColor: colors.progress},
     circle: {
       width: 33,
       height: 33,

@@ -27,9 +27,13 @@ export function DeadlineOptions({
   const {t} = useTranslation();
   const today = useToday();
   const {custom, override, instalmentPlan} = entry;
+  const hasReminders = entry.date > today && entry.state !== 'paid';
+  if (!hasReminders && !splittableEntry && !canOverride && !custom) {
+    return null;
+  }
   return (
     <ListCard>
-      {entry.date > today && entry.state !== 'paid' && <ReminderRow {...reminderPermission} />}
+      {hasReminders && <ReminderRow {...reminderPermission} />}
       {splittableEntry && (
         <ListRow
           icon="layers"

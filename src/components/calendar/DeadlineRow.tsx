@@ -5,7 +5,7 @@ import {
   type CalendarEntry,
   type EntryState,
 } from '../../../domain/calendar/calendarEntry';
-import {isDueSoon} from '../../../domain/calendar/entryGroups';
+import {hasCountdown} from '../../../domain/calendar/entryGroups';
 import {getYear} from '../../../domain/dates/isoDate';
 import {useToday} from '../../contexts/TodayContext';
 import {useDeadlineNames} from '../../hooks/useDeadlineNames';
@@ -40,13 +40,12 @@ function useCaption(entry: CalendarEntry): string {
   const {describeDistance, listOtherTopics} = useDeadlineNames();
   const today = useToday();
   const {date, state, isEstimate} = entry;
-  const hasCountdown = state === 'overdue' || (isDueSoon(date, today) && state !== 'paid');
   const otherTopics = listOtherTopics(entry);
   const parts = [
-    hasCountdown ? capitalize(describeDistance(today, date)) : getYear(date),
+    hasCountdown(entry, today) ? capitalize(describeDistance(today, date)) : getYear(date),
     isEstimate && t('calendar.states.estimate'),
     state === 'noAmount' && t('calendar.states.noAmount'),
-    otherTopics.length > 0 && `+\u00a0${otherTopics.join(', ')}`,
+    otherTopics.length > 0 && t('calendar.otherTopics', {topics: otherTopics.join(', ')}),
   ];
   return parts.filter(Boolean).join(' · ');
 }

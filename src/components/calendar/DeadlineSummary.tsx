@@ -5,12 +5,13 @@ import {
   type CalendarEntry,
   type EntryState,
 } from '../../../domain/calendar/calendarEntry';
+import {hasCountdown} from '../../../domain/calendar/entryGroups';
 import {getYear} from '../../../domain/dates/isoDate';
-import type {Calculation} from '../../../domain/tax/calculation/calculation';
 import {useToday} from '../../contexts/TodayContext';
 import {useDeadlineNames} from '../../hooks/useDeadlineNames';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {Tone} from '../../styles/theme';
+import type {ShowBreakdown} from '../breakdown/FigureButton';
 import {AmountText} from '../common/AmountText';
 import {AppText} from '../common/AppText';
 import {Chip} from '../common/Chip';
@@ -31,24 +32,24 @@ const STATE_TONES: Record<EntryState, Tone> = {
 interface Props {
   entry: CalendarEntry;
   isWaiting: boolean;
-  onExplain: (calculation: Calculation) => void;
+  onShowBreakdown: ShowBreakdown;
 }
 
-function useDueText({date, state}: CalendarEntry): string {
+function useDueText(entry: CalendarEntry): string {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const {describeDistance} = useDeadlineNames();
   const today = useToday();
+  const {date} = entry;
   const format = getYear(date) === getYear(today) ? 'weekdayDayMonth' : 'weekdayLong';
   const text = t(`calendar.detail.${date < today ? 'wasDue' : 'due'}`, {
     date: formatDate(date, format),
   });
-  const isPending = state === 'overdue' || (state !== 'paid' && date >= today);
-  return isPending ? `${text}, ${describeDistance(today, date)}` : text;
+  return hasCountdown(entry, today) ? `${text}, ${describeDistance(today, date)}` : text;
 }
 
 /** The amount, date and state at the top of a deadline's screen. */
-export function DeadlineSummary({entry, isWaiting, onExplain}: Props) {
+export function DeadlineSummary({entry, isWaiting, onShowBreakdown}: Props) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatters();
   const {state} = entry;
@@ -60,7 +61,7 @@ export function DeadlineSummary({entry, isWaiting, onExplain}: Props) {
       {entry.rows.length > 0 && (
         <Touchable
           accessibilityHint={t('common.showCalculation')}
-          onPress={() => onExplain(entry.total)}>
+          onPress={() => onShowBreakdown(entry.total)}>
           {amountText}
         </Touchable>
       )}

@@ -1,10 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {F24Form} from '../../../domain/calendar/f24Form';
-import type {Calculation} from '../../../domain/tax/calculation/calculation';
-import {useFormatters} from '../../hooks/useFormatters';
-import {AmountRow} from '../common/AmountRow';
+import {FigureRow, type ShowBreakdown} from '../breakdown/FigureButton';
 import {AppText} from '../common/AppText';
-import {Card, ListCard} from '../common/Card';
+import {ListCard} from '../common/Card';
 import {SectionHeader} from '../common/SectionHeader';
 import {Column} from '../common/Stack';
 import {Notice} from '../feedback/Notice';
@@ -13,12 +11,11 @@ import {RowAmounts} from './RowAmounts';
 
 interface Props {
   form: F24Form;
-  onExplain: (calculation: Calculation) => void;
+  onShowBreakdown: ShowBreakdown;
 }
 
-export function F24FormCards({form, onExplain}: Props) {
+export function F24FormCards({form, onShowBreakdown}: Props) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatters();
   const {sections, reverseChargeRows, total, hasCredit} = form;
   return (
     <>
@@ -38,21 +35,23 @@ export function F24FormCards({form, onExplain}: Props) {
         />
       )}
       {sections.map(section => (
-        <F24SectionCard key={section.name} section={section} onExplain={onExplain} />
+        <F24SectionCard key={section.name} section={section} onShowBreakdown={onShowBreakdown} />
       ))}
       {reverseChargeRows.length > 0 && (
-        <Card>
+        <>
           <Notice tone="warning" message={t('calendar.f24.reverseChargeNotice')} />
-          <RowAmounts rows={reverseChargeRows} onExplain={onExplain} />
-        </Card>
+          <ListCard>
+            <RowAmounts rows={reverseChargeRows} onShowBreakdown={onShowBreakdown} />
+          </ListCard>
+        </>
       )}
       {sections.length > 0 && (
         <ListCard>
-          <AmountRow
+          <FigureRow
             label={t('calendar.f24.total')}
-            value={formatAmount(total.amountCents)}
+            calculation={total}
             isTotal
-            onPress={() => onExplain(total)}
+            onShowBreakdown={onShowBreakdown}
           />
         </ListCard>
       )}

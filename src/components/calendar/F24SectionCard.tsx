@@ -2,9 +2,7 @@ import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {listF24Values, type F24Section} from '../../../domain/calendar/f24Form';
-import type {Calculation} from '../../../domain/tax/calculation/calculation';
-import {useFormatters} from '../../hooks/useFormatters';
-import {AmountRow} from '../common/AmountRow';
+import {FigureRow, type ShowBreakdown} from '../breakdown/FigureButton';
 import {Card, Divider} from '../common/Card';
 import {CopyButton} from '../common/CopyButton';
 import {Column, Row} from '../common/Stack';
@@ -14,12 +12,11 @@ import {useF24Text} from './useF24Text';
 
 interface Props {
   section: F24Section;
-  onExplain: (calculation: Calculation) => void;
+  onShowBreakdown: ShowBreakdown;
 }
 
-export function F24SectionCard({section, onExplain}: Props) {
+export function F24SectionCard({section, onShowBreakdown}: Props) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatters();
   const {getLineName, formatSection} = useF24Text();
   const title = t(`calendar.f24.sections.${section.name}`);
   return (
@@ -34,11 +31,11 @@ export function F24SectionCard({section, onExplain}: Props) {
         <Fragment key={line.id}>
           {index > 0 && <Divider />}
           <Column style={styles.line}>
-            <AmountRow
+            <FigureRow
               label={getLineName(line)}
-              value={formatAmount(line.amount.amountCents)}
+              calculation={line.amount}
               isTotal
-              onPress={() => onExplain(line.amount)}
+              onShowBreakdown={onShowBreakdown}
             />
             <Row gap={6} align="flex-end" wrap>
               {listF24Values(line).map(value => (

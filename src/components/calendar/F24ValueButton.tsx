@@ -17,9 +17,12 @@ export function F24ValueButton({field, text}: F24Value) {
   const copyText = useCopyText();
   const [copiedText, setCopiedText] = useState<string | null>(null);
   const label = t(`calendar.f24.fields.${field}`);
+  const isCredit = field === 'credit';
   return (
     <Column gap={3} style={styles.field}>
-      <TermText variant="caption" color="secondary">
+      <TermText
+        variant={isCredit ? 'captionStrong' : 'caption'}
+        color={isCredit ? 'success' : 'secondary'}>
         {label}
       </TermText>
       <Touchable

@@ -1,34 +1,42 @@
 import {useTranslation} from 'react-i18next';
 import type {InstalmentPlan} from '../../../domain/calendar/instalmentPlans';
 import {useFormatters} from '../../hooks/useFormatters';
-import {AmountRow} from '../common/AmountRow';
+import type {ShowBreakdown} from '../breakdown/FigureButton';
 import {AppText} from '../common/AppText';
 import {ListCard} from '../common/Card';
 import {ListRow} from '../common/ListRow';
+import {SectionHeader} from '../common/SectionHeader';
+import {Column} from '../common/Stack';
 import {DateBadge} from './DateBadge';
 
-export function InstalmentSchedule({plan}: {plan: InstalmentPlan}) {
+interface Props {
+  plan: InstalmentPlan;
+  onShowBreakdown: ShowBreakdown;
+}
+
+export function InstalmentSchedule({plan, onShowBreakdown}: Props) {
   const {t} = useTranslation();
-  const {formatAmount, formatPercent} = useFormatters();
+  const {formatAmount} = useFormatters();
   return (
-    <ListCard>
-      <AmountRow
-        label={t('calendar.instalments.totalInterest')}
-        value={formatAmount(plan.interestCents)}
-        isTotal
+    <Column gap={10}>
+      <SectionHeader
+        title={t('calendar.instalments.totalInterest', {amount: formatAmount(plan.interestCents)})}
       />
-      {plan.instalments.map(({dueDate, amountCents, interestCents, interestRate}, index) => (
-        <ListRow
-          key={dueDate}
-          leading={<DateBadge date={dueDate} />}
-          title={t('calendar.instalments.name', {number: index + 1})}
-          subtitle={t(`calendar.instalments.${interestCents > 0 ? 'interest' : 'noInterest'}`, {
-            amount: formatAmount(interestCents),
-            rate: formatPercent(interestRate),
-          })}
-          trailing={<AppText variant="bodyStrong">{formatAmount(amountCents)}</AppText>}
-        />
-      ))}
-    </ListCard>
+      <ListCard>
+        {plan.instalments.map(({dueDate, total, interestCents}, index) => (
+          <ListRow
+            key={dueDate}
+            leading={<DateBadge date={dueDate} />}
+            title={t('calendar.instalments.name', {number: index + 1})}
+            subtitle={t(`calendar.instalments.${interestCents > 0 ? 'interest' : 'noInterest'}`, {
+              amount: formatAmount(interestCents),
+            })}
+            trailing={<AppText variant="bodyStrong">{formatAmount(total.amountCents)}</AppText>}
+            accessibilityHint={t('common.showCalculation')}
+            onPress={() => onShowBreakdown(total)}
+          />
+        ))}
+      </ListCard>
+    </Column>
   );
 }

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {EntryPayment} from '../../../domain/calendar/calendarEntry';
-import type {Calculation} from '../../../domain/tax/calculation/calculation';
 import {useFormatters} from '../../hooks/useFormatters';
+import type {ShowBreakdown} from '../breakdown/FigureButton';
 import {Button} from '../common/Button';
 import {ListCard} from '../common/Card';
 import {ListRow} from '../common/ListRow';
@@ -9,11 +9,15 @@ import {RowAmounts} from './RowAmounts';
 
 interface Props {
   payment: EntryPayment;
-  onExplain: (calculation: Calculation) => void;
+  onShowBreakdown: ShowBreakdown;
   onUndo: () => void;
 }
 
-export function PaymentCard({payment: {record, rows, amountCents}, onExplain, onUndo}: Props) {
+export function PaymentCard({
+  payment: {record, rows, amountCents},
+  onShowBreakdown,
+  onUndo,
+}: Props) {
   const {t} = useTranslation();
   const {formatAmount, formatDate} = useFormatters();
   const taxRows = rows.filter(row => row.key.levy !== 'custom');
@@ -25,7 +29,7 @@ export function PaymentCard({payment: {record, rows, amountCents}, onExplain, on
         title={t('calendar.payment.paidAmount', {amount: formatAmount(amountCents)})}
         subtitle={formatDate(record.paidDate ?? record.date)}
       />
-      {taxRows.length > 0 && <RowAmounts rows={taxRows} onExplain={onExplain} />}
+      {taxRows.length > 0 && <RowAmounts rows={taxRows} onShowBreakdown={onShowBreakdown} />}
       <Button variant="link" icon="rotate-ccw" label={t('calendar.undo.action')} onPress={onUndo} />
     </ListCard>
   );

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {PrevisionaleWarning} from '../../../domain/tax/previsionale';
 import {useFormatters} from '../../hooks/useFormatters';
-import {AmountRow} from '../common/AmountRow';
+import {FigureRow, type ShowBreakdown} from '../breakdown/FigureButton';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {Column} from '../common/Stack';
@@ -11,10 +11,11 @@ import {CardHeading} from './CardHeading';
 
 interface Props {
   warning: PrevisionaleWarning;
+  onShowBreakdown: ShowBreakdown;
   onEnterAmounts: () => void;
 }
 
-export function PrevisionaleCard({warning, onEnterAmounts}: Props) {
+export function PrevisionaleCard({warning, onShowBreakdown, onEnterAmounts}: Props) {
   const {t} = useTranslation();
   const {formatAmount, formatPercent} = useFormatters();
   const formatEuro = (amountCents: number) => formatAmount(amountCents, {precision: 'euro'});
@@ -28,15 +29,16 @@ export function PrevisionaleCard({warning, onEnterAmounts}: Props) {
         })}
       </TermText>
       <Column>
-        {warning.excesses.map(({levy, accontiCents, likelyCents, reducibleCents}) => (
-          <AmountRow
+        {warning.excesses.map(({levy, accontiCents, likelyCents, reducible}) => (
+          <FigureRow
             key={levy}
-            label={t(`calendar.levies.${levy}`)}
+            label={t('calendar.previsionale.reducible', {levy: t(`calendar.levies.${levy}`)})}
             caption={t('calendar.previsionale.comparison', {
               acconti: formatEuro(accontiCents),
               likely: formatEuro(likelyCents),
             })}
-            value={formatEuro(-reducibleCents)}
+            calculation={reducible}
+            onShowBreakdown={onShowBreakdown}
           />
         ))}
       </Column>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import type {Calculation} from '../../../domain/tax/calculation/calculation';
 import type {Ravvedimento} from '../../../domain/tax/ravvedimento';
 import {useFormatters} from '../../hooks/useFormatters';
+import {FigureRow, type ShowBreakdown} from '../breakdown/FigureButton';
 import {AmountRow} from '../common/AmountRow';
 import {Card, Divider} from '../common/Card';
 import {Column} from '../common/Stack';
@@ -11,10 +11,10 @@ import {CardHeading} from './CardHeading';
 
 interface Props {
   ravvedimento: Ravvedimento;
-  onExplain: (calculation: Calculation) => void;
+  onShowBreakdown: ShowBreakdown;
 }
 
-export function RavvedimentoCard({ravvedimento, onExplain}: Props) {
+export function RavvedimentoCard({ravvedimento, onShowBreakdown}: Props) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatters();
   const {lateRows, total, extraCents, hasInpsRows} = ravvedimento;
@@ -31,14 +31,14 @@ export function RavvedimentoCard({ravvedimento, onExplain}: Props) {
         <AmountRow
           label={t('calendar.ravvedimento.extra')}
           value={formatAmount(extraCents, {hasPlusSign: true})}
-          onPress={() => onExplain(total)}
+          onPress={() => onShowBreakdown(total)}
         />
         <Divider />
-        <AmountRow
+        <FigureRow
           label={t('calendar.ravvedimento.total')}
-          value={formatAmount(total.amountCents)}
+          calculation={total}
           isTotal
-          onPress={() => onExplain(total)}
+          onShowBreakdown={onShowBreakdown}
         />
       </Column>
       <TermText variant="caption" color="secondary">

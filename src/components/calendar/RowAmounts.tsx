@@ -1,28 +1,25 @@
 import type {F24Row} from '../../../domain/calendar/f24Rows';
-import type {Calculation} from '../../../domain/tax/calculation/calculation';
 import {useDeadlineNames} from '../../hooks/useDeadlineNames';
-import {useFormatters} from '../../hooks/useFormatters';
-import {AmountRow} from '../common/AmountRow';
+import {FigureRow, type ShowBreakdown} from '../breakdown/FigureButton';
 import {Column} from '../common/Stack';
 
 interface Props {
   rows: readonly F24Row[];
-  onExplain: (calculation: Calculation) => void;
+  onShowBreakdown: ShowBreakdown;
 }
 
 /** F24 rows that are not for copying. */
-export function RowAmounts({rows, onExplain}: Props) {
-  const {formatAmount} = useFormatters();
+export function RowAmounts({rows, onShowBreakdown}: Props) {
   const {getRowName} = useDeadlineNames();
   return (
     <Column>
       {rows.map(({id, key, amount, fields}) => (
-        <AmountRow
+        <FigureRow
           key={id}
           label={getRowName(key)}
           caption={fields?.code}
-          value={formatAmount(amount.amountCents)}
-          onPress={() => onExplain(amount)}
+          calculation={amount}
+          onShowBreakdown={onShowBreakdown}
         />
       ))}
     </Column>

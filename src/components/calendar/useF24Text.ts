@@ -13,8 +13,7 @@ export function useF24Text() {
   const today = useToday();
 
   function getLineName({key, lateCharge}: F24Line): string {
-    const row = getRowName(key);
-    return lateCharge ? t(`calendar.rowNames.${lateCharge}`, {row}) : row;
+    return lateCharge ? t(`calendar.rowNames.${lateCharge}`) : getRowName(key);
   }
 
   function formatLine(line: F24Line): string {

@@ -46,7 +46,7 @@ export function DeadlineContainer({navigation, route}: RootScreenProps<'Deadline
         reminderPermission={reminderPermission}
         onBack={navigation.goBack}
         onShare={text => sharing.shareText(text).catch(showErrorToast)}
-        onExplain={setCalculation}
+        onShowBreakdown={setCalculation}
         onMarkPaid={() => navigation.navigate('DeadlinePayment', {entryId})}
         onUndoPayment={undoPayment}
         onOverride={() => navigation.navigate('DeadlineOverride', {entryId})}

@@ -1,16 +1,20 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Deadline} from '../../../domain/calendar/deadline';
+import type {Calculation} from '../../../domain/tax/calculation/calculation';
 import {showToast} from '../../components/feedback/toasts';
 import {useRepository} from '../../contexts/SessionContext';
 import type {RootScreenProps} from '../../navigation/types';
 import {InstalmentsScreen} from '../../screens/calendar/InstalmentsScreen';
 import {MissingDeadlineScreen} from '../../screens/calendar/MissingDeadlineScreen';
+import {BreakdownContainer} from '../breakdown/BreakdownContainer';
 import {useEntrySnapshot} from './useEntrySnapshot';
 
 export function InstalmentsContainer({navigation, route}: RootScreenProps<'DeadlineInstalments'>) {
   const {t} = useTranslation();
   const repository = useRepository();
   const {position, entry} = useEntrySnapshot(route.params.entryId);
+  const [calculation, setCalculation] = useState<Calculation | null>(null);
 
   async function savePlan(plan: Deadline | null) {
     if (plan) {
@@ -23,14 +27,19 @@ export function InstalmentsContainer({navigation, route}: RootScreenProps<'Deadl
     navigation.popTo('Deadline', route.params);
   }
 
-  return entry ? (
-    <InstalmentsScreen
-      position={position}
-      entry={entry}
-      onSubmit={savePlan}
-      onBack={navigation.goBack}
-    />
-  ) : (
-    <MissingDeadlineScreen onBack={navigation.goBack} />
+  if (!entry) {
+    return <MissingDeadlineScreen onBack={navigation.goBack} />;
+  }
+  return (
+    <>
+      <InstalmentsScreen
+        position={position}
+        entry={entry}
+        onSubmit={savePlan}
+        onShowBreakdown={setCalculation}
+        onBack={navigation.goBack}
+      />
+      <BreakdownContainer calculation={calculation} onClose={() => setCalculation(null)} />
+    </>
   );
 }

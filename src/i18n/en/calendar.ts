@@ -37,8 +37,8 @@ export const calendar = {
     q4: '{{levy}}, Q4 {{year}}',
     instalment: '{{row}}, instalment {{number}}',
     interest: '{{row}}, interest on instalment {{number}}',
-    penalty: 'Penalty: {{row}}',
-    lateInterest: 'Interest: {{row}}',
+    penalty: 'Penalty on that row',
+    lateInterest: 'Interest on that row',
   },
   distance: {
     today: 'today',
@@ -61,7 +61,8 @@ export const calendar = {
   nextMonth: 'Next month',
   showList: 'Show as a list',
   showMonth: 'Month',
-  showToday: 'Today',
+  showToday: 'Go to today',
+  otherTopics: 'with {{topics}}',
   nothingDue: 'Nothing due',
   add: 'Add',
   groups: {
@@ -169,12 +170,13 @@ export const calendar = {
     summary:
       'This year’s acconti exceed your likely tax. November could cost up to {{amount}} less.',
     open: 'See how',
-    title: 'Your acconti exceed this year’s likely tax',
+    title: 'You may be prepaying too much',
     explanation:
       'Acconti follow last year. At this pace you will collect {{revenue}} this year, and the metodo previsionale lets you pay on that forecast: up to {{amount}} less.',
+    reducible: '{{levy}}: possible reduction',
     comparison: 'Acconti {{acconti}}, likely {{likely}}',
-    risk: 'If you end up earning more, the shortfall carries a penalty of up to {{rate}}, plus interest. Paying in full is safe: any excess becomes a credit.',
-    action: 'Enter lower amounts',
+    risk: 'If you end up earning more, the shortfall carries a penalty of up to {{rate}}, plus interest. Paying in full is safe: any excess becomes a credit. Agree lower amounts with your accountant first.',
+    action: 'Enter the agreed amounts',
   },
   payment: {
     title: 'Mark as paid',
@@ -182,7 +184,7 @@ export const calendar = {
     amount: 'Amount paid',
     creditUsed: 'Credit used: {{row}}',
     estimateNotice:
-      'This is still an estimate. Whatever you do not pay now stays on this deadline.',
+      'An estimate can still grow. Whatever you do not pay of it now stays on this deadline.',
     overdueNotice:
       'This was due on {{date}}. Choose the day you really paid, and leave out penalties and late interest.',
     shortfall: 'That is {{amount}} less than expected. Is it final?',
@@ -234,16 +236,16 @@ export const calendar = {
     count: 'Number of payments',
     name: 'Instalment {{number}}',
     single: 'One payment',
-    interest: '{{amount}} interest ({{rate}})',
+    interest: '{{amount}} interest',
     noInterest: 'No interest',
-    totalInterest: 'Total interest',
+    totalInterest: '{{amount}} of interest in all',
     save_one: 'Pay all at once',
     save_other: 'Pay in {{count}} instalments',
     saved: 'Calendar updated',
   },
   custom: {
     add: 'Add your own deadline',
-    addHint: 'INAIL, insurance, a chamber of commerce fee',
+    addHint: 'INAIL or insurance, for example',
     new: 'New deadline',
     edit: 'Edit deadline',
     delete: 'Delete deadline',

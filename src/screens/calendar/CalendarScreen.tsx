@@ -55,12 +55,15 @@ export function CalendarScreen({
     date: null,
   }));
 
-  const firstGroupAction: ButtonAction = isList
-    ? {icon: 'calendar', label: t('calendar.showMonth'), onPress: () => setIsList(false)}
-    : {
-        label: t('calendar.showToday'),
-        onPress: () => setSelection({month: getIsoMonth(today), date: today}),
-      };
+  function getFirstGroupAction(): ButtonAction | undefined {
+    if (isList) {
+      return {icon: 'calendar', label: t('calendar.showMonth'), onPress: () => setIsList(false)};
+    }
+    const month = getIsoMonth(today);
+    return selection.month === month
+      ? undefined
+      : {label: t('calendar.showToday'), onPress: () => setSelection({month, date: null})};
+  }
 
   const header = (
     <Column gap={SIZE.cardGap} style={styles.header}>
@@ -106,7 +109,7 @@ export function CalendarScreen({
           <EntryGroupCard
             group={item}
             sync={sync}
-            action={index === 0 ? firstGroupAction : undefined}
+            action={index === 0 ? getFirstGroupAction() : undefined}
             onOpenEntry={onOpenEntry}
             onAddDeadline={onAddDeadline}
           />

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Deadline} from '../../../domain/calendar/deadline';
-import type {Calculation} from '../../../domain/tax/calculation/calculation';
+import type {ShowBreakdown} from '../../components/breakdown/FigureButton';
 import {
   DeadlineOptions,
   type DeadlineOptionsProps,
@@ -29,7 +29,7 @@ interface Props extends DeadlineOptionsProps {
   practiceName: string | null;
   onBack: () => void;
   onShare: (text: string) => void;
-  onExplain: (calculation: Calculation) => void;
+  onShowBreakdown: ShowBreakdown;
   onMarkPaid: () => void;
   onUndoPayment: (payment: Deadline) => void;
 }
@@ -40,7 +40,7 @@ export function DeadlineScreen({
   practiceName,
   onBack,
   onShare,
-  onExplain,
+  onShowBreakdown,
   onMarkPaid,
   onUndoPayment,
   ...options
@@ -70,7 +70,7 @@ export function DeadlineScreen({
       <DeadlineSummary
         entry={entry}
         isWaiting={isEntryWaiting(entry, sync)}
-        onExplain={onExplain}
+        onShowBreakdown={onShowBreakdown}
       />
       <EntryRefusals entry={entry} sync={sync} />
       {entry.isEstimate && <Notice message={t('calendar.detail.estimateNotice')} />}
@@ -80,16 +80,22 @@ export function DeadlineScreen({
           message={t('calendar.detail.practiceNotice', {name: practiceName})}
         />
       )}
-      {ravvedimento && <RavvedimentoCard ravvedimento={ravvedimento} onExplain={onExplain} />}
-      {previsionale && (
-        <PrevisionaleCard warning={previsionale} onEnterAmounts={options.onOverride} />
+      {ravvedimento && (
+        <RavvedimentoCard ravvedimento={ravvedimento} onShowBreakdown={onShowBreakdown} />
       )}
-      <F24FormCards form={form} onExplain={onExplain} />
+      {previsionale && (
+        <PrevisionaleCard
+          warning={previsionale}
+          onShowBreakdown={onShowBreakdown}
+          onEnterAmounts={options.onOverride}
+        />
+      )}
+      <F24FormCards form={form} onShowBreakdown={onShowBreakdown} />
       {entry.payments.map(payment => (
         <PaymentCard
           key={payment.record.id}
           payment={payment}
-          onExplain={onExplain}
+          onShowBreakdown={onShowBreakdown}
           onUndo={() => onUndoPayment(payment.record)}
         />
       ))}

@@ -4,6 +4,7 @@ import type {CalendarEntry} from '../../../domain/calendar/calendarEntry';
 import type {Deadline} from '../../../domain/calendar/deadline';
 import {buildInstalmentPlan, listInstalmentCounts} from '../../../domain/calendar/instalmentPlans';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
+import type {ShowBreakdown} from '../../components/breakdown/FigureButton';
 import {DateBadge} from '../../components/calendar/DateBadge';
 import {InstalmentSchedule} from '../../components/calendar/InstalmentSchedule';
 import {Button} from '../../components/common/Button';
@@ -21,10 +22,11 @@ interface Props {
   entry: CalendarEntry;
   /** `plan` is null for a single payment. */
   onSubmit: (plan: Deadline | null) => Promise<void>;
+  onShowBreakdown: ShowBreakdown;
   onBack: () => void;
 }
 
-export function InstalmentsScreen({position, entry, onSubmit, onBack}: Props) {
+export function InstalmentsScreen({position, entry, onSubmit, onShowBreakdown, onBack}: Props) {
   const {t} = useTranslation();
   const counts = useMemo(() => listInstalmentCounts(position, entry), [position, entry]);
   const [count, setCount] = useState(
@@ -64,7 +66,7 @@ export function InstalmentsScreen({position, entry, onSubmit, onBack}: Props) {
         />
       </FieldFrame>
       {plan ? (
-        <InstalmentSchedule plan={plan} />
+        <InstalmentSchedule plan={plan} onShowBreakdown={onShowBreakdown} />
       ) : (
         <ListCard>
           <ListRow

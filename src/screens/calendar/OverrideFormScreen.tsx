@@ -4,7 +4,7 @@ import {isCreditRow, type F24Row} from '../../../domain/calendar/f24Rows';
 import {canBeCredit, overrideFormSchema} from '../../../domain/calendar/overrideForm';
 import type {OverrideAmounts} from '../../../domain/calendar/overrides';
 import {Button} from '../../components/common/Button';
-import {Column} from '../../components/common/Stack';
+import {Card} from '../../components/common/Card';
 import {TermText} from '../../components/common/TermText';
 import {ChoiceChips} from '../../components/form/ChoiceChips';
 import {SubmitButton} from '../../components/form/SubmitButton';
@@ -53,7 +53,6 @@ export function OverrideFormScreen({rows, savedCentsByRowId, onSubmit, onRestore
   return (
     <StackScreen
       title={t('calendar.override.title')}
-      layout="form"
       backIcon="x"
       onBack={onBack}
       footer={<SubmitButton form={form} label={t('common.save')} />}>
@@ -61,7 +60,7 @@ export function OverrideFormScreen({rows, savedCentsByRowId, onSubmit, onRestore
         {t('calendar.override.explanation')}
       </TermText>
       {rows.map(row => (
-        <Column key={row.id} gap={8}>
+        <Card key={row.id}>
           <TextField
             control={form.control}
             name={`rows.${row.id}.amount`}
@@ -83,7 +82,7 @@ export function OverrideFormScreen({rows, savedCentsByRowId, onSubmit, onRestore
               )}
             />
           )}
-        </Column>
+        </Card>
       ))}
       {onRestore && (
         <Button
