@@ -18,7 +18,7 @@ export function listHistory({setAsides, deadlines}: TaxContext): SetAside[] {
   const paymentIds = new Set(deadlines.payments.map(payment => payment.id));
   return setAsides
     .filter(({deadlineId}) => deadlineId === null || paymentIds.has(deadlineId))
-    .sort((left, right) => compareText(right.date, left.date) || compareText(left.id, right.id));
+    .sort((left, right) => compareText(right.date, left.date) || compareText(right.id, left.id));
 }
 
 export function sumSetAsides(

@@ -1,1 +1,1 @@
-export type SetAsideErrorCode = never;
+export type SetAsideErrorCode = 'withdrawalExceedsBalance';

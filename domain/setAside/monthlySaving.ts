@@ -14,12 +14,11 @@ function countSavingMonths(today: IsoDate, dueDate: IsoDate): number {
  * it. This month's transfers are left out of the balance, so that saving does not move the figure.
  */
 export function computeMonthlySaving(
-  calendar: readonly CalendarEntry[],
+  unpaidEntries: readonly CalendarEntry[],
   balance: Calculation,
   savedThisMonthCents: number,
   today: IsoDate,
 ): Calculation {
-  const unpaidEntries = calendar.filter(entry => entry.total.amountCents > 0);
   const candidates = unpaidEntries.map(({date}, index) =>
     new CalculationBuilder({date})
       .addResults(unpaidEntries.slice(0, index + 1).map(entry => entry.total))

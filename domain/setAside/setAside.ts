@@ -2,13 +2,15 @@ import * as z from 'zod';
 import {defineRecord} from '../records/defineRecord';
 import {centsSchema, createTextSchema, dateSchema, idSchema} from '../records/fieldSchemas';
 
+export const MAX_NOTE_LENGTH = 200;
+
 export const setAsideRecord = defineRecord(
   {
     /** `opening` and `transfer` add to the balance; `withdrawal` and `taxPayment` subtract. */
     kind: z.enum(['opening', 'transfer', 'withdrawal', 'taxPayment']),
     date: dateSchema,
     amountCents: centsSchema,
-    note: createTextSchema(200).nullable().default(null),
+    note: createTextSchema(MAX_NOTE_LENGTH).nullable().default(null),
     /** The payment record of a `taxPayment`. The two are saved and undone together. */
     deadlineId: idSchema.nullable().default(null),
   },

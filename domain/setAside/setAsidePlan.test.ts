@@ -8,6 +8,7 @@ import {
   createTaxProfile,
   payEntry,
 } from '../../test/factories/tax';
+import {isPlanEmpty} from './setAsidePlan';
 
 describe('the target', () => {
   test('lists its terms so that each euro counts once', () => {
@@ -113,5 +114,31 @@ test('announces next year’s fixed INPS and VAT acconto', () => {
   expect(nextYear).toMatchObject({
     fixedInps: {amountCents: 4_521_36},
     vatAcconto: {amountCents: 880_00},
+  });
+});
+
+test('reports what the balance lacks for the next payment', () => {
+  const setAsides = [createSetAside('2027-01-10', 10_000_00)];
+
+  const {nextPayment} = createPosition(createSecondYearInput({setAsides})).setAside;
+
+  expect(nextPayment).toEqual({date: '2027-06-30', isOverdue: false, shortfallCents: 3_727_54});
+});
+
+test('lists the later of two transfers of one day first', () => {
+  const setAsides = ['id-1', 'id-2'].map(id => createSetAside('2026-10-01', 100_00, {id}));
+
+  expect(createPosition({setAsides}).setAside.history.map(({id}) => id)).toEqual(['id-2', 'id-1']);
+});
+
+describe('a plan without records', () => {
+  test('is empty in the gestione separata', () => {
+    expect(isPlanEmpty(createPosition().setAside)).toBe(true);
+  });
+
+  test('is not empty when fixed INPS is due', () => {
+    const profile = createTaxProfile({inpsFund: 'artcom'});
+
+    expect(isPlanEmpty(createPosition({profile}).setAside)).toBe(false);
   });
 });

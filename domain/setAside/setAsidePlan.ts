@@ -1,5 +1,5 @@
 import type {CalendarEntry} from '../calendar/calendarEntry';
-import {getIsoMonth} from '../dates/isoDate';
+import {getIsoMonth, type IsoDate} from '../dates/isoDate';
 import type {Calculation} from '../tax/calculation/calculation';
 import {computeFixedInps} from '../tax/estimate/inps';
 import {getYearRules} from '../tax/estimate/yearRules';
@@ -22,11 +22,25 @@ export interface SetAsidePlan {
   target: Calculation;
   /** The balance as a share of `required`, from 0 to 1. */
   coveredShare: number;
+  /** The deadlines with an amount left to pay, in date order. */
+  unpaidEntries: CalendarEntry[];
+  /** The first of `unpaidEntries`, and the part of it that the balance does not cover. */
+  nextPayment: {date: IsoDate; isOverdue: boolean; shortfallCents: number} | null;
   monthlySaving: Calculation;
   savedThisMonthCents: number;
   remainingThisMonthCents: number;
   /** What joins the target on 1 January. */
   nextYear: {acconti: Calculation; fixedInps: Calculation; vatAcconto: Calculation};
+}
+
+/** True until something is estimated, owed or set aside. */
+export function isPlanEmpty({required, unpaidEntries, history}: SetAsidePlan): boolean {
+  const hasTerms = required.steps.some(step => step.kind === 'add' && step.amountCents !== 0);
+  return !hasTerms && unpaidEntries.length === 0 && history.length === 0;
+}
+
+function describeNextPayment({date, state, total, coveredCents}: CalendarEntry) {
+  return {date, isOverdue: state === 'overdue', shortfallCents: total.amountCents - coveredCents};
 }
 
 export function computeSetAsidePlan(
@@ -41,7 +55,8 @@ export function computeSetAsidePlan(
   const target = builder.subtractResult(balance).floorAtZero().build('target');
   const monthHistory = history.filter(({date}) => getIsoMonth(date) === getIsoMonth(today));
   const savedThisMonthCents = sumSetAsides(monthHistory, 'transfer');
-  const monthlySaving = computeMonthlySaving(calendar, balance, savedThisMonthCents, today);
+  const unpaidEntries = calendar.filter(entry => entry.total.amountCents > 0);
+  const monthlySaving = computeMonthlySaving(unpaidEntries, balance, savedThisMonthCents, today);
   const nextYearRules = getYearRules(context, currentYear + 1);
   return {
     history,
@@ -50,6 +65,8 @@ export function computeSetAsidePlan(
     required,
     target,
     coveredShare: target.amountCents === 0 ? 1 : balance.amountCents / required.amountCents,
+    unpaidEntries,
+    nextPayment: unpaidEntries[0] ? describeNextPayment(unpaidEntries[0]) : null,
     monthlySaving,
     savedThisMonthCents,
     remainingThisMonthCents: Math.max(0, monthlySaving.amountCents - savedThisMonthCents),

@@ -12,6 +12,7 @@ export interface IssuedInvoice {
 }
 
 export interface Asset {
+  transactionId: string;
   purchaseYear: number;
   category: Category;
   costCents: number;
@@ -126,7 +127,13 @@ function postExpense(ledger: Ledger, expense: Transaction): void {
     const {costCentsByCategory} = ensureYearTotals(ledger, date);
     costCentsByCategory.set(category, (costCentsByCategory.get(category) ?? 0) + costCents);
   } else {
-    ledger.assets.push({purchaseYear: getYear(date), category, costCents, depreciationRate});
+    ledger.assets.push({
+      transactionId: expense.id,
+      purchaseYear: getYear(date),
+      category,
+      costCents,
+      depreciationRate,
+    });
   }
 }
 

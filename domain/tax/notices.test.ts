@@ -1,5 +1,6 @@
 import {createPosition, createTaxProfile} from '../../test/factories/tax';
 import type {OpeningFigures} from '../taxProfile/taxProfile';
+import {confirmAssumptions} from './notices';
 
 function getNotices(
   startDate: string,
@@ -44,4 +45,25 @@ test('reports an unpaid deadline from before setup', () => {
   const notices = getNotices('2026-01-01', {revenueCents: 40_000_00}, '2027-10-15');
 
   expect(notices.hasUnpaidDeadlinesBeforeSetup).toBe(true);
+});
+
+describe('confirming the assumptions', () => {
+  const today = '2027-01-08';
+  const profile = createTaxProfile({
+    startDate: '2019-01-01',
+    openingFigures: {cutoffDate: today, priorYear: {revenueCents: 40_000_00}},
+  });
+  const assumed = createPosition({profile, today});
+  const confirmed = createPosition({
+    profile: confirmAssumptions(profile, assumed.notices.assumptions),
+    today,
+  });
+
+  test('leaves none to confirm', () => {
+    expect(confirmed.notices.assumptions).toEqual([]);
+  });
+
+  test('does not change the target', () => {
+    expect(confirmed.setAside.target.amountCents).toBe(assumed.setAside.target.amountCents);
+  });
 });

@@ -1,5 +1,6 @@
 import type {CalendarEntry} from '../calendar/calendarEntry';
 import {getMonth, getYear} from '../dates/isoDate';
+import type {TaxProfile} from '../taxProfile/taxProfile';
 import {countActiveMonths} from './estimate/inps';
 import type {OpeningPaymentField} from './estimate/openingPayment';
 import {getYearTotals} from './ledger';
@@ -45,6 +46,21 @@ function listAssumptions({estimates, settlements}: Schedule): Assumption[] {
       ? [{field, taxYear, amountCents}]
       : [],
   );
+}
+
+/** Returns `profile` with each assumed amount entered as an opening figure. */
+export function confirmAssumptions(
+  profile: TaxProfile,
+  assumptions: readonly Assumption[],
+): TaxProfile {
+  if (!profile.openingFigures) {
+    return profile;
+  }
+  const priorYear = {...profile.openingFigures.priorYear};
+  for (const {field, amountCents} of assumptions) {
+    priorYear[field] = amountCents;
+  }
+  return {...profile, openingFigures: {...profile.openingFigures, priorYear}};
 }
 
 function listMissingRevenueYears({profile, ledger}: TaxContext): number[] {

@@ -1,4 +1,10 @@
-import {createIncome, createPosition, createTaxInput, payEntry} from '../../test/factories/tax';
+import {
+  createIncome,
+  createPosition,
+  createTaxInput,
+  createTaxProfile,
+  payEntry,
+} from '../../test/factories/tax';
 import {findPrevisionaleWarning} from './previsionale';
 
 /** 19 October is the 292nd day: four fifths of the year. */
@@ -20,6 +26,21 @@ test('warns when the acconti exceed the likely tax and INPS', () => {
       {levy: 'inps', likelyCents: 4_067_00, reducibleCents: 2_440_00},
     ],
   });
+});
+
+test('counts the deduction that a lower INPS acconto gives up', () => {
+  const profile = createTaxProfile({
+    startDate: '2019-01-01',
+    openingFigures: {cutoffDate: '2027-01-01', priorYear: {revenueCents: 40_000_00}},
+  });
+  const transactions = [createIncome('2027-01-10', 24_000_00)];
+  const position = createPosition({profile, transactions, today: '2027-10-19'});
+
+  // 15% of €23,400 less €8,134 of INPS, of which €407 goes unpaid.
+  expect(findPrevisionaleWarning(position)?.excesses).toMatchObject([
+    {levy: 'incomeTax', likelyCents: 2_351_00},
+    {levy: 'inps', reducibleCents: 407_00},
+  ]);
 });
 
 test('does not warn when revenue grows', () => {

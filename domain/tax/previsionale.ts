@@ -1,9 +1,12 @@
 import {createRowKey, getRowId, type ReturnLevy} from '../calendar/rowKey';
 import {getSecondAccontoDueDate} from '../calendar/dueDates';
+import type {RowAmounts} from '../calendar/payments';
 import {getMonth, type IsoDate} from '../dates/isoDate';
 import {sumCents} from '../money/cents';
+import type {Calculation} from './calculation/calculation';
+import {CalculationBuilder} from './calculation/CalculationBuilder';
 import type {TaxPosition} from './computeTaxPosition';
-import {getLiabilityAfterWithholding, type Settlement} from './schedule/saldoRows';
+import type {Settlement} from './schedule/saldoRows';
 import {projectYearRevenue, simulateYear} from './simulateYear';
 
 export interface AccontoExcess {
@@ -13,6 +16,7 @@ export interface AccontoExcess {
   likelyCents: number;
   /** The most by which the metodo previsionale could lower the second acconto. */
   reducibleCents: number;
+  reducible: Calculation;
 }
 
 export interface PrevisionaleWarning {
@@ -30,13 +34,50 @@ const FIRST_WARNING_MONTH = 6;
 /** A smaller reduction is not worth the risk of a penalty. */
 const MIN_REDUCIBLE_CENTS = 50_00;
 
-function computeExcess({schedule}: TaxPosition, settlement: Settlement): AccontoExcess {
-  const {taxYear, levy, acconti} = settlement;
-  const rowId = getRowId(createRowKey(taxYear, levy, 'acconto2'));
-  const unpaidCents = schedule.rows.find(row => row.id === rowId)?.openCents ?? 0;
-  const likelyCents = getLiabilityAfterWithholding(settlement);
-  const reducibleCents = Math.min(unpaidCents, acconti.amountCents - likelyCents);
-  return {levy, accontiCents: acconti.amountCents, likelyCents, reducibleCents};
+function findSecondAcconto({context, schedule}: TaxPosition, levy: ReturnLevy) {
+  const rowId = getRowId(createRowKey(context.currentYear, levy, 'acconto2'));
+  return {rowId, unpaidCents: schedule.rows.find(row => row.id === rowId)?.openCents ?? 0};
+}
+
+function computeExcess(position: TaxPosition, settlement: Settlement): AccontoExcess {
+  const {taxYear, levy, acconti, liability, withholding} = settlement;
+  const likelyBuilder = new CalculationBuilder({year: taxYear}).startWith(liability);
+  if (withholding) {
+    likelyBuilder.subtractResult(withholding);
+  }
+  const likely = likelyBuilder.floorAtZero().build('likelyAmount');
+  const reducible = new CalculationBuilder({year: taxYear})
+    .startWith(acconti)
+    .subtractResult(likely)
+    .capAt(
+      'unpaidSecondAcconto',
+      findSecondAcconto(position, levy).unpaidCents,
+      levy === 'inps' ? 'inpsAcconti' : 'taxAcconti',
+    )
+    .build('reducibleAcconto');
+  return {
+    levy,
+    accontiCents: acconti.amountCents,
+    likelyCents: likely.amountCents,
+    reducibleCents: reducible.amountCents,
+    reducible,
+  };
+}
+
+/** A lower INPS acconto is also a lower deduction, so the likely tax assumes that reduction. */
+function listExcesses(position: TaxPosition, revenueCents: number): AccontoExcess[] {
+  const simulateExcesses = (amounts?: RowAmounts) =>
+    simulateYear(position, revenueCents, amounts)
+      .settlements.map(settlement => computeExcess(position, settlement))
+      .filter(excess => excess.reducibleCents > 0);
+  const excesses = simulateExcesses();
+  const inpsExcess = excesses.find(({levy}) => levy === 'inps');
+  if (!inpsExcess) {
+    return excesses;
+  }
+  const {rowId, unpaidCents} = findSecondAcconto(position, 'inps');
+  const loweredAmounts = {[rowId]: unpaidCents - inpsExcess.reducibleCents};
+  return [...simulateExcesses(loweredAmounts).filter(({levy}) => levy !== 'inps'), inpsExcess];
 }
 
 /** Returns a warning while an unpaid second acconto would prepay more than the year's likely tax. */
@@ -48,12 +89,9 @@ export function findPrevisionaleWarning(position: TaxPosition): PrevisionaleWarn
     return null;
   }
   const projectedRevenueCents = projectYearRevenue(position);
-  const {settlements, estimate} = simulateYear(position, projectedRevenueCents);
-  const excesses = settlements
-    .map(settlement => computeExcess(position, settlement))
-    .filter(excess => excess.reducibleCents > 0);
+  const excesses = listExcesses(position, projectedRevenueCents);
   const reducibleCents = sumCents(excesses, excess => excess.reducibleCents);
-  const penaltyRate = estimate.parameters.ravvedimento.fullPenaltyRate;
+  const penaltyRate = position.schedule.currentEstimate.parameters.ravvedimento.fullPenaltyRate;
   return reducibleCents < MIN_REDUCIBLE_CENTS
     ? null
     : {dueDate, projectedRevenueCents, excesses, reducibleCents, penaltyRate};

@@ -1,9 +1,13 @@
+import * as z from 'zod';
 import {buildCalendar} from '../calendar/buildCalendar';
 import type {CalendarEntry} from '../calendar/calendarEntry';
-import {buildPayment} from '../calendar/payments';
+import {buildPayment, type RowAmounts} from '../calendar/payments';
 import {isReturnLevy} from '../calendar/rowKey';
 import {buildDate, countDaysBetween, getYear} from '../dates/isoDate';
-import {multiplyCents, roundToEuro, sumCents} from '../money/cents';
+import {multiplyCents, roundToEuro} from '../money/cents';
+import {optionalAmountInputSchema} from '../records/inputSchemas';
+import type {Calculation} from './calculation/calculation';
+import {CalculationBuilder} from './calculation/CalculationBuilder';
 import type {TaxPosition} from './computeTaxPosition';
 import type {YearEstimate} from './estimate/estimateYear';
 import {computeSchedule} from './schedule/computeSchedule';
@@ -17,8 +21,10 @@ export interface YearSimulation {
   settlements: Settlement[];
   /** Next year's saldo and acconti deadlines. */
   nextYearEntries: CalendarEntry[];
-  nextYearCents: number;
+  nextYearTotal: Calculation;
 }
+
+export const simulationFormSchema = z.object({revenueCents: optionalAmountInputSchema});
 
 /** Keeps one payment in early January from being projected as a weekly income. */
 const MIN_ELAPSED_DAY_COUNT = 60;
@@ -32,6 +38,20 @@ export function projectYearRevenue({context, currentYear: {year, revenue}}: TaxP
   const revenueCents = Math.max(0, revenue.amountCents);
   const dailyCents = revenueCents / Math.max(MIN_ELAPSED_DAY_COUNT, elapsedDayCount);
   return roundToEuro(revenueCents + dailyCents * remainingDayCount);
+}
+
+/** Returns the totals worth simulating, without zeros or repeats. */
+export function listRevenuePresets(position: TaxPosition) {
+  const {revenue, revenueLimits} = position.currentYear;
+  const presets = [
+    {name: 'soFar', revenueCents: revenue.amountCents},
+    {name: 'pace', revenueCents: projectYearRevenue(position)},
+    {name: 'limit', revenueCents: revenueLimits?.limitCents ?? 0},
+  ] as const;
+  const amounts = presets.map(preset => preset.revenueCents);
+  return presets.filter(
+    ({revenueCents}, index) => revenueCents > 0 && amounts.indexOf(revenueCents) === index,
+  );
 }
 
 function computeMissingIncome(
@@ -51,14 +71,19 @@ function computeMissingIncome(
 
 /**
  * Returns this year as it would close with `totalRevenueCents`: every deadline of the year paid,
- * expenses as recorded, and ritenute at their share of the revenue so far.
+ * expenses as recorded, and ritenute at their share of the revenue so far. `amounts` replaces
+ * what is paid on some rows.
  */
-export function simulateYear(position: TaxPosition, totalRevenueCents: number): YearSimulation {
+export function simulateYear(
+  position: TaxPosition,
+  totalRevenueCents: number,
+  amounts: RowAmounts = {},
+): YearSimulation {
   const {today, currentYear} = position.context;
   const yearEnd = buildDate(currentYear, 12, 31);
   const assumedPayments = position.calendar
     .filter(entry => entry.rows.length > 0 && entry.date <= yearEnd)
-    .map(entry => buildPayment(position, entry, {paidDate: today}).payment);
+    .map(entry => buildPayment(position, entry, {paidDate: today, amounts}).payment);
   const context = {
     ...addDeadlines(position.context, assumedPayments),
     today: yearEnd,
@@ -74,6 +99,8 @@ export function simulateYear(position: TaxPosition, totalRevenueCents: number): 
     estimate: schedule.currentEstimate,
     settlements: schedule.settlements.filter(({taxYear}) => taxYear === currentYear),
     nextYearEntries,
-    nextYearCents: sumCents(nextYearEntries, entry => entry.total.amountCents),
+    nextYearTotal: new CalculationBuilder({year: currentYear + 1})
+      .addResults(nextYearEntries.map(entry => entry.total))
+      .build('yearPayments'),
   };
 }

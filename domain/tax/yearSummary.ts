@@ -1,4 +1,4 @@
-import {buildDate, getIsoMonth, getMonth, type IsoMonth} from '../dates/isoDate';
+import {buildDate, getIsoMonth, getMonth, getYear, type IsoMonth} from '../dates/isoDate';
 import {multiplyCents} from '../money/cents';
 import type {Regime} from '../taxProfile/taxProfile';
 import type {Calculation} from './calculation/calculation';
@@ -14,7 +14,9 @@ import type {TaxContext} from './taxContext';
 export interface MonthSummary {
   month: IsoMonth;
   revenueCents: number;
+  /** Net of `recoverableVatCents`. */
   expenseCents: number;
+  recoverableVatCents: number;
 }
 
 export interface YearSummary {
@@ -66,12 +68,41 @@ function computeAccruedTaxAndInps(context: TaxContext, estimate: YearEstimate): 
 }
 
 function listMonths({ledger}: TaxContext, year: number, regime: Regime): MonthSummary[] {
-  return getYearTotals(ledger, year).months.map((totals, index) => ({
-    month: getIsoMonth(buildDate(year, index + 1, 1)),
-    revenueCents: totals.revenueCents,
-    expenseCents:
-      totals.grossExpenseCents - (regime === 'ordinario' ? totals.recoverableVatCents : 0),
-  }));
+  return getYearTotals(ledger, year).months.map((totals, index) => {
+    const recoverableVatCents = regime === 'ordinario' ? totals.recoverableVatCents : 0;
+    return {
+      month: getIsoMonth(buildDate(year, index + 1, 1)),
+      revenueCents: totals.revenueCents,
+      expenseCents: totals.grossExpenseCents - recoverableVatCents,
+      recoverableVatCents,
+    };
+  });
+}
+
+/** Returns the last month of the year that has income or expenses. */
+export function findLatestActiveMonth({months}: YearSummary): MonthSummary | undefined {
+  return months.filter(month => month.revenueCents !== 0 || month.expenseCents !== 0).pop();
+}
+
+/** Built on request, because a position holds twelve months for every year. */
+export function explainMonth({
+  month,
+  revenueCents,
+  expenseCents,
+  recoverableVatCents,
+}: MonthSummary) {
+  const params = {year: getYear(month), month};
+  const incomeSource = {kind: 'transactions', filter: {type: 'income', month}} as const;
+  const expenseSource = {kind: 'transactions', filter: {type: 'expense', month}} as const;
+  return {
+    revenue: new CalculationBuilder(params)
+      .addAmount('recordedRevenue', revenueCents, incomeSource)
+      .build('revenue'),
+    expenses: new CalculationBuilder(params)
+      .addAmount('recordedExpenses', expenseCents + recoverableVatCents, expenseSource)
+      .subtractAmount('recoverableVat', recoverableVatCents, expenseSource)
+      .build('expenses'),
+  };
 }
 
 export function summarizeYear(

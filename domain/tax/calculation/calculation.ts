@@ -43,3 +43,13 @@ export interface Calculation {
   /** Sub-calculations that a breakdown shows expanded, above `steps`. */
   sections: CalculationSection[];
 }
+
+/** Returns the calculation behind `step`, or the step alone if its amount has no such source. */
+export function explainStep(step: Step): Calculation {
+  const {label, params, source} = step;
+  const amountCents = 'amountCents' in step ? step.amountCents : 0;
+  if (source?.kind === 'calculation' && source.calculation.label === label) {
+    return source.calculation;
+  }
+  return {label, params, amountCents, steps: [step], rounding: 'cent', sections: []};
+}

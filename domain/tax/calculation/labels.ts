@@ -1,12 +1,13 @@
 import type {Levy} from '../../calendar/deadline';
 import type {RowKey} from '../../calendar/rowKey';
-import type {IsoDate} from '../../dates/isoDate';
+import type {IsoDate, IsoMonth} from '../../dates/isoDate';
 import type {Category} from '../../transactions/categories';
 
 /** Values that a label's text can name. Every label of a yearly figure has `year`. */
 export interface LabelParams {
   year?: number;
   quarter?: number;
+  month?: IsoMonth;
   lastYear?: number;
   date?: IsoDate;
   count?: number;
@@ -86,6 +87,9 @@ type RowLabel =
   | 'accontoShare'
   | 'firstAcconto'
   | 'singleAcconto' // thresholdCents
+  | 'likelyAmount'
+  | 'unpaidSecondAcconto'
+  | 'reducibleAcconto'
   | 'earlierInstalments'
   | 'instalmentCount'
   | 'instalmentInterestRate'
@@ -127,6 +131,8 @@ type SetAsideLabel =
   | 'unpaidBollo'
   | 'unpaidCustom'
   | 'credits'
+  | 'creditUsed'
+  | 'creditToClaim'
   | 'required'
   | 'balance'
   | 'openingBalance'
@@ -135,6 +141,7 @@ type SetAsideLabel =
   | 'taxPayments'
   | 'target'
   | 'nextYearAcconti'
+  | 'yearPayments'
   | 'transfersThisMonth'
   | 'shortfall' // date
   | 'monthCount' // date

@@ -16,8 +16,14 @@ function computeAccumulatedDepreciation(asset: Asset, throughYear: number): numb
   return multiplyCents(costCents, Math.min(1, yearCount * asset.depreciationRate));
 }
 
+export function computeYearDepreciation(asset: Asset, year: number): number {
+  return (
+    computeAccumulatedDepreciation(asset, year) - computeAccumulatedDepreciation(asset, year - 1)
+  );
+}
+
 /** The coefficient already allowed for an asset that was bought under regime forfettario. */
-function listDepreciableAssets(context: TaxContext): Asset[] {
+export function listDepreciableAssets(context: TaxContext): Asset[] {
   const {assets, years} = context.ledger;
   const ordinarioYears = [...years.keys()].filter(
     year => getYearRules(context, year).regime === 'ordinario',
@@ -28,8 +34,7 @@ function listDepreciableAssets(context: TaxContext): Asset[] {
 function sumDepreciation(assets: readonly Asset[], category: Category, year: number): number {
   return sumCents(
     assets.filter(asset => asset.category === category),
-    asset =>
-      computeAccumulatedDepreciation(asset, year) - computeAccumulatedDepreciation(asset, year - 1),
+    asset => computeYearDepreciation(asset, year),
   );
 }
 

@@ -7,6 +7,7 @@ import {
   payEntry,
 } from '../../../test/factories/tax';
 import {buildCreditClaim} from '../../calendar/overrides';
+import {explainCreditToClaim} from './credits';
 
 /** Overpays the €8,134 of INPS for 2026 by `creditCents`. June's debits are then €5,593.54. */
 function createInputWithCredit(creditCents: number) {
@@ -45,6 +46,14 @@ test('reports the rest as a credit to claim', () => {
 
   expect(notices.creditsToClaim).toMatchObject([
     {row: {id: '2026-inps-saldo'}, amountCents: 2_000_00},
+  ]);
+});
+
+test('explains a credit to claim as the whole credit less the part used', () => {
+  const {notices} = createPosition(createInputWithCredit(7_000_00));
+
+  expect(notices.creditsToClaim.map(explainCreditToClaim)).toMatchObject([
+    {steps: [{amountCents: 7_000_00}, {amountCents: -5_000_00}], amountCents: 2_000_00},
   ]);
 });
 

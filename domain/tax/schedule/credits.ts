@@ -1,4 +1,6 @@
 import {sumCents} from '../../money/cents';
+import type {Calculation} from '../calculation/calculation';
+import {CalculationBuilder, citeRule} from '../calculation/CalculationBuilder';
 import {getTaxParameters} from '../parameters';
 import type {TaxContext} from '../taxContext';
 import {isAccontoOf} from './saldoRows';
@@ -67,4 +69,11 @@ export function listCreditsToClaim(
       amountCents: -row.openCents - sumOffsets(offsets.filter(offset => offset.credit === row)),
     }))
     .filter(credit => credit.amountCents > 0);
+}
+
+export function explainCreditToClaim({row, amountCents}: CreditToClaim): Calculation {
+  const builder = new CalculationBuilder({year: row.key.taxYear}).subtractResult(row.amount);
+  return builder
+    .subtractAmount('creditUsed', builder.getRunningCents() - amountCents, citeRule('credits'))
+    .build('creditToClaim');
 }

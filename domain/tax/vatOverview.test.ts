@@ -1,0 +1,62 @@
+import {
+  createExpense,
+  createIncome,
+  createPosition,
+  createTaxInput,
+  createTaxProfile,
+  payEntry,
+} from '../../test/factories/tax';
+import type {TaxInput} from './taxContext';
+import {listVatQuarters} from './vatOverview';
+
+function createVatInput(fields: Partial<TaxInput>): TaxInput {
+  const transactions = [createIncome('2026-02-10', 6_100_00, {vatCents: 1_100_00})];
+  return createTaxInput({
+    profile: createTaxProfile({regime: 'ordinario'}),
+    transactions,
+    ...fields,
+  });
+}
+
+function getFirstQuarter(input: TaxInput) {
+  return listVatQuarters(createPosition(input))[0];
+}
+
+test.each([
+  ['2026-03-31', 'running'],
+  ['2026-05-18', 'due'],
+  ['2026-05-19', 'overdue'],
+])('on %s an unpaid first quarter is %s', (today, state) => {
+  expect(getFirstQuarter(createVatInput({today}))).toMatchObject({
+    state,
+    amount: {amountCents: 1_111_00},
+  });
+});
+
+test('shows the amount that was really paid', () => {
+  const input = payEntry(createVatInput({}), '2026-05-18', {amounts: {'2026-vat-q1': 1_120_00}});
+
+  expect(getFirstQuarter(input)).toMatchObject({state: 'paid', amount: {amountCents: 1_120_00}});
+});
+
+test('shows the credit that a quarter carries forward', () => {
+  const transactions = [createExpense('2026-02-10', 244_00, {vatCents: 44_00})];
+
+  expect(getFirstQuarter(createVatInput({transactions}))).toMatchObject({
+    state: 'creditCarried',
+    carriedCents: 44_00,
+  });
+});
+
+test('keeps an unpaid quarter of the previous year', () => {
+  const position = createPosition(createVatInput({today: '2027-01-08'}));
+
+  expect(listVatQuarters(position)).toMatchObject([
+    {taxYear: 2026, quarter: 1},
+    {taxYear: 2027, quarter: 1},
+  ]);
+});
+
+test('lists no quarter for a forfettario', () => {
+  expect(listVatQuarters(createPosition())).toEqual([]);
+});

@@ -1,0 +1,65 @@
+import {getQuarter, type IsoDate} from '../dates/isoDate';
+import {explainPayment} from '../calendar/deadlineIndex';
+import type {Calculation} from './calculation/calculation';
+import {CalculationBuilder} from './calculation/CalculationBuilder';
+import type {TaxPosition} from './computeTaxPosition';
+import {explainOpenAmount, listRowPayments} from './schedule/resolveRow';
+import type {VatQuarter} from './schedule/vatQuarter';
+import type {TaxContext} from './taxContext';
+
+export interface VatQuarterSummary extends Pick<VatQuarter, 'taxYear' | 'quarter'> {
+  dueDate: IsoDate;
+  state: 'paid' | 'due' | 'overdue' | 'running' | 'creditCarried' | 'debitCarried' | 'nothingDue';
+  /** What was paid for a paid quarter, otherwise what remains to pay. */
+  amount: Calculation;
+  /** The magnitude of the credit or debit that moves to the next quarter. */
+  carriedCents: number;
+}
+
+function getSettlement(
+  context: TaxContext,
+  vatQuarter: VatQuarter,
+): Pick<VatQuarterSummary, 'state' | 'amount'> {
+  const {
+    rows: [row],
+    payable,
+    dueDate,
+    carriedForwardCents,
+  } = vatQuarter;
+  if (row && row.openCents > 0) {
+    const unpaidState = dueDate < context.today ? 'overdue' : 'due';
+    return {
+      state: row.isEstimate ? 'running' : unpaidState,
+      amount: explainOpenAmount(context, row),
+    };
+  }
+  if (row && row.paidCents > 0) {
+    const payments = listRowPayments(context, row.key).map(explainPayment);
+    return {
+      state: 'paid',
+      amount: new CalculationBuilder(payable.params).addResults(payments).build('row'),
+    };
+  }
+  if (carriedForwardCents !== 0) {
+    return {state: carriedForwardCents < 0 ? 'creditCarried' : 'debitCarried', amount: payable};
+  }
+  return {state: 'nothingDue', amount: row?.amount ?? payable};
+}
+
+/** Summarizes this year's quarters since setup, up to the running one, and unpaid earlier ones. */
+export function listVatQuarters({context, schedule}: TaxPosition): VatQuarterSummary[] {
+  return schedule.vatQuarters
+    .filter(({levy, isSettledBeforeSetup}) => levy === 'vat' && !isSettledBeforeSetup)
+    .filter(({taxYear, quarter, rows}) =>
+      taxYear === context.currentYear
+        ? quarter <= getQuarter(context.today)
+        : rows.some(row => row.openCents > 0),
+    )
+    .map(vatQuarter => ({
+      taxYear: vatQuarter.taxYear,
+      quarter: vatQuarter.quarter,
+      dueDate: vatQuarter.dueDate,
+      carriedCents: Math.abs(vatQuarter.carriedForwardCents),
+      ...getSettlement(context, vatQuarter),
+    }));
+}

@@ -1,0 +1,106 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, type AccessibilityProps} from 'react-native';
+import type {RecordSyncState} from '../../../domain/records/RecordSyncState';
+import {getSignedCents} from '../../../domain/setAside/balance';
+import type {SetAside} from '../../../domain/setAside/setAside';
+import {isEditableSetAside} from '../../../domain/setAside/transferForm';
+import {useFormatters} from '../../hooks/useFormatters';
+import type {RefusalActions} from '../../hooks/useRefusalActions';
+import {NARROW_WIDTH} from '../../styles/metrics';
+import {AppText} from '../common/AppText';
+import {ListCard} from '../common/Card';
+import {Chip} from '../common/Chip';
+import {ListRow} from '../common/ListRow';
+import {Column, Row} from '../common/Stack';
+import {SwipeToDelete} from '../common/SwipeToDelete';
+import {RefusalMessage, WaitingLabel} from '../feedback/SyncStatus';
+
+const KIND_ICONS = {
+  opening: {icon: 'flag', tone: 'accent'},
+  transfer: {icon: 'arrow-down', tone: 'accent'},
+  automatic: {icon: 'repeat', tone: 'accent'},
+  withdrawal: {icon: 'arrow-up', tone: 'neutral'},
+  taxPayment: {icon: 'check', tone: 'warning'},
+} as const;
+
+export interface HistoryActions extends RefusalActions {
+  onOpen: (record: SetAside) => void;
+  onDelete: (record: SetAside) => void;
+}
+
+interface Props {
+  record: SetAside;
+  syncState: RecordSyncState | undefined;
+  actions: HistoryActions;
+}
+
+function HistoryCard({record, syncState, actions, ...rowProps}: Props & AccessibilityProps) {
+  const {t} = useTranslation();
+  const {formatAmount, formatDate} = useFormatters();
+  const {width, fontScale} = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const {date, note, status} = record;
+  const kind = record.source === 'auto' ? 'automatic' : record.kind;
+  const figures = (
+    <>
+      <AppText variant="bodyStrong" color={status === 'done' ? 'text' : 'secondary'}>
+        {formatAmount(getSignedCents(record), {hasPlusSign: status === 'done'})}
+      </AppText>
+      {status !== 'done' && (
+        <Chip
+          label={t(`setAside.history.${status}`)}
+          tone={status === 'failed' ? 'error' : 'warning'}
+        />
+      )}
+    </>
+  );
+  return (
+    <ListCard>
+      <ListRow
+        {...rowProps}
+        {...KIND_ICONS[kind]}
+        title={t(`setAside.history.kinds.${kind}`)}
+        subtitle={
+          <>
+            <AppText variant="caption" color="secondary" numberOfLines={2}>
+              {[formatDate(date, 'medium'), note].filter(Boolean).join(' · ')}
+            </AppText>
+            {isNarrow && (
+              <Row gap={2} justify="space-between" wrap>
+                {figures}
+              </Row>
+            )}
+            {syncState?.status === 'waiting' && <WaitingLabel />}
+          </>
+        }
+        trailing={
+          !isNarrow && (
+            <Column align="flex-end" gap={2}>
+              {figures}
+            </Column>
+          )
+        }
+        onPress={() => actions.onOpen(record)}
+      />
+    </ListCard>
+  );
+}
+
+function HistoryRowView(props: Props) {
+  const {record, syncState, actions} = props;
+  return (
+    <Column gap={6}>
+      {isEditableSetAside(record) ? (
+        <SwipeToDelete recordId={record.id} onDelete={() => actions.onDelete(record)}>
+          {rowProps => <HistoryCard {...props} {...rowProps} />}
+        </SwipeToDelete>
+      ) : (
+        <HistoryCard {...props} />
+      )}
+      <RefusalMessage recordId={record.id} syncState={syncState} actions={actions} />
+    </Column>
+  );
+}
+
+export const HistoryRow = memo(HistoryRowView);

@@ -1,0 +1,56 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import type {StackNavigationProp} from '@react-navigation/stack';
+import {useEffect, useEffectEvent} from 'react';
+import type {Calculation, Step} from '../../../domain/tax/calculation/calculation';
+import type {YearRules} from '../../../domain/tax/estimate/yearRules';
+import {BreakdownSheet} from '../../components/breakdown/BreakdownSheet';
+import {useTaxPosition} from '../../hooks/useTaxPosition';
+import type {RootParams} from '../../navigation/types';
+
+interface Props {
+  /** Null closes the sheet. */
+  calculation: Calculation | null;
+  /** The rules of a simulated year, whose regime can differ from the real one. */
+  simulatedRules?: YearRules;
+  onClose: () => void;
+}
+
+/** The sheet hides while a screen that it opened is on top, and reappears on the way back. */
+export function BreakdownContainer({calculation, simulatedRules, onClose}: Props) {
+  const navigation = useNavigation<StackNavigationProp<RootParams>>();
+  const isFocused = useIsFocused();
+  const position = useTaxPosition();
+  const {estimates} = position.schedule;
+
+  // An edit on the screen above makes `calculation` stale.
+  const closeIfHidden = useEffectEvent(() => {
+    if (calculation && !isFocused) {
+      onClose();
+    }
+  });
+  useEffect(() => closeIfHidden(), [position]);
+
+  function openScreen(step: Step) {
+    switch (step.source?.kind) {
+      case 'deadline':
+        return navigation.push('Deadline', {entryId: step.source.entryId});
+      case 'openingFigures':
+        return navigation.push('OpeningFigures');
+      case 'setAsideHistory':
+        return navigation.push('SetAsideHistory');
+      default:
+        return navigation.push('StepRecords', {step});
+    }
+  }
+
+  return (
+    <BreakdownSheet
+      calculation={calculation}
+      isHidden={!isFocused}
+      isSimulated={simulatedRules !== undefined}
+      yearRules={simulatedRules ? [simulatedRules, ...estimates] : estimates}
+      onOpenScreen={openScreen}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {SetAside} from '../../../domain/setAside/setAside';
+import type {HistoryProps} from '../../components/setAside/RecentHistory';
+import {useRepository} from '../../contexts/SessionContext';
+import {usePolling} from '../../hooks/usePolling';
+import {useSyncStates} from '../../hooks/useRecords';
+import {useRefusalActions} from '../../hooks/useRefusalActions';
+import {useTaxPosition} from '../../hooks/useTaxPosition';
+import {useUndoableDelete} from '../../hooks/useUndoableDelete';
+
+const POLL_INTERVAL_MS = 5000;
+
+/** Returns the history and its row actions, and polls while an automatic transfer is pending. */
+export function useSetAsideHistory(): HistoryProps {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const repository = useRepository();
+  const {setAside, calendar} = useTaxPosition();
+  const syncStates = useSyncStates('setAsides');
+  const refusalActions = useRefusalActions('setAsides');
+  const deleteRecord = useUndoableDelete('setAsides', t('setAside.form.deleted'));
+
+  usePolling(
+    () => repository.pullChanges(['setAsides']),
+    POLL_INTERVAL_MS,
+    isFocused && setAside.pendingCents > 0,
+  );
+
+  const actions = useMemo(() => {
+    function openRecord({id, source, deadlineId}: SetAside) {
+      const paidEntry = calendar.find(({payments}) =>
+        payments.some(({record}) => record.id === deadlineId),
+      );
+      if (paidEntry) {
+        navigation.navigate('Deadline', {entryId: paidEntry.id});
+      } else if (source === 'auto') {
+        navigation.navigate('AutomaticTransfer', {setAsideId: id});
+      } else {
+        navigation.navigate('TransferForm', {setAsideId: id});
+      }
+    }
+    return {...refusalActions, onOpen: openRecord, onDelete: deleteRecord};
+  }, [calendar, deleteRecord, navigation, refusalActions]);
+
+  return {records: setAside.history, syncStates, actions};
+}
