@@ -23,6 +23,8 @@ interface Props extends PropsWithChildren {
   /** The primary action. It stays above the keyboard. */
   footer?: ReactNode;
   refresh?: PullToRefresh;
+  /** The form's `formState.submitCount`. Each increase scrolls the topmost error into view. */
+  submitCount?: number;
 }
 
 /** The frame of every form and detail screen. */
@@ -34,6 +36,7 @@ export function StackScreen({
   actions,
   footer,
   refresh,
+  submitCount,
   children,
 }: Props) {
   const styles = useStyles();
@@ -66,6 +69,7 @@ export function StackScreen({
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScreenScrollView
+            submitCount={submitCount}
             contentContainerStyle={[styles.content, styles[layout]]}
             refreshControl={refresh && <RefreshControl {...refresh} />}>
             {children}
