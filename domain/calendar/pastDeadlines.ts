@@ -1,8 +1,10 @@
-import {computeTaxPosition} from '../tax/computeTaxPosition';
+import {computeTaxPosition, type TaxPosition} from '../tax/computeTaxPosition';
 import {isBeforeSetup, type TaxInput} from '../tax/taxContext';
 import type {CalendarEntry} from './calendarEntry';
 import type {Deadline} from './deadline';
 import {buildPayment} from './payments';
+
+const OPENING_PAYMENT_PREFIX = 'opening-';
 
 export interface PastDeadline {
   entry: CalendarEntry;
@@ -10,29 +12,47 @@ export interface PastDeadline {
   payment: Deadline | null;
 }
 
+/** True for a payment derived from the opening figures, false for one that the user recorded. */
+export function isOpeningPayment({id}: Deadline): boolean {
+  return id.startsWith(OPENING_PAYMENT_PREFIX);
+}
+
+function listOpenPastEntries({calendar, context}: TaxPosition): CalendarEntry[] {
+  return calendar.filter(
+    ({date, rows, custom}) => rows.length > 0 && !custom && isBeforeSetup(context, date),
+  );
+}
+
+function buildOpeningPayment(position: TaxPosition, entry: CalendarEntry): Deadline {
+  const {payment} = buildPayment(position, entry, {paidDate: entry.date});
+  return {...payment, id: OPENING_PAYMENT_PREFIX + entry.id};
+}
+
+/** Returns the ids of the unpaid deadlines before the cutoff that the user has not ticked. */
+export function listUnpaidEntryIds(position: TaxPosition): string[] {
+  return listOpenPastEntries(position)
+    .filter(entry => !entry.payments.some(({record}) => isOpeningPayment(record)))
+    .map(entry => entry.id);
+}
+
 /**
- * Returns the unpaid deadlines before the cutoff of `input.profile`, each paid on its due date
- * unless its id is in `unpaidEntryIds`. They are computed one after another, because INPS paid at
- * one deadline lowers the tax of a later one.
+ * Returns the deadlines before the cutoff of `input.profile` that no recorded payment closes, each
+ * paid on its due date unless its id is in `unpaidEntryIds`. Existing opening payments are derived
+ * again. The deadlines are computed in order, because INPS paid at one lowers the tax of the next.
  */
 export function listPastDeadlines(
   input: TaxInput,
   unpaidEntryIds: readonly string[] = [],
 ): PastDeadline[] {
   const pastDeadlines = new Map<string, PastDeadline>();
-  const deadlines = [...input.deadlines];
+  const deadlines = input.deadlines.filter(record => !isOpeningPayment(record));
   while (true) {
     const position = computeTaxPosition({...input, deadlines});
-    const entry = position.calendar.find(
-      ({id, date, rows}) =>
-        rows.length > 0 && isBeforeSetup(position.context, date) && !pastDeadlines.has(id),
-    );
+    const entry = listOpenPastEntries(position).find(({id}) => !pastDeadlines.has(id));
     if (!entry) {
       return [...pastDeadlines.values()];
     }
-    const payment = unpaidEntryIds.includes(entry.id)
-      ? null
-      : buildPayment(position, entry, {paidDate: entry.date}).payment;
+    const payment = unpaidEntryIds.includes(entry.id) ? null : buildOpeningPayment(position, entry);
     pastDeadlines.set(entry.id, {entry, payment});
     if (payment) {
       deadlines.push(payment);

@@ -3,7 +3,14 @@ import {withErrorCode} from '../errors/AppError';
 import {ATECO_GROUPS} from './atecoGroups';
 
 /** L. 190/2014, annex 4. */
-export const COEFFICIENTS = [0.4, 0.54, 0.62, 0.67, 0.78, 0.86];
+export const COEFFICIENT_GROUPS = [
+  {id: 'trade', coefficient: 0.4},
+  {id: 'streetTrade', coefficient: 0.54},
+  {id: 'agents', coefficient: 0.62},
+  {id: 'other', coefficient: 0.67},
+  {id: 'professional', coefficient: 0.78},
+  {id: 'construction', coefficient: 0.86},
+] as const;
 
 const OTHER_ACTIVITIES_COEFFICIENT = 0.67;
 

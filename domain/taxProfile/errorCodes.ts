@@ -1,1 +1,2 @@
-export type TaxProfileErrorCode = 'atecoCodeInvalid' | 'addizionaleRateTooHigh';
+export type TaxProfileErrorCode =
+  'atecoCodeInvalid' | 'addizionaleRateTooHigh' | 'activityRequired' | 'answerRequired';

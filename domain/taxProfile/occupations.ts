@@ -1,5 +1,6 @@
 import type {Locale} from '../locale';
 import {toSearchText} from '../text/toSearchText';
+import type {Fund} from './fund';
 import {
   ARTIGIANO_OCCUPATIONS,
   COMMERCIANTE_OCCUPATIONS,
@@ -16,12 +17,12 @@ export interface Occupation {
   atecoCode: string;
   coefficient: number;
   hasIsa: boolean;
-  usualFund: 'separata' | 'artigiano' | 'commerciante';
+  usualFund: Fund;
   /** Health services to private persons must not be invoiced through the SdI. */
   isHealthService: boolean;
 }
 
-function toOccupations(rows: OccupationRow[], usualFund: Occupation['usualFund']): Occupation[] {
+function toOccupations(rows: OccupationRow[], usualFund: Fund): Occupation[] {
   return rows.map(([id, en, it, atecoCode, coefficient]) => ({
     id,
     name: {en, it},

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import {getYear, type IsoDate} from '../dates/isoDate';
+import {getVatDueDate, QUARTERS} from '../calendar/dueDates';
+import {buildDate, getYear, type IsoDate} from '../dates/isoDate';
 import {withErrorCode} from '../errors/AppError';
 import {percentInputSchema} from '../records/inputSchemas';
 import {getTaxParameters} from '../tax/parameters';
@@ -28,4 +29,10 @@ export function listInpsReductions(regime: Regime, startDate: IsoDate): InpsRedu
     reductions.push('firstEnrolment50');
   }
   return [...reductions, 'pensioner50'];
+}
+
+/** Returns the first day of the earliest quarter of `year` whose VAT was not yet due at the cutoff. */
+export function getUnpaidVatStartDate(year: number, cutoffDate: IsoDate): IsoDate {
+  const quarter = QUARTERS.find(candidate => getVatDueDate(year, candidate) >= cutoffDate) ?? 4;
+  return buildDate(year, quarter * 3 - 2, 1);
 }

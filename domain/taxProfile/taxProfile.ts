@@ -7,6 +7,8 @@ export const yearSettingsSchema = z.object({
   /** The settings apply from this tax year until the `fromYear` of the next entry. */
   fromYear: z.int(),
   regime: z.enum(['forfettario', 'ordinario']),
+  /** False if the entry only inherits `regime`, which last year's revenue can then still end. */
+  isRegimeConfirmed: z.boolean().default(true),
   /** The share of revenue that counts as income under regime forfettario. */
   coefficient: rateSchema.default(0.78),
   atecoCode: createTextSchema(8).nullable().default(null),

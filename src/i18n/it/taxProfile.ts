@@ -1,3 +1,275 @@
 import type {taxProfile as english} from '../en/taxProfile';
 
-export const taxProfile: typeof english = {};
+export const taxProfile: typeof english = {
+  title: 'Profilo fiscale',
+  saved: 'Profilo fiscale aggiornato',
+  progress: '{{number}} di {{total}}',
+  steps: {
+    business: {title: 'La tua partita IVA', subtitle: 'Potrai modificare tutto in seguito.'},
+    regime: {
+      title: 'Il tuo regime fiscale',
+      subtitle: 'Un regime vale sempre per l’intero anno solare.',
+    },
+    activity: {title: 'Che lavoro fai?', subtitle: 'Scegli l’attività da cui incassi di più.'},
+    startupRate: {
+      title: 'Hai diritto al {{startupRate}}?',
+      subtitle:
+        'Per i primi cinque anni una nuova attività paga il {{startupRate}} invece del {{standardRate}}.',
+    },
+    addizionali: {
+      title: 'Imposte locali',
+      subtitle: 'La regione e il comune in cui vivi aggiungono una piccola quota all’imposta.',
+    },
+    pension: {
+      title: 'La tua previdenza',
+      subtitle: 'I contributi sono obbligatori e spesso pesano più delle imposte.',
+    },
+    priorYear: {
+      title: 'Com’è andato il {{priorYear}}?',
+      subtitle:
+        'Determina quanto versi nel {{year}}. Inserisci ciò che sai: per iniziare basta l’imposta.',
+    },
+    priorPayments: {
+      title: 'I versamenti del {{priorYear}}',
+      subtitle: 'Riducono quanto devi nel {{year}}. Lascia vuoti quelli che non conosci.',
+    },
+    currentYear: {
+      title: 'Il {{year}} finora',
+      subtitle: 'I tuoi totali prima di iniziare con Daparte ({{date}}).',
+    },
+    pastDeadlines: {
+      title: 'Li hai già versati?',
+      subtitle: 'Scadevano prima della tua iscrizione. Solo quelli spuntati risultano pagati.',
+    },
+  },
+  fromYear: {
+    label: 'Da quando vale',
+    start: 'Dall’inizio',
+    startHint: 'Ricalcola tutti gli anni. Usalo per correggere un errore.',
+    yearHint: 'Gli anni prima del {{year}} restano come sono.',
+  },
+  business: {
+    partitaIva: 'Partita IVA',
+    partitaIvaPlaceholder: '11 cifre',
+    startDate: 'Data di inizio attività',
+    startDateHint: 'La trovi sul certificato della partita IVA.',
+    changedRegime: 'Quest’anno ho cambiato regime',
+  },
+  regime: {
+    label: 'Regime fiscale',
+    hint: 'Hai dubbi? Se sei forfettario, lo dice una dicitura sulle tue fatture.',
+    forfettario: {
+      name: 'Regime forfettario',
+      description: 'Un’aliquota unica su una quota fissa degli incassi. Non applichi l’IVA.',
+      priorYear: 'Nel {{year}} ero in regime forfettario.',
+    },
+    ordinario: {
+      name: 'Ordinario semplificato',
+      description: 'Imposta progressiva su incassi meno spese. Applichi l’IVA.',
+      priorYear: 'Nel {{year}} ero in regime ordinario.',
+    },
+  },
+  regimeChange: {
+    aboveExitLimit:
+      'Gli incassi del {{year}} superano {{exitLimit}}: il regime forfettario cessa subito. Tutto l’anno è stimato in ordinario.',
+    priorYearAboveLimit:
+      'L’anno scorso hai superato il limite del forfettario: il {{year}} è stimato in ordinario finché non confermi il regime nel profilo fiscale.',
+  },
+  activity: {
+    label: 'Professione o codice ATECO',
+    search: 'Cerca o scrivi un codice',
+    code: 'ATECO {{code}}',
+    useCode: 'Usa il codice {{code}}',
+    showAll: 'Mostra tutte ({{total}})',
+    unlisted: 'Altra attività',
+    unlistedHint: 'Scegli tu i dettagli',
+    change: 'Cambia',
+    noMatchTitle: 'Non è nell’elenco',
+    noMatch:
+      'Scrivi il codice ATECO del certificato di partita IVA, ad esempio 62.10.00. Avvocati, medici, architetti e altri iscritti a una cassa professionale non sono gestiti.',
+  },
+  coefficient: {
+    label: 'Coefficiente di redditività',
+    hint: 'La quota degli incassi che viene tassata. La legge la fissa per attività.',
+    ambiguousHint:
+      'La quota degli incassi che viene tassata. Questo codice ne ha più di una: scegli quella dell’ultima dichiarazione o la più vicina al tuo lavoro.',
+    groups: {
+      trade: 'Negozi, ingrosso, alimentari, ristorazione, alloggio',
+      streetTrade: 'Commercio ambulante non alimentare',
+      agents: 'Agenti e intermediari del commercio',
+      other: 'Software, artigianato, arte e tutte le altre attività',
+      professional: 'Servizi professionali, tecnici, sanitari, di istruzione e finanziari',
+      construction: 'Costruzioni e attività immobiliari',
+    },
+  },
+  split: {
+    label: 'Come sono divisi i tuoi acconti?',
+    hint: 'Anticipi l’imposta di ogni anno in due rate. Il totale non cambia.',
+    standard: {label: '40% a giugno, 60% a novembre', description: 'La ripartizione standard.'},
+    isa: {
+      label: '50% a giugno, 50% a novembre',
+      description: 'Per le attività con un ISA, come quasi tutte le più comuni.',
+    },
+  },
+  startupRate: {
+    conditions: {
+      noRecentActivity: 'Non hai lavorato in proprio nei tre anni prima di iniziare.',
+      noContinuation:
+        'Non stai solo proseguendo il lavoro di prima. La pratica obbligatoria non conta.',
+      noLargeTakeover: 'Non hai rilevato un’attività con ricavi oltre {{limit}} l’anno.',
+    },
+    label: 'Sono vere tutte e tre?',
+    hint: 'Se facevi lo stesso lavoro all’estero, senti un commercialista prima di rispondere sì.',
+    yes: 'Sì, tutte e tre',
+    no: 'No, o non lo so',
+    eligible: '{{startupRate}} fino a tutto il {{year}}, poi {{standardRate}}',
+    ineligible: 'Aliquota standard del {{standardRate}}',
+  },
+  addizionali: {
+    regional: 'Addizionale regionale',
+    regionalHint: 'Di solito tra 1,23% e 3,33%.',
+    municipal: 'Addizionale comunale',
+    municipalHint: 'Fino allo 0,8% in quasi tutti i comuni.',
+    notice:
+      'Hai dubbi? Per ora tieni queste aliquote. Quelle esatte le ha il commercialista o il sito del comune.',
+  },
+  pension: {
+    label: 'Qual è la tua gestione INPS?',
+    hint: 'La trovi nella tua area personale sul sito INPS.',
+    funds: {
+      separata: {
+        label: 'Gestione separata',
+        description: 'Freelance e consulenti. Versi solo su ciò che guadagni.',
+      },
+      artigiano: {
+        label: 'Artigiani',
+        description: 'Mestieri manuali. Una quota fissa a trimestre, di più sui redditi alti.',
+      },
+      commerciante: {
+        label: 'Commercianti',
+        description:
+          'Negozi, e-commerce e agenti. Una quota fissa a trimestre, di più sui redditi alti.',
+      },
+    },
+    otherCover: 'Sono anche dipendente o in pensione',
+    otherCoverHint:
+      'Con un’altra copertura obbligatoria versi il {{reducedRate}} invece del {{rate}}.',
+    reduction: 'Riduzione dei contributi',
+    reductionHint: 'Non è mai automatica. Sceglila solo se l’hai chiesta all’INPS.',
+    reductions: {
+      none: {label: 'Nessuna riduzione', description: 'Versi i contributi per intero.'},
+      forfettario35: {
+        label: 'Riduzione del 35%',
+        description: 'Per il regime forfettario, su domanda.',
+      },
+      firstEnrolment50: {
+        label: '50% per i nuovi iscritti',
+        description: 'Per 36 mesi, con prima iscrizione nel 2025.',
+      },
+      pensioner50: {
+        label: '50% per i pensionati',
+        description: 'Se hai più di 65 anni e una pensione INPS.',
+      },
+    },
+  },
+  coverage: {
+    title: 'Cosa Daparte non calcola',
+    message:
+      'Casse professionali (avvocati, medici, architetti e altri), altri redditi come stipendi o affitti, e l’agevolazione impatriati. Se ti riguardano, gli importi reali saranno diversi.',
+  },
+  figures: {
+    revenue: 'Incassi del {{year}}',
+    revenueHint: {
+      forfettario:
+        'Quanto ti hanno pagato i clienti, senza togliere le spese. Le fatture non incassate non contano.',
+      ordinario: 'Quanto ti hanno pagato i clienti, senza IVA e al lordo di ritenute e spese.',
+    },
+    expenses: 'Spese deducibili',
+    expensesHint: 'Costi dell’attività senza IVA. Escludi imposte e INPS.',
+    withholding: 'Ritenute d’acconto',
+    withholdingHint: 'L’imposta che i clienti hanno trattenuto dalle fatture.',
+    vat: 'IVA ancora da versare',
+    vatHint: {
+      priorYear:
+        'IVA sulle vendite meno IVA sugli acquisti da {{date}} a dicembre, tolto l’acconto di dicembre.',
+      currentYear: 'IVA sulle vendite meno IVA sugli acquisti dal 1° {{date}}.',
+    },
+    tax: 'Imposta del {{year}}',
+    taxHint: {
+      forfettario:
+        'L’imposta sostitutiva di tutto l’anno in dichiarazione, senza INPS. Se lasci vuoto la calcoliamo noi.',
+      ordinario:
+        'L’IRPEF di tutto l’anno al netto delle ritenute, senza INPS. Se lasci vuoto la calcoliamo noi.',
+    },
+    balance: 'Già messo da parte',
+    balanceHint: 'I soldi accantonati per imposte e INPS e non ancora versati.',
+    itemisedNotice:
+      'Nulla conta due volte. Se poi aggiungi o importi movimenti di questo periodo, vale il maggiore tra la loro somma e il tuo totale.',
+  },
+  payments: {
+    taxAccontiPaidCents: {
+      label: 'Acconti d’imposta per il {{year}}',
+      hint: 'Giugno e novembre insieme, dai tuoi F24.',
+    },
+    inpsAccontiPaidCents: {
+      label: 'Acconti INPS per il {{year}}',
+      hint: 'Negli stessi modelli. Escludi le eventuali rate fisse.',
+    },
+    inpsPaidCents: {
+      label: 'Totale INPS versato nel {{year}}',
+      hint: 'Quegli acconti, più l’eventuale saldo e le rate fisse.',
+    },
+    assumed: '{{amount}} (ipotesi)',
+    notice:
+      'Per i campi vuoti ipotizziamo che nel {{earlierYear}} tu abbia guadagnato come nel {{year}}.',
+    confirm: 'Conferma gli importi ipotizzati',
+  },
+  pastDeadlines: {
+    paid: '{{date}} · Pagato',
+    unpaid: '{{date}} · Scaduto',
+    notice:
+      'Gli importi derivano dai tuoi dati. Se il tuo F24 era diverso, togli la spunta e registra gli importi reali nel Calendario.',
+  },
+  result: {
+    setup: {
+      title: 'Ecco il tuo obiettivo',
+      subtitle: 'Una stima che cresce con gli incassi.',
+      save: 'Vai alla Home',
+    },
+    edit: {
+      title: 'Controlla e salva',
+      subtitle: 'Ecco la stima con queste risposte.',
+      save: 'Salva le modifiche',
+    },
+    target: 'Ancora da accantonare',
+    monthlySaving: 'Con {{amount}} al mese rispetti ogni scadenza.',
+    covered: 'Quanto hai da parte copre tutto, finora.',
+    nothingDue: 'Per ora nulla. Cresce quando registri gli incassi.',
+    oldTarget: 'Prima della modifica era {{amount}}.',
+    unchanged: 'Come prima.',
+    missingRevenue:
+      'Per completare la stima mancano gli incassi del {{years}}. Puoi aggiungerli poi nel profilo fiscale.',
+    yearSeparator: ' e del ',
+    nextPayment: 'Prossimo versamento',
+    import: 'Importa estratti conto o fatture',
+  },
+  summary: {
+    partitaIva: 'Partita IVA {{number}}',
+    startDate: 'Inizio attività: {{date}}',
+    rulesSection: 'Imposte e contributi',
+    activity: 'Attività',
+    split: {standard: 'acconti\u00a040/60', isa: 'acconti\u00a050/50'},
+    rate: 'Aliquota',
+    addizionali: 'Regione {{regional}} · comune {{municipal}}',
+    pension: 'Previdenza',
+    otherCover: 'altra copertura',
+    fromYear: 'Dal {{year}}',
+    openingFigures: 'Dati iniziali',
+    openingStatus: {
+      complete: 'Totali e versamenti prima dell’iscrizione',
+      missingRevenue: 'Aggiungi gli incassi prima dell’iscrizione',
+      unpaidDeadlines: 'Una scadenza prima dell’iscrizione non è pagata',
+      assumptions: 'Conferma gli importi ipotizzati',
+    },
+  },
+};

@@ -1,0 +1,92 @@
+import {getYear} from '../dates/isoDate';
+import {OPENING_BALANCE_ID} from '../setAside/balance';
+import {setAsideRecord, type SetAside} from '../setAside/setAside';
+import type {TaxInput} from '../tax/taxContext';
+import {OTHER_REGIMES} from './answeredYears';
+import type {ParsedAnswers} from './answers';
+import {toFundSettings} from './fund';
+import type {Questionnaire} from './questionnaire';
+import type {YearSettings} from './taxProfile';
+import {applyYearSettings, getYearSettings} from './yearSettings';
+
+/** Changes the answered fields from the chosen year on. Later periods keep their other fields. */
+function changeYearSettings(
+  {input}: Questionnaire,
+  {settings: {fund, ...settings}, period: {fromYear}}: ParsedAnswers,
+): YearSettings[] {
+  const {yearSettings} = input.profile;
+  const applyChanges = (entry: YearSettings): YearSettings => ({
+    ...entry,
+    ...settings,
+    ...(fund && toFundSettings(fund)),
+  });
+  if (!fromYear) {
+    return yearSettings.map(applyChanges);
+  }
+  const oldEntry = getYearSettings(input.profile, fromYear);
+  const isRegimeConfirmed =
+    settings.regime !== undefined || (oldEntry.fromYear === fromYear && oldEntry.isRegimeConfirmed);
+  const laterEntries = yearSettings.filter(entry => entry.fromYear > fromYear);
+  const changedEntries = [{...oldEntry, fromYear, isRegimeConfirmed}, ...laterEntries].map(
+    applyChanges,
+  );
+  return changedEntries.reduce(applyYearSettings, input.profile).yearSettings;
+}
+
+/** Returns the periods, the first of which begins in `startYear`. */
+function buildYearSettings(
+  questionnaire: Questionnaire,
+  answers: ParsedAnswers,
+  startYear: number,
+): YearSettings[] {
+  const yearSettings = changeYearSettings(questionnaire, answers);
+  const firstEntry = {...getYearSettings({yearSettings}, startYear), fromYear: startYear};
+  if (answers.period.hasChangedRegime) {
+    return [
+      {...firstEntry, regime: OTHER_REGIMES[firstEntry.regime]},
+      {...firstEntry, fromYear: getYear(questionnaire.cutoffDate)},
+    ];
+  }
+  return [firstEntry, ...yearSettings.slice(1).filter(entry => entry.fromYear > startYear)];
+}
+
+function buildSetAsides(
+  {input: {setAsides, profile}, cutoffDate}: Questionnaire,
+  {opening: {balanceCents}}: ParsedAnswers,
+): readonly SetAside[] {
+  if (balanceCents === undefined) {
+    return setAsides;
+  }
+  const otherRecords = setAsides.filter(({id}) => id !== OPENING_BALANCE_ID);
+  if (!balanceCents) {
+    return otherRecords;
+  }
+  const openingBalance = setAsideRecord.schema.parse({
+    id: OPENING_BALANCE_ID,
+    userId: profile.userId,
+    kind: 'opening',
+    date: cutoffDate,
+    ...setAsides.find(({id}) => id === OPENING_BALANCE_ID),
+    amountCents: balanceCents,
+  });
+  return [...otherRecords, openingBalance];
+}
+
+/** Returns the questionnaire's records with the profile and the opening balance as answered. */
+export function applyAnswers(questionnaire: Questionnaire, answers: ParsedAnswers): TaxInput {
+  const profile = {...questionnaire.input.profile, ...answers.profile};
+  const figures = profile.openingFigures;
+  return {
+    ...questionnaire.input,
+    profile: {
+      ...profile,
+      yearSettings: buildYearSettings(questionnaire, answers, getYear(profile.startDate)),
+      openingFigures: figures && {
+        ...figures,
+        priorYear: {...figures.priorYear, ...answers.priorYear},
+        currentYear: {...figures.currentYear, ...answers.currentYear},
+      },
+    },
+    setAsides: buildSetAsides(questionnaire, answers),
+  };
+}

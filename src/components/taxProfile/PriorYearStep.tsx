@@ -1,0 +1,25 @@
+import {useTranslation} from 'react-i18next';
+import {getYear} from '../../../domain/dates/isoDate';
+import {getAnsweredRegime} from '../../../domain/taxProfile/answeredYears';
+import {Notice} from '../feedback/Notice';
+import {AmountQuestion} from './AmountQuestion';
+import type {StepProps} from './StepProps';
+import {YearTotalsFields} from './YearTotalsFields';
+
+export function PriorYearStep(step: StepProps) {
+  const {t} = useTranslation();
+  const year = getYear(step.questionnaire.cutoffDate) - 1;
+  const regime = getAnsweredRegime(step.questionnaire, step.answers, year);
+  return (
+    <>
+      <YearTotalsFields step={step} group="priorYear" year={year} />
+      <AmountQuestion
+        step={step}
+        name="priorYear.taxCents"
+        label={t('taxProfile.figures.tax', {year})}
+        hint={t(`taxProfile.figures.taxHint.${regime}`)}
+      />
+      <Notice message={t('taxProfile.figures.itemisedNotice')} />
+    </>
+  );
+}

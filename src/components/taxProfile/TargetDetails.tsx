@@ -1,0 +1,53 @@
+import {useTranslation} from 'react-i18next';
+import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
+import {useFormatters} from '../../hooks/useFormatters';
+import {formatStep} from '../breakdown/formatStep';
+import {useLabelText} from '../breakdown/useLabelText';
+import {DeadlineRow} from '../calendar/DeadlineRow';
+import {AmountRow} from '../common/AmountRow';
+import {Card, ListCard} from '../common/Card';
+import {SectionHeader} from '../common/SectionHeader';
+import {Notice} from '../feedback/Notice';
+import {RegimeChangeNotice} from './RegimeChangeNotice';
+
+/** The terms of the target, the first payment due, and what limits the estimate. */
+export function TargetDetails({position}: {position: TaxPosition}) {
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const getLabelText = useLabelText();
+  const {steps} = position.setAside.target;
+  const {missingRevenueYears} = position.notices;
+  const nextEntry = position.calendar.find(entry => entry.rows.length > 0);
+  return (
+    <>
+      <RegimeChangeNotice position={position} />
+      {missingRevenueYears.length > 0 && (
+        <Notice
+          tone="warning"
+          message={t('taxProfile.result.missingRevenue', {
+            years: missingRevenueYears.join(t('taxProfile.result.yearSeparator')),
+          })}
+        />
+      )}
+      {steps.length > 0 && (
+        <Card gap={2}>
+          {steps.map((step, index) => (
+            <AmountRow
+              key={index}
+              label={getLabelText(step)}
+              value={formatStep(step, formatters, {hasPlusSign: index > 0})}
+            />
+          ))}
+        </Card>
+      )}
+      {nextEntry && (
+        <>
+          <SectionHeader title={t('taxProfile.result.nextPayment')} />
+          <ListCard>
+            <DeadlineRow entry={nextEntry} />
+          </ListCard>
+        </>
+      )}
+    </>
+  );
+}
