@@ -11,6 +11,8 @@ export const IMPORT_ERROR_CODES = [
   'importNotInvoice',
   'importSimplifiedInvoice',
   'importInvoiceFieldInvalid',
+  'importColumnRequired',
+  'importColumnRepeated',
   'importRatesRequired',
   'importInvoiceNumberTaken',
   'importReverted',

@@ -18,12 +18,14 @@ const newTransactionSchema = transactionRecord.schema.pick({
   category: true,
   counterparty: true,
   note: true,
+  attachmentKey: true,
   invoiceId: true,
   invoiceDate: true,
 });
 
-/** The figures that an imported invoice gives to a transaction that already records its payment. */
+/** What an import may change in an existing transaction: an invoice's figures or a bank's date. */
 export const amendedFieldsSchema = transactionRecord.schema.pick({
+  date: true,
   amountCents: true,
   vatCents: true,
   withholdingCents: true,
@@ -36,6 +38,8 @@ export const amendedFieldsSchema = transactionRecord.schema.pick({
 export const importChangesSchema = z.object({
   transactions: z.array(newTransactionSchema).max(MAX_ROW_COUNT),
   amendments: z.array(z.object({id: idSchema, fields: amendedFieldsSchema})).max(MAX_ROW_COUNT),
+  /** The assumed payments that bank credits replace. */
+  removedTransactionIds: z.array(idSchema).max(MAX_ROW_COUNT),
   issuedDocuments: z.array(issuedDocumentSchema).max(MAX_ROW_COUNT),
   deadlines: z
     .array(deadlineRecord.schema.omit({userId: true, deletedAt: true, importId: true}))

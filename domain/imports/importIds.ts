@@ -10,6 +10,7 @@ type IdPrefix = 'bank' | 'issued' | 'received' | 'payment' | 'client';
 /** The largest prime below 2^45, so that the arithmetic stays within safe integers. */
 const HASH_MODULUS = 2 ** 45 - 55;
 const HASH_MULTIPLIER = 131;
+const PART_SEPARATOR = '_part_';
 
 function hashText(text: string): string {
   let hash = 0;
@@ -49,6 +50,16 @@ export function getDocumentId(direction: 'issued' | 'received', document: Invoic
 
 export function getPaymentId(invoiceId: string): string {
   return buildId('payment', invoiceId);
+}
+
+/** Returns the id of the share of the payment `wholeId` that goes to `invoiceId`. */
+export function getPartId(wholeId: string, invoiceId: string): string {
+  return `${wholeId}${PART_SEPARATOR}${invoiceId}`;
+}
+
+/** The inverse of `getPartId`. Any other id is returned unchanged. */
+export function getWholeId(id: string): string {
+  return id.split(PART_SEPARATOR)[0] ?? id;
 }
 
 export function getClientId(clientKey: string): string {

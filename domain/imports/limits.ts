@@ -1,4 +1,4 @@
-import {AppError} from '../errors/AppError';
+import {AppError, type ErrorDetails} from '../errors/AppError';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -22,6 +22,6 @@ export function assertWithinLimit(name: LimitName, value: number): void {
   }
 }
 
-export function isLimitError(error: AppError): boolean {
+export function isLimitError(error: ErrorDetails): boolean {
   return Object.values(LIMITS).some(({errorCode}) => errorCode === error.code);
 }

@@ -117,3 +117,27 @@ export function importFiles(files: ParsedFile[], context = buildImportContext())
     buildImportRecords(buildImportPlan(files, context).items, context),
   );
 }
+
+export function importInTurn(batches: ParsedFile[][]) {
+  return batches.reduce((context, files) => importFiles(files, context), buildImportContext());
+}
+
+/** Names each sequence of imports in which a user may bring in two files. */
+export function listImportOrders(
+  invoice: ParsedFile,
+  statement: ParsedFile,
+): [string, ParsedFile[][]][] {
+  return [
+    ['together', [[invoice, statement]]],
+    ['invoice first', [[invoice], [statement]]],
+    ['statement first', [[statement], [invoice]]],
+    [
+      'together, twice',
+      [
+        [invoice, statement],
+        [invoice, statement],
+      ],
+    ],
+    ['statement first, then both again', [[statement], [invoice], [invoice, statement]]],
+  ];
+}

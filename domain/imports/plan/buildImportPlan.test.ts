@@ -143,7 +143,7 @@ describe('statement rows', () => {
     const row = buildRow('2026-04-20', 1002_00, {description: 'Bonifico da OFFICINA BLU SRL'});
 
     expect(planRows([row], buildImportContext({invoices})).items).toMatchObject([
-      {action: 'link', suggestion: {invoiceId: 'named'}},
+      {action: 'link', suggestion: {allocations: [{invoiceId: 'named'}]}},
     ]);
   });
 

@@ -1,23 +1,25 @@
 import {compareText} from '../../calendar/ordering';
 import {createCategorySuggester} from '../../receipts/suggestCategory';
 import type {Transaction} from '../../transactions/transaction';
+import {getWholeId} from '../importIds';
 import type {ParsedFile} from '../parsedFile';
+import {isAssumedIncome} from './assumedPayments';
 import {classifyDocuments} from './classifyDocuments';
 import {computePosition} from './computePosition';
 import type {
+  FailedFile,
   ImportContext,
   ImportPlan,
-  IssuedItem,
+  PlanDraft,
   PlanItem,
-  ReceivedItem,
-  RowItem,
   SkippedItem,
 } from './importPlan';
+import {explainInvoiceCredits} from './invoiceCredits';
 import {buildIssuedItems} from './issuedItems';
-import {applySuggestion} from './itemActions';
-import {matchOpenInvoices} from './matchOpenInvoices';
+import {applySuggestion, listPaidInvoices} from './itemActions';
 import {invertMatches, matchInvoices} from './matchPayments';
 import {buildReceivedItems} from './receivedItems';
+import {markRefunds} from './refunds';
 import {buildRowItems, listStatementRows} from './rowItems';
 import {
   listUnexplainedRows,
@@ -28,29 +30,20 @@ import {
   suggestFromText,
 } from './rowSuggestions';
 
-/** The items between two matching steps. */
-interface Draft {
-  rows: RowItem[];
-  issued: IssuedItem[];
-  received: ReceivedItem[];
-  /** The existing transactions that no row is known to repeat. */
-  unclaimedTransactions: Transaction[];
-}
-
 function omitById(
   transactions: readonly Transaction[],
   claims: Iterable<{id: string}>,
 ): Transaction[] {
   const claimedIds = new Set(Array.from(claims, ({id}) => id));
-  return transactions.filter(({id}) => !claimedIds.has(id));
+  return transactions.filter(({id}) => !claimedIds.has(id) && !claimedIds.has(getWholeId(id)));
 }
 
-function explainTransfersAndTaxes(draft: Draft, context: ImportContext): Draft {
+function explainTransfersAndTaxes(draft: PlanDraft, context: ImportContext): PlanDraft {
   const rows = suggestFromText(draft.rows, context.issuer);
   return {...draft, rows: suggestDeadlines(rows, computePosition(context).calendar)};
 }
 
-function explainRecordedPayments(draft: Draft): Draft {
+function explainRecordedPayments(draft: PlanDraft): PlanDraft {
   const matches = matchRecordedPayments(
     listUnexplainedRows(draft.rows),
     draft.unclaimedTransactions,
@@ -62,31 +55,12 @@ function explainRecordedPayments(draft: Draft): Draft {
   };
 }
 
-function explainInvoiceCredits(draft: Draft, {invoices, transactions}: ImportContext): Draft {
-  const newInvoices = draft.issued
-    .filter(item => item.suggestion === null)
-    .map(item => item.invoice);
-  const matches = matchOpenInvoices(
-    listUnexplainedRows(draft.rows),
-    [...invoices, ...newInvoices],
-    transactions,
-  );
-  const rowsByInvoiceId = invertMatches(draft.rows, matches);
-  const rows = draft.rows.map(row => {
-    const invoice = matches.get(row.id);
-    return invoice
-      ? applySuggestion(row, {kind: 'paysInvoice', invoiceId: invoice.id, number: invoice.number})
-      : row;
-  });
-  const issued = draft.issued.map(item => {
-    const row = rowsByInvoiceId.get(item.id);
-    return row ? applySuggestion(item, {kind: 'paidByRow', date: row.date}) : item;
-  });
-  return {...draft, rows, issued};
+function explainRefunds(draft: PlanDraft, {transactions}: ImportContext): PlanDraft {
+  return {...draft, rows: markRefunds(draft.rows, transactions)};
 }
 
 /** A received invoice takes the date of its debit, and replaces it because it states the VAT. */
-function explainInvoiceDebits(draft: Draft): Draft {
+function explainInvoiceDebits(draft: PlanDraft): PlanDraft {
   const unpaidItems = draft.received.filter(item => item.suggestion === null);
   const matches = matchInvoices(listUnexplainedRows(draft.rows), unpaidItems);
   const rowsByItemId = invertMatches(draft.rows, matches);
@@ -100,19 +74,30 @@ function explainInvoiceDebits(draft: Draft): Draft {
   };
 }
 
-function explainAssumedPayments(draft: Draft, {invoices}: ImportContext): Draft {
+function explainAssumedPayments(draft: PlanDraft, {invoices}: ImportContext): PlanDraft {
   const matches = matchAssumedPayments(
     listUnexplainedRows(draft.rows),
     draft.unclaimedTransactions,
     invoices,
   );
-  return {...draft, rows: markDuplicates(draft.rows, matches)};
+  const rows = draft.rows.map(row => {
+    const payment = matches.get(row.id);
+    return payment
+      ? applySuggestion(row, {
+          kind: 'correctsDate',
+          transactionId: payment.id,
+          counterparty: payment.counterparty,
+        })
+      : row;
+  });
+  return {...draft, rows};
 }
 
 /** From the most certain explanation of a row to the least. */
 const MATCHING_STEPS = [
   explainTransfersAndTaxes,
   explainRecordedPayments,
+  explainRefunds,
   explainInvoiceCredits,
   explainInvoiceDebits,
   explainAssumedPayments,
@@ -120,8 +105,14 @@ const MATCHING_STEPS = [
 
 function suggestCategories(items: PlanItem[], {transactions}: ImportContext): PlanItem[] {
   const suggestCategory = createCategorySuggester(transactions);
+  const categoriesByInvoiceId = new Map(
+    transactions.filter(isAssumedIncome).map(({invoiceId, category}) => [invoiceId, category]),
+  );
   return items.map(item => {
-    const category = item.type === 'expense' ? suggestCategory(item.counterparty) : null;
+    const category =
+      item.type === 'expense'
+        ? suggestCategory(item.counterparty)
+        : categoriesByInvoiceId.get(listPaidInvoices(item)[0]?.invoiceId ?? '');
     return category ? {...item, category} : item;
   });
 }
@@ -130,16 +121,22 @@ function listUnreadRows({fileName, content}: ParsedFile): SkippedItem[] {
   return content.kind === 'statement' ? content.skippedRows.map(row => ({...row, fileName})) : [];
 }
 
-/** Decides what `files` add to the user's records. It ignores a failed file or an open question. */
+function listFailure({fileName, content}: ParsedFile): FailedFile[] {
+  return content.kind === 'failure' ? [{fileName, error: content.error}] : [];
+}
+
+/** Decides what `files` add to the user's records. It ignores a file with an open question. */
 export function buildImportPlan(files: readonly ParsedFile[], context: ImportContext): ImportPlan {
   const statementRows = listStatementRows(files);
   const rowItems = buildRowItems(statementRows, context);
   const documents = classifyDocuments(files, context);
-  const initialDraft: Draft = {
+  const initialDraft: PlanDraft = {
     rows: rowItems.items,
     issued: buildIssuedItems(documents.issued, context),
     received: buildReceivedItems(documents.received, context),
-    unclaimedTransactions: omitById(context.transactions, statementRows),
+    unclaimedTransactions: omitById(context.transactions, statementRows).filter(
+      transaction => !isAssumedIncome(transaction),
+    ),
   };
   const {rows, issued, received} = MATCHING_STEPS.reduce(
     (draft, runStep) => runStep(draft, context),
@@ -153,5 +150,6 @@ export function buildImportPlan(files: readonly ParsedFile[], context: ImportCon
       ...rowItems.skippedItems,
       ...documents.skippedItems,
     ],
+    failedFiles: files.flatMap(listFailure),
   };
 }

@@ -6,33 +6,14 @@ import {
   buildRow,
   buildStatementFile,
   importFiles,
+  importInTurn,
+  listImportOrders,
 } from '../../../test/factories/imports';
 import {createSecondYearInput, createSetAside} from '../../../test/factories/tax';
-import type {ParsedFile} from '../parsedFile';
-
-function importInTurn(batches: ParsedFile[][]) {
-  return batches.reduce((context, files) => importFiles(files, context), buildImportContext());
-}
-
-function listOrders(invoice: ParsedFile, statement: ParsedFile): [string, ParsedFile[][]][] {
-  return [
-    ['together', [[invoice, statement]]],
-    ['invoice first', [[invoice], [statement]]],
-    ['statement first', [[statement], [invoice]]],
-    [
-      'together, twice',
-      [
-        [invoice, statement],
-        [invoice, statement],
-      ],
-    ],
-    ['statement first, then both again', [[statement], [invoice], [invoice, statement]]],
-  ];
-}
 
 describe('an invoice and its bank payment', () => {
   it.each(
-    listOrders(
+    listImportOrders(
       buildInvoiceFile(buildReceivedDocument()),
       buildStatementFile([buildRow('2026-04-09', -122_00)]),
     ),
@@ -43,7 +24,7 @@ describe('an invoice and its bank payment', () => {
   });
 
   it.each(
-    listOrders(
+    listImportOrders(
       buildInvoiceFile(buildIssuedDocument({vatCents: 220_00, withholdingCents: 200_00})),
       buildStatementFile([buildRow('2026-04-09', 1020_00)]),
     ),

@@ -4,11 +4,12 @@ import type {Deadline} from '../../calendar/deadline';
 import type {SetAside} from '../../setAside/setAside';
 import {isBeforeSetup} from '../../tax/taxContext';
 import {transactionRecord, type Transaction} from '../../transactions/transaction';
+import {amendedFieldsSchema} from '../importChanges';
 import {computePosition} from './computePosition';
 import type {ImportContext, PlanItem} from './importPlan';
 import {getFollowedSuggestion} from './itemActions';
-import {resolveItem, type TransactionFields} from './itemRecords';
-import {createPaymentLedger} from './paymentLedger';
+import {resolveItems} from './resolveItems';
+import type {TransactionFields} from './transactionChanges';
 
 /** Parses the defaults once: the review screen rebuilds every record after each choice. */
 function completeTransactions(
@@ -57,33 +58,24 @@ function buildTaxPayments(items: readonly PlanItem[], context: ImportContext) {
   return {deadlines, setAsides};
 }
 
-function isSettledByDate(item: PlanItem): boolean {
-  return item.kind === 'issued' && item.action === 'add';
-}
-
 /** Returns the records that `items` become under the user's current choices. */
 export function buildImportRecords(items: readonly PlanItem[], context: ImportContext) {
   const includedItems = items.filter(item => item.action !== 'exclude');
   const issuedDocuments = includedItems.filter(item => item.kind === 'issued');
   const invoices = issuedDocuments.map(item => item.invoice);
-  const ledger = createPaymentLedger([...context.invoices, ...invoices], context.transactions);
-  // Actual payments come first, so that a paid date settles only what they leave open.
-  const outcomes = [
-    ...includedItems.filter(item => !isSettledByDate(item)),
-    ...includedItems.filter(isSettledByDate),
-  ].map(item => ({itemId: item.id, ...resolveItem(item, ledger, context)}));
+  const {changes, rowsUsingRates} = resolveItems(includedItems, invoices, context);
   return {
     issuedDocuments,
     invoices,
-    transactions: completeTransactions(
-      outcomes.flatMap(({transaction}) => transaction ?? []),
-      context,
-    ),
-    amendments: outcomes.flatMap(({amendment}) => amendment ?? []),
+    transactions: completeTransactions(changes.additions, context),
+    amendments: Array.from(changes.amendedById, ([id, transaction]) => ({
+      id,
+      fields: amendedFieldsSchema.parse(transaction),
+    })),
+    removedTransactionIds: changes.removedIds,
     ...buildTaxPayments(includedItems, context),
-    idsMissingRates: outcomes
-      .filter(({isMissingRates}) => isMissingRates)
-      .map(({itemId}) => itemId),
+    idsUsingRates: new Set(rowsUsingRates.map(({id}) => id)),
+    idsMissingRates: rowsUsingRates.filter(({rates}) => rates === null).map(({id}) => id),
   };
 }
 
@@ -93,11 +85,14 @@ export function applyImportRecords(
   records: ReturnType<typeof buildImportRecords>,
 ): ImportContext {
   const fieldsById = new Map(records.amendments.map(({id, fields}) => [id, fields]));
-  const amendedTransactions = context.transactions.map(transaction =>
-    fieldsById.has(transaction.id)
-      ? {...transaction, ...fieldsById.get(transaction.id)}
-      : transaction,
-  );
+  const removedIds = new Set(records.removedTransactionIds);
+  const amendedTransactions = context.transactions
+    .filter(({id}) => !removedIds.has(id))
+    .map(transaction =>
+      fieldsById.has(transaction.id)
+        ? {...transaction, ...fieldsById.get(transaction.id)}
+        : transaction,
+    );
   return {
     ...context,
     transactions: [...amendedTransactions, ...records.transactions],

@@ -1,4 +1,4 @@
-import {compareText} from '../../calendar/ordering';
+import {compareText, groupBy} from '../../calendar/ordering';
 import {getYear} from '../../dates/isoDate';
 import {getClientKey, isSameClient} from '../../invoices/clients';
 import type {Invoice} from '../../invoices/invoice';
@@ -10,9 +10,9 @@ import {getClientId} from '../importIds';
 import type {InvoiceDocument} from '../invoiceDocument';
 import type {IdentifiedDocument} from './classifyDocuments';
 import type {ImportContext, IssuedItem} from './importPlan';
-import {markPaidByTransaction} from './itemActions';
+import {applySuggestion, proposePaidDate} from './itemActions';
 import {matchOpenInvoices} from './matchOpenInvoices';
-import {invertMatches, toCashFlow} from './matchPayments';
+import {toCashFlow} from './matchPayments';
 
 /** A credit note that names no invoice cancels the client's latest one of the same total. */
 function findCreditedInvoiceId(
@@ -37,9 +37,8 @@ function createIssuedItem(
   issuedDocument: IssuedDocument,
   context: ImportContext,
 ): IssuedItem {
-  const {date, dueDate, customer, lines} = issuedDocument.document;
+  const {date, customer, lines} = issuedDocument.document;
   const invoice = buildImportedInvoice(issuedDocument, context);
-  const expectedDate = dueDate ?? date;
   return {
     ...issuedDocument,
     kind: 'issued',
@@ -54,7 +53,7 @@ function createIssuedItem(
     suggestion: null,
     action: 'add',
     invoice,
-    paidDate: expectedDate <= context.today ? expectedDate : null,
+    paidDate: proposePaidDate(issuedDocument.document, context.today),
   };
 }
 
@@ -71,10 +70,10 @@ function suggestRecordedPayments(
     items.map(item => item.invoice),
     transactions,
   );
-  const incomesByItemId = invertMatches(unlinkedIncomes, matches);
+  const allocationsByItemId = groupBy(matches, ({invoiceId}) => invoiceId);
   return items.map(item => {
-    const income = incomesByItemId.get(item.id);
-    return income ? markPaidByTransaction(item, income) : item;
+    const allocations = allocationsByItemId.get(item.id);
+    return allocations ? applySuggestion(item, {kind: 'paidByIncome', allocations}) : item;
   });
 }
 

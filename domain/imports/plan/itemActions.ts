@@ -1,7 +1,16 @@
 import type {IsoDate} from '../../dates/isoDate';
 import {AppError} from '../../errors/AppError';
-import {INCOME_CATEGORIES, type Category} from '../../transactions/categories';
-import type {GrossUpRates, ItemAction, PlanItem, Suggestion} from './importPlan';
+import {DEFAULT_CATEGORIES, INCOME_CATEGORIES, type Category} from '../../transactions/categories';
+import type {InvoiceDocument} from '../invoiceDocument';
+import type {Allocation} from './allocatePayments';
+import type {
+  GrossUpRates,
+  IssuedItem,
+  ItemAction,
+  PlanItem,
+  RowItem,
+  Suggestion,
+} from './importPlan';
 import type {CashFlow} from './matchPayments';
 
 type Items = readonly PlanItem[];
@@ -13,7 +22,9 @@ const SUGGESTED_ACTIONS: Record<Suggestion['kind'], ItemAction> = {
   taxPayment: 'exclude',
   paysInvoice: 'link',
   paysDeadline: 'link',
-  paidByTransaction: 'link',
+  correctsDate: 'link',
+  paidByExpense: 'link',
+  paidByIncome: 'link',
   paidByRow: 'link',
 };
 
@@ -28,15 +39,32 @@ export function markDuplicate<Item extends PlanItem>(
   return applySuggestion(item, {kind: 'duplicate', date, counterparty});
 }
 
-export function markPaidByTransaction<Item extends PlanItem>(
-  item: Item,
-  {id, date, cashCents}: CashFlow,
-): Item {
-  return applySuggestion(item, {kind: 'paidByTransaction', transactionId: id, date, cashCents});
+export function changeRowType(row: RowItem, type: RowItem['type']): RowItem {
+  return {...row, type, category: DEFAULT_CATEGORIES[type]};
+}
+
+export function isRefund(item: PlanItem): boolean {
+  return item.kind === 'row' && item.type === 'expense' && item.cashCents > 0;
 }
 
 export function getFollowedSuggestion({action, suggestion}: PlanItem): Suggestion | null {
   return action === 'link' ? suggestion : null;
+}
+
+/** Lists the shares of a credit that go to invoices under the user's current choice. */
+export function listPaidInvoices(item: PlanItem): Allocation[] {
+  const suggestion = getFollowedSuggestion(item);
+  return suggestion?.kind === 'paysInvoice' ? suggestion.allocations : [];
+}
+
+/** Whether `item` is an issued invoice or credit note that is linked to no payment. */
+export function usesPaidDate(item: PlanItem): item is IssuedItem & {action: 'add'} {
+  return item.kind === 'issued' && item.action === 'add';
+}
+
+/** Whether `item` becomes a transaction of its own. */
+export function usesCategory(item: PlanItem): boolean {
+  return item.action === 'add' || listPaidInvoices(item).length > 0;
 }
 
 export function canLink({suggestion}: PlanItem): boolean {
@@ -62,6 +90,15 @@ export function setCategory(items: Items, ids: ItemIds, category: Category): Pla
   return updateItems(items, ids, item => (item.type === type ? {...item, category} : item));
 }
 
+/** Makes credits negative expenses, or incomes again. */
+export function setRefund(items: Items, ids: ItemIds, isRefunded: boolean): PlanItem[] {
+  return updateItems(items, ids, item =>
+    item.kind === 'row' && item.cashCents > 0
+      ? changeRowType(item, isRefunded ? 'expense' : 'income')
+      : item,
+  );
+}
+
 export function setRates(items: Items, ids: ItemIds, rates: GrossUpRates): PlanItem[] {
   if (rates.withholdingRate >= 1) {
     throw new AppError(
@@ -74,16 +111,19 @@ export function setRates(items: Items, ids: ItemIds, rates: GrossUpRates): PlanI
   );
 }
 
-/** Null leaves an issued invoice open, and dates a received invoice's expense as the invoice. */
-export function setPaidDate(items: Items, ids: ItemIds, paidDate: IsoDate | null): PlanItem[] {
-  return updateItems(items, ids, item => {
-    switch (item.kind) {
-      case 'issued':
-        return {...item, paidDate};
-      case 'received':
-        return {...item, paidDate: paidDate ?? item.date};
-      case 'row':
-        return item;
-    }
-  });
+/** Returns the due date, or else the invoice's date. Null if that is still to come. */
+export function proposePaidDate({date, dueDate}: InvoiceDocument, today: IsoDate): IsoDate | null {
+  const expectedDate = dueDate ?? date;
+  return expectedDate <= today ? expectedDate : null;
+}
+
+/** Applies to issued invoices only. A null date leaves one open. */
+export function setPaidDate(
+  items: Items,
+  ids: ItemIds,
+  getPaidDate: (document: InvoiceDocument) => IsoDate | null,
+): PlanItem[] {
+  return updateItems(items, ids, item =>
+    item.kind === 'issued' ? {...item, paidDate: getPaidDate(item.document)} : item,
+  );
 }

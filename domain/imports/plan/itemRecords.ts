@@ -1,47 +1,85 @@
+import {multiplyCents, sumCents} from '../../money/cents';
+import type {TaxProfile} from '../../taxProfile/taxProfile';
 import type {Transaction} from '../../transactions/transaction';
-import {amendedFieldsSchema, type ImportChanges} from '../importChanges';
-import {getPaymentId} from '../importIds';
+import {getCashFlowCents} from '../../transactions/transactionAmounts';
+import {amendedFieldsSchema} from '../importChanges';
+import {getPartId, getPaymentId} from '../importIds';
+import type {Allocation} from './allocatePayments';
 import {computeGrossAmounts, needsGrossUp} from './grossUp';
-import type {ImportContext, IssuedItem, PlanItem, ReceivedItem, RowItem} from './importPlan';
-import {getFollowedSuggestion} from './itemActions';
+import type {IssuedItem, PlanItem, ReceivedItem, RowItem} from './importPlan';
+import {getFollowedSuggestion, listPaidInvoices} from './itemActions';
 import type {PaymentLedger} from './paymentLedger';
 import {getExpenseAmounts} from './receivedItems';
+import type {TransactionChanges, TransactionFields} from './transactionChanges';
 
-export type TransactionFields = Pick<
-  Transaction,
-  'id' | 'type' | 'date' | 'amountCents' | 'category'
-> &
-  Partial<Transaction>;
-
-/** What one included item does to the transactions. */
-interface ItemOutcome {
-  transaction?: TransactionFields;
-  amendment?: ImportChanges['amendments'][number];
-  isMissingRates?: boolean;
+/** The state that resolving the items builds up. */
+export interface Resolution {
+  profile: TaxProfile;
+  ledger: PaymentLedger;
+  changes: TransactionChanges;
+  /** The credits that no invoice explains in full, in a year of regime ordinario. */
+  rowsUsingRates: RowItem[];
 }
 
-function resolveRow(row: RowItem, ledger: PaymentLedger, {profile}: ImportContext): ItemOutcome {
-  const {id, type, date, cashCents, category, counterparty, description, rates} = row;
-  const suggestion = getFollowedSuggestion(row);
-  if (suggestion?.kind === 'paysDeadline') {
-    return {};
-  }
-  const payment =
-    suggestion?.kind === 'paysInvoice' && ledger.recordPayment(suggestion.invoiceId, row);
-  if (payment) {
-    return {transaction: {...payment, id, category, note: description || null}};
-  }
+function buildPlainTransaction(row: RowItem, cashCents: number, profile: TaxProfile) {
+  const {id, type, date, category, counterparty, description, rates} = row;
   const note = description === counterparty ? null : description || null;
-  const amounts = rates
-    ? computeGrossAmounts(cashCents, rates)
-    : {amountCents: Math.abs(cashCents)};
-  return {
-    transaction: {id, type, date, category, counterparty, note, ...amounts},
-    isMissingRates: rates === null && needsGrossUp(row, profile),
-  };
+  const amounts =
+    rates && needsGrossUp(row, profile)
+      ? computeGrossAmounts(cashCents, rates)
+      : {amountCents: type === 'income' ? cashCents : -cashCents};
+  return {id, type, date, category, counterparty, note, ...amounts};
 }
 
-function resolveReceived(item: ReceivedItem): ItemOutcome {
+function recordInvoicePayments(row: RowItem, {ledger, changes}: Resolution) {
+  return listPaidInvoices(row).flatMap(allocation => {
+    const {invoiceId, recordedPayment} = allocation;
+    const payment = recordedPayment ? null : ledger.recordPayment(invoiceId, allocation);
+    if (!payment) {
+      return [];
+    }
+    return {
+      ...payment,
+      id: getPartId(row.id, invoiceId),
+      category: row.category,
+      note: row.description || null,
+      attachmentKey: changes.findTransaction(getPaymentId(invoiceId))?.attachmentKey ?? null,
+    };
+  });
+}
+
+/** A row becomes one transaction for each invoice that it pays, and one for what is left. */
+function addRowTransactions(row: RowItem, resolution: Resolution): void {
+  const {profile, changes, rowsUsingRates} = resolution;
+  const payments = recordInvoicePayments(row, resolution);
+  const recordedCents = sumCents(listPaidInvoices(row), ({recordedPayment, cashCents}) =>
+    recordedPayment ? cashCents : 0,
+  );
+  const remainingCents = row.cashCents - recordedCents - sumCents(payments, getCashFlowCents);
+  const parts: TransactionFields[] = payments;
+  if (remainingCents !== 0) {
+    parts.push(buildPlainTransaction(row, remainingCents, profile));
+    if (needsGrossUp(row, profile)) {
+      rowsUsingRates.push(row);
+    }
+  }
+  // One part takes the row's id, by which a later import recognizes the row.
+  const lastPart = parts.pop();
+  if (lastPart) {
+    changes.additions.push(...parts, {...lastPart, id: row.id});
+  }
+}
+
+function resolveRow(row: RowItem, resolution: Resolution): void {
+  const suggestion = getFollowedSuggestion(row);
+  if (suggestion?.kind === 'correctsDate') {
+    resolution.changes.amendTransaction(suggestion.transactionId, {date: row.date});
+  } else if (suggestion?.kind !== 'paysDeadline') {
+    addRowTransactions(row, resolution);
+  }
+}
+
+function resolveReceived(item: ReceivedItem, {changes}: Resolution): void {
   const {id, type, category, counterparty, document, paidDate} = item;
   const figures = {
     ...getExpenseAmounts(document),
@@ -50,41 +88,69 @@ function resolveReceived(item: ReceivedItem): ItemOutcome {
     hasInvoice: true,
   };
   const suggestion = getFollowedSuggestion(item);
-  if (suggestion?.kind === 'paidByTransaction') {
-    return {amendment: {id: suggestion.transactionId, fields: figures}};
+  if (suggestion?.kind === 'paidByExpense') {
+    changes.amendTransaction(suggestion.transactionId, figures);
+    return;
   }
   const note = `${document.isCreditNote ? 'Nota di credito' : 'Fattura'} ${document.number}`;
-  return {transaction: {id, type, date: paidDate, category, counterparty, note, ...figures}};
+  changes.additions.push({id, type, date: paidDate, category, counterparty, note, ...figures});
 }
 
-function resolveIssued(item: IssuedItem, ledger: PaymentLedger): ItemOutcome {
-  const suggestion = getFollowedSuggestion(item);
-  if (suggestion?.kind === 'paidByTransaction') {
-    const payment = ledger.recordPayment(item.id, suggestion);
-    return payment
-      ? {amendment: {id: suggestion.transactionId, fields: amendedFieldsSchema.parse(payment)}}
-      : {};
+/** Returns the amounts of `income` without `cashCents`, at the same rates of VAT and ritenuta. */
+function subtractCash(income: Transaction, cashCents: number) {
+  const remainingCents = getCashFlowCents(income) - cashCents;
+  const share = remainingCents / getCashFlowCents(income);
+  const withholdingCents = multiplyCents(income.withholdingCents, share);
+  return {
+    amountCents: remainingCents + withholdingCents,
+    vatCents: multiplyCents(income.vatCents, share),
+    withholdingCents,
+  };
+}
+
+/** Gives an existing income the invoice's figures, or splits the invoice's share off it. */
+function linkIncome(allocation: Allocation, {ledger, changes}: Resolution): void {
+  const {paymentId, invoiceId, cashCents} = allocation;
+  const income = changes.findTransaction(paymentId);
+  const payment = ledger.recordPayment(invoiceId, allocation);
+  if (!income || !payment) {
+    return;
   }
-  // A `paidByRow` invoice gets its payment from that row alone.
-  const paidDate = suggestion?.kind === 'paidByRow' ? null : item.paidDate;
-  const payment = paidDate && ledger.recordSettlement(item.invoice, paidDate);
-  return payment
-    ? {transaction: {...payment, id: getPaymentId(item.id), category: item.category}}
-    : {};
+  if (cashCents === getCashFlowCents(income)) {
+    changes.amendTransaction(paymentId, amendedFieldsSchema.parse(payment));
+    return;
+  }
+  const {category, note} = income;
+  changes.amendTransaction(paymentId, subtractCash(income, cashCents));
+  changes.additions.push({...payment, id: getPartId(paymentId, invoiceId), category, note});
 }
 
-/** Records the item's payment, if it has one, in `ledger`. */
-export function resolveItem(
-  item: PlanItem,
-  ledger: PaymentLedger,
-  context: ImportContext,
-): ItemOutcome {
+function resolveIssued(item: IssuedItem, resolution: Resolution): void {
+  const suggestion = getFollowedSuggestion(item);
+  if (suggestion?.kind === 'paidByIncome') {
+    suggestion.allocations.forEach(allocation => linkIncome(allocation, resolution));
+    return;
+  }
+  // A `paidByRow` invoice gets its payments from the rows alone.
+  const paidDate = suggestion?.kind === 'paidByRow' ? null : item.paidDate;
+  const payment = paidDate && resolution.ledger.recordSettlement(item.invoice, paidDate);
+  if (payment) {
+    resolution.changes.additions.push({
+      ...payment,
+      id: getPaymentId(item.id),
+      category: item.category,
+    });
+  }
+}
+
+/** Records in `resolution` what an included item does to the transactions. */
+export function resolveItem(item: PlanItem, resolution: Resolution): void {
   switch (item.kind) {
     case 'row':
-      return resolveRow(item, ledger, context);
+      return resolveRow(item, resolution);
     case 'received':
-      return resolveReceived(item);
+      return resolveReceived(item, resolution);
     case 'issued':
-      return resolveIssued(item, ledger);
+      return resolveIssued(item, resolution);
   }
 }

@@ -1,46 +1,108 @@
+import {addDays} from '../../dates/isoDate';
 import {computeBalances} from '../../invoices/balances';
 import {getClientName} from '../../invoices/clients';
 import type {Invoice} from '../../invoices/invoice';
 import type {Transaction} from '../../transactions/transaction';
-import {matchInvoices, type CashFlow} from './matchPayments';
+import {hasIdPrefix} from '../importIds';
+import {
+  allocatePayments,
+  createAllocation,
+  type Allocation,
+  type Receivable,
+} from './allocatePayments';
+import {
+  BOOKING_WINDOW,
+  matchByAmount,
+  matchByName,
+  NAMED_INVOICE_WINDOW,
+  toCashFlow,
+  type CashFlow,
+} from './matchPayments';
 
-interface OpenInvoice extends CashFlow {
-  number: string;
+function toReceivable(invoice: Invoice, cashCents: number): Receivable {
+  const {id, date, number, sequenceNumber, client} = invoice;
+  return {
+    id,
+    date,
+    number: number ?? '',
+    sequenceNumber,
+    cashCents,
+    counterparty: getClientName(client),
+    description: '',
+    firstDate: addDays(date, -NAMED_INVOICE_WINDOW.daysBefore),
+    lastDate: addDays(date, NAMED_INVOICE_WINDOW.daysAfter),
+    recordedPayment: null,
+  };
 }
 
-function listOpenInvoices(
+function listOpenReceivables(invoices: readonly Invoice[], transactions: readonly Transaction[]) {
+  const balances = computeBalances(invoices, transactions);
+  return invoices.flatMap(invoice => {
+    const outstandingCents = balances.get(invoice.id)?.outstandingCents ?? 0;
+    return outstandingCents > 0 ? toReceivable(invoice, outstandingCents) : [];
+  });
+}
+
+/** Lists the invoice payments among `transactions`, which a bank may show combined or in parts. */
+export function listRecordedReceivables(
   invoices: readonly Invoice[],
   transactions: readonly Transaction[],
-): OpenInvoice[] {
-  const balances = computeBalances(invoices, transactions);
-  return invoices
-    .map(({id, date, number, client}) => ({
-      id,
-      date,
-      number: number ?? '',
-      cashCents: balances.get(id)?.outstandingCents ?? 0,
-      counterparty: getClientName(client),
-      description: '',
-    }))
-    .filter(({cashCents}) => cashCents > 0);
+): Receivable[] {
+  const invoicesById = new Map<string | null, Invoice>(invoices.map(entry => [entry.id, entry]));
+  return transactions.flatMap(transaction => {
+    const invoice = invoicesById.get(transaction.invoiceId);
+    if (!invoice) {
+      return [];
+    }
+    const recordedPayment = toCashFlow(transaction);
+    const {id, date, cashCents} = recordedPayment;
+    // The date of an imported statement row is exact.
+    const dates = hasIdPrefix(id, 'bank')
+      ? {firstDate: date, lastDate: date}
+      : {lastDate: addDays(date, BOOKING_WINDOW.daysAfter)};
+    return {...toReceivable(invoice, cashCents), ...dates, recordedPayment};
+  });
 }
 
+function createExactAllocator(matchExactly: typeof matchByName): typeof allocatePayments {
+  return (payments, receivables) => {
+    const matches = matchExactly(payments, receivables);
+    return payments.flatMap(payment => {
+      const receivable = matches.get(payment.id);
+      return receivable ? createAllocation(payment, receivable, payment.cashCents) : [];
+    });
+  };
+}
+
+const allocateByName = createExactAllocator(matchByName);
+const allocateByAmount = createExactAllocator(matchByAmount);
+
 /**
- * Returns, by payment id, the issued invoice that each payment settles: either what its credit
- * notes have left, or the amount that was due before them.
+ * Allocates `payments` to issued invoices, from the strongest evidence to the weakest. A payment
+ * may equal what an invoice's credit notes have left, or the amount that was due before them.
  */
 export function matchOpenInvoices(
   payments: readonly CashFlow[],
   invoices: readonly Invoice[],
   transactions: readonly Transaction[],
-): Map<string, OpenInvoice> {
-  const netMatches = matchInvoices(payments, listOpenInvoices(invoices, transactions));
-  const settledIds = new Set([...netMatches.values()].map(({id}) => id));
+  recordedReceivables: readonly Receivable[] = [],
+): Allocation[] {
   const creditedIds = new Set(invoices.map(invoice => invoice.creditedInvoiceId));
-  const creditedInvoices = invoices.filter(({id}) => creditedIds.has(id) && !settledIds.has(id));
-  const grossMatches = matchInvoices(
-    payments.filter(payment => !netMatches.has(payment.id)),
-    listOpenInvoices(creditedInvoices, transactions),
-  );
-  return new Map([...netMatches, ...grossMatches]);
+  const creditedInvoices = invoices.filter(({id}) => creditedIds.has(id));
+  const netReceivables = listOpenReceivables(invoices, transactions);
+  const grossReceivables = listOpenReceivables(creditedInvoices, transactions);
+  const steps = [
+    {allocate: allocateByName, receivables: netReceivables},
+    {allocate: allocateByName, receivables: grossReceivables},
+    {allocate: allocatePayments, receivables: [...recordedReceivables, ...netReceivables]},
+    {allocate: allocateByAmount, receivables: netReceivables},
+    {allocate: allocateByAmount, receivables: grossReceivables},
+  ];
+  return steps.reduce<Allocation[]>((allocations, {allocate, receivables}) => {
+    const usedIds = new Set(
+      allocations.flatMap(({paymentId, invoiceId}) => [paymentId, invoiceId]),
+    );
+    const isUnused = ({id}: CashFlow) => !usedIds.has(id);
+    return [...allocations, ...allocate(payments.filter(isUnused), receivables.filter(isUnused))];
+  }, []);
 }

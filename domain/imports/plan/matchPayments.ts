@@ -21,8 +21,11 @@ export interface DateWindow {
 
 export const SAME_DAY: DateWindow = {daysBefore: 0, daysAfter: 0};
 
+/** A bank books a payment some days after the user records it, and sometimes before. */
+export const BOOKING_WINDOW: DateWindow = {daysBefore: 4, daysAfter: 4};
+
 /** An invoice may be issued up to 12 days after its payment. */
-const NAMED_INVOICE_WINDOW: DateWindow = {daysBefore: 15, daysAfter: 180};
+export const NAMED_INVOICE_WINDOW: DateWindow = {daysBefore: 15, daysAfter: 180};
 const UNNAMED_INVOICE_WINDOW: DateWindow = {daysBefore: 15, daysAfter: 75};
 
 export function toCashFlow(transaction: Transaction): CashFlow {
@@ -36,7 +39,9 @@ export function toCashFlow(transaction: Transaction): CashFlow {
   };
 }
 
-function memoizeByText<Value>(computeValue: (text: string) => Value): (text: string) => Value {
+export function memoizeByText<Value>(
+  computeValue: (text: string) => Value,
+): (text: string) => Value {
   const valuesByText = new Map<string, Value>();
   return text => {
     const value = valuesByText.get(text) ?? computeValue(text);
@@ -45,7 +50,7 @@ function memoizeByText<Value>(computeValue: (text: string) => Value): (text: str
   };
 }
 
-function sortByDate<Flow extends CashFlow>(flows: readonly Flow[]): Flow[] {
+export function sortByDate<Flow extends CashFlow>(flows: readonly Flow[]): Flow[] {
   return [...flows].sort((left, right) => compareText(left.date, right.date));
 }
 
@@ -101,22 +106,31 @@ function createNameComparator() {
     );
 }
 
+/** Matches equal amounts where the payment names the invoice's counterparty. */
+export function matchByName<Target extends CashFlow>(
+  payments: readonly CashFlow[],
+  invoices: readonly Target[],
+): Map<string, Target> {
+  return matchPayments(payments, invoices, NAMED_INVOICE_WINDOW, createNameComparator());
+}
+
+export function matchByAmount<Target extends CashFlow>(
+  payments: readonly CashFlow[],
+  invoices: readonly Target[],
+): Map<string, Target> {
+  return matchPayments(payments, invoices, UNNAMED_INVOICE_WINDOW);
+}
+
 /** Matches the payments that name an invoice's counterparty first, then the rest by amount alone. */
 export function matchInvoices<Target extends CashFlow>(
   payments: readonly CashFlow[],
   invoices: readonly Target[],
 ): Map<string, Target> {
-  const namedMatches = matchPayments(
-    payments,
-    invoices,
-    NAMED_INVOICE_WINDOW,
-    createNameComparator(),
-  );
+  const namedMatches = matchByName(payments, invoices);
   const claimedInvoices = new Set(namedMatches.values());
-  const unnamedMatches = matchPayments(
+  const unnamedMatches = matchByAmount(
     payments.filter(payment => !namedMatches.has(payment.id)),
     invoices.filter(invoice => !claimedInvoices.has(invoice)),
-    UNNAMED_INVOICE_WINDOW,
   );
   return new Map([...namedMatches, ...unnamedMatches]);
 }

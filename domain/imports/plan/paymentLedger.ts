@@ -58,5 +58,9 @@ export function createPaymentLedger(
     );
   }
 
-  return {recordPayment, recordSettlement};
+  function getOutstandingCents(invoiceId: string): number {
+    return balances.get(invoiceId)?.outstandingCents ?? 0;
+  }
+
+  return {recordPayment, recordSettlement, getOutstandingCents};
 }

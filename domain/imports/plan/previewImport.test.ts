@@ -36,6 +36,13 @@ describe('the target', () => {
     expect(previewImport(items, context).targetChangeCents).toBe(0);
   });
 
+  it('reports how much of the opening figure the income replaces', () => {
+    const openingFigures = {cutoffDate: '2026-10-01', currentYear: {revenueCents: 12_000_00}};
+    const {items, context} = startReview(STATEMENT, createTaxProfile({openingFigures}));
+
+    expect(previewImport(items, context).replacedOpeningCents).toBe(10_000_00);
+  });
+
   it('ignores an excluded row', () => {
     const {items, ids, context} = startReview(STATEMENT);
 
@@ -82,7 +89,12 @@ it('applies an expense category to the expenses of a mixed selection only', () =
 it('records no income for an invoice that is marked unpaid', () => {
   const {items, ids, context} = startReview(buildInvoiceFile(buildIssuedDocument()));
 
-  expect(previewImport(setPaidDate(items, ids, null), context)).toMatchObject({
+  expect(
+    previewImport(
+      setPaidDate(items, ids, () => null),
+      context,
+    ),
+  ).toMatchObject({
     invoiceCount: 1,
     transactionCount: 0,
   });

@@ -5,7 +5,7 @@ import {hasIdPrefix} from '../importIds';
 import type {InvoiceDocument} from '../invoiceDocument';
 import type {IdentifiedDocument} from './classifyDocuments';
 import type {ImportContext, ReceivedItem} from './importPlan';
-import {markDuplicate, markPaidByTransaction} from './itemActions';
+import {applySuggestion, markDuplicate} from './itemActions';
 import {invertMatches, matchInvoices, matchPayments, SAME_DAY, toCashFlow} from './matchPayments';
 
 /** Returns the amounts of the expense, which are negative for a credit note. */
@@ -64,7 +64,11 @@ export function buildReceivedItems(
     const duplicate = duplicatesByItemId.get(item.id);
     const payment = paymentsByItemId.get(item.id);
     if (payment) {
-      return markPaidByTransaction(item, payment);
+      return applySuggestion(item, {
+        kind: 'paidByExpense',
+        transactionId: payment.id,
+        date: payment.date,
+      });
     }
     return duplicate ? markDuplicate(item, duplicate) : item;
   });

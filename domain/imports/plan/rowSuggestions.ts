@@ -4,9 +4,11 @@ import type {Issuer} from '../../invoices/issuer';
 import type {Transaction} from '../../transactions/transaction';
 import {hasIdPrefix} from '../importIds';
 import {normalizeText} from '../normalizeText';
+import {hasAssumedDate} from './assumedPayments';
 import type {RowItem} from './importPlan';
 import {applySuggestion, markDuplicate} from './itemActions';
 import {
+  BOOKING_WINDOW,
   matchInvoices,
   matchPayments,
   SAME_DAY,
@@ -15,8 +17,6 @@ import {
   type DateWindow,
 } from './matchPayments';
 
-/** A bank books a payment some days after the user records it, and sometimes before. */
-const BOOKING_WINDOW: DateWindow = {daysBefore: 4, daysAfter: 4};
 const DEADLINE_WINDOW: DateWindow = {daysBefore: 45, daysAfter: 45};
 
 const F24_PATTERN = /\b([fi]24|delega unificata|deleghe fisco)\b/;
@@ -97,13 +97,15 @@ export function matchRecordedPayments(
   rows: readonly RowItem[],
   transactions: readonly Transaction[],
 ): Map<string, CashFlow> {
-  const payments = transactions.map(toCashFlow);
-  const sameDayMatches = matchPayments(rows, payments, SAME_DAY);
-  const claimedPayments = new Set(sameDayMatches.values());
+  const sameDayMatches = matchPayments(rows, transactions.map(toCashFlow), SAME_DAY);
+  const claimedIds = new Set([...sameDayMatches.values()].map(({id}) => id));
+  // The date of an imported statement row is exact, and an assumed date is corrected instead.
+  const enteredPayments = transactions.filter(
+    entry => !claimedIds.has(entry.id) && !hasIdPrefix(entry.id, 'bank') && !hasAssumedDate(entry),
+  );
   const nearbyMatches = matchPayments(
     rows.filter(row => !sameDayMatches.has(row.id)),
-    // The date of an imported statement row is exact.
-    payments.filter(payment => !claimedPayments.has(payment) && !hasIdPrefix(payment.id, 'bank')),
+    enteredPayments.map(toCashFlow),
     BOOKING_WINDOW,
   );
   return new Map([...sameDayMatches, ...nearbyMatches]);
@@ -111,7 +113,7 @@ export function matchRecordedPayments(
 
 /**
  * Returns, by row id, the transaction that an earlier import created from an invoice. Its date is
- * often an assumption, so the match starts from the date of the invoice.
+ * an assumption, so the match starts from the date of the invoice.
  */
 export function matchAssumedPayments(
   rows: readonly RowItem[],
@@ -119,12 +121,10 @@ export function matchAssumedPayments(
   invoices: readonly Invoice[],
 ): Map<string, CashFlow> {
   const datesByInvoiceId = new Map<string | null, string>(invoices.map(({id, date}) => [id, date]));
-  const assumedPayments = transactions
-    .filter(({id}) => hasIdPrefix(id, 'received') || hasIdPrefix(id, 'payment'))
-    .map(transaction => ({
-      ...toCashFlow(transaction),
-      date:
-        transaction.invoiceDate ?? datesByInvoiceId.get(transaction.invoiceId) ?? transaction.date,
-    }));
+  const assumedPayments = transactions.filter(hasAssumedDate).map(transaction => ({
+    ...toCashFlow(transaction),
+    date:
+      transaction.invoiceDate ?? datesByInvoiceId.get(transaction.invoiceId) ?? transaction.date,
+  }));
   return matchInvoices(rows, assumedPayments);
 }

@@ -120,7 +120,7 @@ export async function commitImport(
     ...(invoices.length > 0
       ? buildInvoiceWrites(store, invoices, await collectInvoiceFiles(files))
       : []),
-    ...buildTransactionWrites(store, changes),
+    ...buildTransactionWrites(store, changes, timestamp),
     ...buildTaxPaymentWrites(store, changes, timestamp),
   ];
   const record = await beginImport(store, files, invoices, timestamp);

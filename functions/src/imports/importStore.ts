@@ -27,7 +27,10 @@ export function openImportStore(firestore: Firestore, userId: string, importId: 
     importId,
     imports,
     invoices,
-    /** Each `{path, fields}` document restores a changed record that does not carry `importId`. */
+    /**
+     * Each `{path, fields}` document restores a changed record that does not carry `importId`. Its
+     * `ownerImportId` names the earlier import, if any, that created the record.
+     */
     undoLog: imports.reference.doc(importId).collection('undoLog'),
     queryImported,
     listInvoices,

@@ -78,9 +78,33 @@ function buildAmendment(
     apply: (transaction, snapshot) => {
       const record = transactions.parseSnapshot(snapshot);
       const previousFields = record && amendedFieldsSchema.parse(record);
-      if (previousFields && !isDeepStrictEqual(previousFields, fields)) {
+      if (record && !isDeepStrictEqual(previousFields, fields)) {
         transaction.update(reference, transactions.buildUpdate(fields));
-        transaction.set(store.undoLog.doc(), {path: reference.path, fields: previousFields});
+        transaction.set(store.undoLog.doc(), {
+          path: reference.path,
+          fields: previousFields,
+          ownerImportId: record.importId,
+        });
+      }
+    },
+  };
+}
+
+function buildRemoval(store: ImportStore, id: string, deletedAt: string): ImportWrite {
+  const transactions = openCollection(store.firestore, store.userId, 'transactions');
+  const reference = transactions.reference.doc(id);
+  return {
+    reference,
+    byteCount: reference.path.length,
+    apply: (transaction, snapshot) => {
+      const record = transactions.parseSnapshot(snapshot);
+      if (record) {
+        transaction.update(reference, transactions.buildUpdate({deletedAt}));
+        transaction.set(store.undoLog.doc(), {
+          path: reference.path,
+          fields: {deletedAt: null},
+          ownerImportId: record.importId,
+        });
       }
     },
   };
@@ -88,13 +112,15 @@ function buildAmendment(
 
 export function buildTransactionWrites(
   store: ImportStore,
-  {transactions, amendments}: ImportChanges,
+  {transactions, amendments, removedTransactionIds}: ImportChanges,
+  timestamp: string,
 ): ImportWrite[] {
   return [
     ...transactions.map(input =>
       buildCreation(store, 'transactions', {...input, importId: store.importId}),
     ),
     ...amendments.map(amendment => buildAmendment(store, amendment)),
+    ...removedTransactionIds.map(id => buildRemoval(store, id, timestamp)),
   ];
 }
 

@@ -141,3 +141,35 @@ it('is refused when a credit note of the next year refers to an imported invoice
     code: 'importRevertHasDependents',
   });
 });
+
+describe('a statement that replaces an assumed payment', () => {
+  async function createAccountWithReplacement() {
+    const account = await createAccount();
+    await account.importFiles('invoice', [INVOICE]);
+    await account.importFiles('statement', [buildStatementFile([buildRow('2026-04-09', 1000_00)])]);
+    return {...account, listTransactions: () => account.openRecords('transactions').listRecords()};
+  }
+
+  it('leaves only the bank’s payment', async () => {
+    const account = await createAccountWithReplacement();
+
+    expect(await account.listTransactions()).toMatchObject([{date: '2026-04-09'}]);
+  });
+
+  it('restores the assumed payment when it is reverted', async () => {
+    const account = await createAccountWithReplacement();
+
+    await account.revertImport('statement');
+
+    expect(await account.listTransactions()).toMatchObject([{date: '2026-03-10'}]);
+  });
+
+  it('does not restore the payment of an invoice that was reverted first', async () => {
+    const account = await createAccountWithReplacement();
+
+    await account.revertImport('invoice');
+    await account.revertImport('statement');
+
+    expect(await account.listTransactions()).toEqual([]);
+  });
+});

@@ -62,6 +62,11 @@ function beginRevert(store: ImportStore): Promise<void> {
   });
 }
 
+async function listRevertedImportIds({imports}: ImportStore) {
+  const records = await imports.listRecords();
+  return new Set(records.filter(({status}) => status === 'reverted').map(({id}) => id));
+}
+
 async function writeEach(
   query: Query,
   addWrites: (batch: WriteBatch, snapshot: QueryDocumentSnapshot) => void,
@@ -84,8 +89,11 @@ export async function revertImport(
   const tombstone = {deletedAt: new Date(getNowMs()).toISOString(), updatedAt};
   await beginRevert(store);
 
+  const revertedImportIds = await listRevertedImportIds(store);
   await writeEach(store.undoLog, (batch, entry) => {
-    batch.update(firestore.doc(entry.get('path')), {...entry.get('fields'), updatedAt});
+    if (!revertedImportIds.has(entry.get('ownerImportId'))) {
+      batch.update(firestore.doc(entry.get('path')), {...entry.get('fields'), updatedAt});
+    }
     batch.delete(entry.ref);
   });
   for (const collection of ['transactions', 'deadlines'] as const) {

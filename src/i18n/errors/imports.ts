@@ -50,6 +50,11 @@ export const importErrors: ErrorTable<ImportErrorCode> = {
     message: 'Nella fattura il campo {{field}} manca o non è valido. Scaricala di nuovo.',
     gloss: 'The invoice’s {{field}} field is missing or invalid. Download it again.',
   },
+  importColumnRequired: {message: 'Scegli una colonna.', gloss: 'Choose a column.'},
+  importColumnRepeated: {
+    message: 'Hai già usato questa colonna. Scegline un’altra.',
+    gloss: 'You have already used this column. Choose another.',
+  },
   importRatesRequired: {
     message: 'Indica IVA e ritenuta d’acconto degli incassi senza fattura, oppure escludili.',
     gloss: 'Set the VAT and ritenuta d’acconto of the credits without an invoice, or exclude them.',

@@ -9,6 +9,7 @@ import {
   BOOKED_STATUS_PATTERN,
   CREDIT_DIRECTION_PATTERN,
   DEBIT_DIRECTION_PATTERN,
+  REFUND_TYPE_PATTERN,
   type ColumnRole,
 } from './vocabulary';
 
@@ -94,5 +95,12 @@ function extractFields(row: GridRow, {columns, headerCells, isPending, accountCu
 
 export function extractRowFields(table: Table): RowFields[] {
   const confirmedTable = {...table, columns: confirmColumns(table)};
-  return table.rows.map(row => extractFields(row, confirmedTable));
+  const typeColumn = table.columns.find(({role}) => role === 'direction');
+  return table.rows.map(row => {
+    const fields = extractFields(row, confirmedTable);
+    const type = typeColumn ? normalizeText(String(row.cells[typeColumn.index] ?? '')) : '';
+    return REFUND_TYPE_PATTERN.test(type)
+      ? {...fields, description: [fields.description, type].filter(Boolean).join(' · ')}
+      : fields;
+  });
 }

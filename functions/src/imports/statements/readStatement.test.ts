@@ -257,3 +257,9 @@ describe('questions', () => {
     });
   });
 });
+
+it('adds a refund’s transaction type to its description', () => {
+  const lines = ['Type,Completed Date,Description,Amount', 'CARD_REFUND,2026-05-23,Zalando,19.90'];
+
+  expect(readLines(lines)).toMatchObject({rows: [{description: 'Zalando · card refund'}]});
+});

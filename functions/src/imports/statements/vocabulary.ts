@@ -101,3 +101,6 @@ export const SUMMARY_PATTERN = /\b(saldo|totale|totali|total|balance)\b/;
 
 /** A preamble row that may state the account's currency. */
 export const CURRENCY_LABEL_PATTERN = /\b(divisa|valuta|currency|saldo|balance|conto in)\b/;
+
+/** The transaction type of a card refund, whose description may be the merchant's name alone. */
+export const REFUND_TYPE_PATTERN = /^((card )?refund|rimborso( su| della)?( carta)?)$/;

@@ -1,0 +1,117 @@
+import {groupBy} from '../../calendar/ordering';
+import type {IsoDate} from '../../dates/isoDate';
+import {getNameWords} from '../../receipts/counterpartyName';
+import {normalizeText} from '../normalizeText';
+import {sortByDate, type CashFlow} from './matchPayments';
+
+/** An amount of the issued invoice `id` that a payment from `firstDate` to `lastDate` can explain. */
+export interface Receivable extends CashFlow {
+  number: string;
+  sequenceNumber: number | null;
+  firstDate: IsoDate;
+  lastDate: IsoDate;
+  /** The transaction that already records this amount. Null for an open amount. */
+  recordedPayment: CashFlow | null;
+}
+
+/** The part of one payment that goes to one invoice. */
+export interface Allocation extends Pick<Receivable, 'number' | 'recordedPayment'> {
+  paymentId: string;
+  invoiceId: string;
+  date: IsoDate;
+  cashCents: number;
+  /** Whether some of the invoice is still open afterwards. */
+  isPartial: boolean;
+}
+
+/** Banks truncate long names. */
+const COMPARED_WORD_COUNT = 3;
+/** The search for a combination is exponential in this number. */
+const MAX_COMBINED_COUNT = 10;
+const INVOICE_REFERENCE_PATTERN = /\b(?:fatt[a-z]*|ft|invoice|inv) ?(?:n|nr|no|num|numero)? ?(\d+)/;
+
+export function createAllocation(
+  payment: CashFlow,
+  receivable: Receivable,
+  cashCents: number,
+): Allocation {
+  return {
+    paymentId: payment.id,
+    invoiceId: receivable.id,
+    number: receivable.number,
+    recordedPayment: receivable.recordedPayment,
+    date: payment.date,
+    cashCents,
+    isPartial: cashCents < receivable.cashCents,
+  };
+}
+
+/** Returns a lookup of the receivables whose number or client a payment's text states. */
+function createReceivableLookup(receivables: readonly Receivable[]) {
+  const receivablesByNumber = groupBy(receivables, ({sequenceNumber}) => String(sequenceNumber));
+  const receivablesByName = groupBy(receivables, ({counterparty}) =>
+    getNameWords(counterparty).slice(0, COMPARED_WORD_COUNT).join(' '),
+  );
+  const namesByFirstWord = groupBy([...receivablesByName.keys()], name => name.split(' ')[0] ?? '');
+
+  return function findReceivables({counterparty, description, date}: CashFlow) {
+    const text = `${counterparty} ${description}`;
+    const words = new Set(getNameWords(text));
+    const citedNumber = Number(INVOICE_REFERENCE_PATTERN.exec(normalizeText(text))?.[1]);
+    const isPayable = ({cashCents, firstDate, lastDate}: Receivable) =>
+      cashCents > 0 && firstDate <= date && date <= lastDate;
+    const named = [...words]
+      .flatMap(word => namesByFirstWord.get(word) ?? [])
+      .filter(name => name.split(' ').every(word => words.has(word)))
+      .flatMap(name => receivablesByName.get(name) ?? []);
+    return {
+      cited: (receivablesByNumber.get(String(citedNumber)) ?? []).filter(isPayable),
+      named: named.filter(isPayable),
+    };
+  };
+}
+
+/** Returns receivables that add up to exactly `cashCents`, preferring the first ones. */
+function findCombination(receivables: Receivable[], cashCents: number): Receivable[] | null {
+  if (cashCents === 0) {
+    return [];
+  }
+  const [first, ...others] = receivables;
+  if (!first || cashCents < 0) {
+    return null;
+  }
+  const rest = findCombination(others, cashCents - first.cashCents);
+  return rest ? [first, ...rest] : findCombination(others, cashCents);
+}
+
+/**
+ * Spreads each payment that names a client or an invoice number over those invoices: an exact
+ * combination if there is one, otherwise the cited invoice and then the oldest.
+ */
+export function allocatePayments(
+  payments: readonly CashFlow[],
+  receivables: readonly Receivable[],
+): Allocation[] {
+  // Copies, because `cashCents` falls with each allocation.
+  const findReceivables = createReceivableLookup(
+    sortByDate(receivables).map(entry => ({...entry})),
+  );
+  const allocations: Allocation[] = [];
+  for (const payment of sortByDate(payments)) {
+    const {cited, named} = findReceivables(payment);
+    const candidates = [...new Set([...cited, ...named])];
+    const targets =
+      findCombination(candidates.slice(0, MAX_COMBINED_COUNT), payment.cashCents) ??
+      candidates.filter(entry => entry.date <= payment.date || cited.includes(entry));
+    let remainingCents = payment.cashCents;
+    for (const target of targets) {
+      const cashCents = Math.min(remainingCents, target.cashCents);
+      if (cashCents > 0) {
+        allocations.push(createAllocation(payment, target, cashCents));
+        target.cashCents -= cashCents;
+        remainingCents -= cashCents;
+      }
+    }
+  }
+  return allocations;
+}

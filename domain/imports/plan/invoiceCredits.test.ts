@@ -1,0 +1,161 @@
+import {
+  buildInvoiceFile,
+  buildIssuedDocument,
+  buildParty,
+  buildRow,
+  buildStatementFile,
+  importFiles,
+  importInTurn,
+  listImportOrders,
+} from '../../../test/factories/imports';
+import {computeBalances} from '../../invoices/balances';
+import {sumTransactions} from '../../transactions/transactionAmounts';
+import type {ParsedFile} from '../parsedFile';
+import type {ImportContext} from './importPlan';
+
+const INVOICE = buildInvoiceFile(buildIssuedDocument());
+const TWO_INVOICES = buildInvoiceFile(
+  buildIssuedDocument(),
+  buildIssuedDocument({number: '8/2026', date: '2026-03-20', taxableCents: 500_00}),
+);
+
+function buildCredit(date: string, cashCents: number, description = 'Da OFFICINE ESEMPIO SRL') {
+  return buildRow(date, cashCents, {description});
+}
+
+function summarizeIncome({invoices, transactions}: ImportContext) {
+  const balances = computeBalances(invoices, transactions);
+  return {
+    incomeCents: sumTransactions(transactions).incomeCents,
+    paidCents: Object.fromEntries(
+      invoices.map(({id, number}) => [number, balances.get(id)?.paidCents]),
+    ),
+  };
+}
+
+/** Returns the invoices of `file` with payments that the user entered on 9 April. */
+function markPaidByHand(file: ParsedFile): ImportContext {
+  const context = importFiles([file]);
+  const transactions = context.transactions.map((payment, index) => ({
+    ...payment,
+    id: `manual${index}`,
+    date: '2026-04-09',
+  }));
+  return {...context, transactions};
+}
+
+describe('one credit for two invoices', () => {
+  const statement = buildStatementFile([buildCredit('2026-04-09', 1500_00)]);
+
+  it.each(listImportOrders(TWO_INVOICES, statement))(
+    'pays both when imported %s',
+    (_order, batches) => {
+      expect(summarizeIncome(importInTurn(batches))).toEqual({
+        incomeCents: 1500_00,
+        paidCents: {'7/2026': 1000_00, '8/2026': 500_00},
+      });
+    },
+  );
+
+  it.each(listImportOrders(INVOICE, statement))(
+    'counts once when only one of them is imported %s',
+    (_order, batches) => {
+      expect(summarizeIncome(importInTurn(batches))).toEqual({
+        incomeCents: 1500_00,
+        paidCents: {'7/2026': 1000_00},
+      });
+    },
+  );
+
+  it('adds nothing when both were marked paid by hand', () => {
+    expect(importFiles([statement], markPaidByHand(TWO_INVOICES)).transactions).toHaveLength(2);
+  });
+
+  it('adds only the rest when one was marked paid by hand', () => {
+    expect(importFiles([statement], markPaidByHand(INVOICE)).transactions).toMatchObject([
+      {amountCents: 1000_00},
+      {amountCents: 500_00},
+    ]);
+  });
+
+  it('adds nothing when another export words it differently', () => {
+    const reworded = buildStatementFile([buildCredit('2026-04-09', 1500_00, 'Officine Esempio')]);
+
+    expect(importInTurn([[TWO_INVOICES, statement], [reworded]]).transactions).toHaveLength(2);
+  });
+});
+
+describe('two credits for one invoice', () => {
+  const invoice = buildInvoiceFile(
+    buildIssuedDocument({vatCents: 220_00, withholdingCents: 200_00}),
+  );
+  const firstCredit = buildCredit('2026-03-20', 255_00);
+  const statement = buildStatementFile([firstCredit, buildCredit('2026-04-09', 765_00)]);
+  const expectedPayments = [
+    {date: '2026-04-09', amountCents: 915_00, vatCents: 165_00, withholdingCents: 150_00},
+    {date: '2026-03-20', amountCents: 305_00, vatCents: 55_00, withholdingCents: 50_00},
+  ];
+
+  it.each(listImportOrders(invoice, statement))(
+    'share its VAT and ritenuta when imported %s',
+    (_order, batches) => {
+      expect(importInTurn(batches).transactions).toMatchObject(expectedPayments);
+    },
+  );
+
+  it('are both linked when the first was imported before the invoice', () => {
+    const {transactions} = importInTurn([
+      [buildStatementFile([firstCredit])],
+      [invoice, statement],
+    ]);
+
+    expect(transactions).toMatchObject([...expectedPayments].reverse());
+  });
+
+  it('add nothing when it was marked paid by hand', () => {
+    expect(importFiles([statement], markPaidByHand(invoice)).transactions).toHaveLength(1);
+  });
+});
+
+describe('a part payment', () => {
+  function importCredit(invoices: ParsedFile, description?: string, date = '2026-04-09') {
+    const statement = buildStatementFile([buildCredit(date, 400_00, description)]);
+    return summarizeIncome(importFiles([invoices, statement]));
+  }
+
+  it('leaves the rest of the invoice open', () => {
+    expect(importCredit(INVOICE)).toEqual({incomeCents: 400_00, paidCents: {'7/2026': 400_00}});
+  });
+
+  it('goes to the client’s oldest invoice', () => {
+    expect(importCredit(TWO_INVOICES).paidCents['7/2026']).toBe(400_00);
+  });
+
+  it('goes to the invoice whose number it cites', () => {
+    expect(importCredit(TWO_INVOICES, 'Acconto fatt. n. 8').paidCents['8/2026']).toBe(400_00);
+  });
+
+  it('is not assumed of a client who shares only one word of the name', () => {
+    expect(importCredit(INVOICE, 'Officine Meccaniche').incomeCents).toBe(1400_00);
+  });
+
+  it('is not assumed of a credit before the invoice', () => {
+    expect(importCredit(INVOICE, undefined, '2026-03-05').incomeCents).toBe(1400_00);
+  });
+
+  it('is not taken for another client’s invoice of the same amount', () => {
+    const customer = buildParty('Studio Giallo', '76543210017');
+    const invoices = buildInvoiceFile(
+      buildIssuedDocument(),
+      buildIssuedDocument({number: '8/2026', customer, taxableCents: 400_00}),
+    );
+
+    expect(importCredit(invoices).paidCents['7/2026']).toBe(400_00);
+  });
+});
+
+it('adds a client’s credit that comes weeks after their invoice was marked paid', () => {
+  const statement = buildStatementFile([buildCredit('2026-05-09', 400_00)]);
+
+  expect(importFiles([statement], markPaidByHand(INVOICE)).transactions).toHaveLength(2);
+});

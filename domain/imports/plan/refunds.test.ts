@@ -1,0 +1,63 @@
+import {
+  buildImportContext,
+  buildInvoiceFile,
+  buildReceivedDocument,
+  buildRow,
+  buildStatementFile,
+  importFiles,
+} from '../../../test/factories/imports';
+import {buildImportPlan} from './buildImportPlan';
+import {setRefund} from './itemActions';
+import {buildImportChanges} from './previewImport';
+
+function buildCreditFile(description: string) {
+  return buildStatementFile([buildRow('2026-04-20', 122_00, {description})]);
+}
+
+it.each(['Rimborso POS Amazon', 'STORNO PAGAMENTO CARTA', 'Refund from Adobe'])(
+  'imports "%s" as a negative expense',
+  description => {
+    expect(importFiles([buildCreditFile(description)]).transactions).toMatchObject([
+      {type: 'expense', amountCents: -122_00},
+    ]);
+  },
+);
+
+it.each(['Rimborso spese trasferta', 'Saldo fattura 7 e rimborso bollo'])(
+  'imports "%s" as income',
+  description => {
+    expect(importFiles([buildCreditFile(description)]).transactions).toMatchObject([
+      {type: 'income', amountCents: 122_00},
+    ]);
+  },
+);
+
+it.each([
+  ['a refund when the same shop', 'Zalando', 'expense'],
+  ['income when somebody else', 'Studio Giallo', 'income'],
+])('treats a credit as %s was paid that amount before', (_case, description, type) => {
+  const purchase = buildRow('2026-04-02', -122_00, {description: 'Zalando'});
+  const context = importFiles([buildStatementFile([purchase])]);
+
+  expect(importFiles([buildCreditFile(description)], context).transactions[1]).toMatchObject({
+    type,
+  });
+});
+
+it('counts a refund once when the supplier’s credit note is imported with it', () => {
+  const creditNote = buildInvoiceFile(buildReceivedDocument({isCreditNote: true}));
+
+  expect(importFiles([creditNote, buildCreditFile('Rimborso')]).transactions).toMatchObject([
+    {amountCents: -122_00, vatCents: -22_00},
+  ]);
+});
+
+it('turns a refund back into income when the user says so', () => {
+  const context = buildImportContext();
+  const {items} = buildImportPlan([buildCreditFile('Rimborso')], context);
+  const changedItems = setRefund(items, new Set(items.map(({id}) => id)), false);
+
+  expect(buildImportChanges(changedItems, context).transactions).toMatchObject([
+    {type: 'income', category: 'services', amountCents: 122_00},
+  ]);
+});
