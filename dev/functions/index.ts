@@ -21,6 +21,7 @@ export = createFunctions({
   createInvoiceGateway: createFakeInvoiceGateway,
   createTransferGateway: createFakeTransferGateway,
   createTextRecognizer: createPaddleTextRecognizer,
+  getExportBaseUrl: () => `${FUNCTIONS_URL}/serveExport`,
   getMediaUrlSettings: () => ({baseUrl: `${FUNCTIONS_URL}/serveMedia`, signingKey: 'development'}),
   getShareBaseUrl: () => `${FUNCTIONS_URL}/serveShare`,
   getSignInSettings: () => ({

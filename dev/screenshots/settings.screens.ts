@@ -11,7 +11,7 @@ test('settings', async ({page, app, t, seedAccount}) => {
   await captureScreen(page, 'settings-language');
   await app.pressButton(t('common.close'));
 
-  await page.getByRole('button', {name: t('settings.glossary')}).click();
+  await page.getByRole('button', {name: t('settings.links.Glossary.title')}).click();
   await captureScreen(page, 'settings-glossary');
   await page.getByRole('button', {name: /^Acconto/}).click();
   await captureScreen(page, 'settings-gloss');

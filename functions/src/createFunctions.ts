@@ -29,6 +29,7 @@ export interface DependencyFactories {
   createInvoiceGateway: (core: CoreDependencies) => InvoiceGateway;
   createTransferGateway: () => TransferGateway;
   createTextRecognizer: () => TextRecognizer;
+  getExportBaseUrl: () => string;
   getMediaUrlSettings: () => MediaUrlSettings;
   getShareBaseUrl: () => string;
   getSignInSettings: () => Pick<AuthDependencies, 'signInSecret' | 'signInLimits'>;
@@ -46,7 +47,9 @@ export function createFunctions(factories: DependencyFactories) {
     createMediaDependencies(core, factories.getMediaUrlSettings()),
   );
   return {
-    ...createAccountFunctions(getMediaDependencies),
+    ...createAccountFunctions(
+      extendCore(() => ({...getMediaDependencies(), exportBaseUrl: factories.getExportBaseUrl()})),
+    ),
     ...createAccountantFunctions(
       extendCore(() => ({
         ...getMediaDependencies(),

@@ -34,6 +34,7 @@ export = createFunctions({
   createInvoiceGateway: ({firestore}) => createPecGateway(firestore, readPecSettings),
   createTransferGateway: createSepaTransferGateway,
   createTextRecognizer: createPaddleTextRecognizer,
+  getExportBaseUrl: () => getSetting('EXPORT_BASE_URL'),
   getMediaUrlSettings: () => ({
     baseUrl: getSetting('MEDIA_BASE_URL'),
     signingKey: getSetting('MEDIA_SIGNING_KEY'),

@@ -8,6 +8,9 @@ import {InvoiceListContainer} from '../containers/invoices/InvoiceListContainer'
 import {SetAsideContainer} from '../containers/setAside/SetAsideContainer';
 import {SettingsContainer} from '../containers/settings/SettingsContainer';
 import {TransactionListContainer} from '../containers/transactions/TransactionListContainer';
+import {useDeadlineReminders} from '../hooks/useDeadlineReminders';
+import {usePurchaseUpdates} from '../hooks/usePurchaseUpdates';
+import {useRuleTransfers} from '../hooks/useRuleTransfers';
 import {createSectionedTab} from './createSectionedTab';
 import {TabBar} from './TabBar';
 import type {TabParams} from './types';
@@ -31,6 +34,9 @@ const AccountTab = createSectionedTab({
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function MainTabs() {
+  useDeadlineReminders();
+  usePurchaseUpdates();
+  useRuleTransfers();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false, freezeOnBlur: true}}>
       <Tabs.Screen name="Home" component={HomeContainer} />

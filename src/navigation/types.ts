@@ -2,7 +2,6 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {StackScreenProps} from '@react-navigation/stack';
 import type {ReactNode} from 'react';
-import type {IsoMonth} from '../../domain/dates/isoDate';
 import type {AccountParams} from './routes/accountRoutes';
 import type {AccountantParams} from './routes/accountantRoutes';
 import type {AuthParams} from './routes/authRoutes';
@@ -13,11 +12,11 @@ import type {InvoiceParams} from './routes/invoiceRoutes';
 import type {ReceiptParams} from './routes/receiptRoutes';
 import type {SetAsideParams} from './routes/setAsideRoutes';
 import type {TaxProfileParams} from './routes/taxProfileRoutes';
-import type {TransactionParams} from './routes/transactionRoutes';
+import type {TransactionListParams, TransactionParams} from './routes/transactionRoutes';
 
 export type TabParams = {
   Home: undefined;
-  Transactions: {month: IsoMonth} | undefined;
+  Transactions: TransactionListParams | undefined;
   Invoices: {section: 'invoices' | 'clients'};
   Taxes: {section: 'setAside' | 'calendar' | 'accountant'};
   Account: {section: 'subscription' | 'settings'};

@@ -9,7 +9,13 @@ interface Props extends ViewProps {
 
 export function Column({gap, align, justify, flex, style, ...props}: Props) {
   return (
-    <View {...props} style={[{gap, alignItems: align, justifyContent: justify, flex}, style]} />
+    <View
+      {...props}
+      style={[
+        {rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify, flex},
+        style,
+      ]}
+    />
   );
 }
 

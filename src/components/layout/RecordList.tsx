@@ -1,4 +1,5 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import type {Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {SIZE} from '../../styles/metrics';
 
@@ -9,7 +10,7 @@ function RowGap() {
 }
 
 /** A list that mounts only its visible rows, and ends clear of the floating add button. */
-export function RecordList<Item>(props: FlashListProps<Item>) {
+export function RecordList<Item>(props: FlashListProps<Item> & {ref?: Ref<FlashListRef<Item>>}) {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"

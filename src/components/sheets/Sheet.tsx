@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
-import {useEffect, useEffectEvent, useRef, useState, type PropsWithChildren} from 'react';
+import {useEffect, useEffectEvent, useId, useRef, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -32,6 +32,8 @@ interface Props extends ContentProps {
  * screen's navigation context. While it slides out, it shows its last open content.
  */
 export function Sheet({isOpen, onClose, title, onBack, children}: Props) {
+  // The portal host renders its nodes as a list, so each sheet needs its own key.
+  const portalKey = useId();
   const [content, setContent] = useState<ContentProps | null>(null);
 
   useEffect(() => {
@@ -49,7 +51,7 @@ export function Sheet({isOpen, onClose, title, onBack, children}: Props) {
   return (
     content && (
       <Portal>
-        <SheetPanel {...content} isOpen={isOpen} onClose={onClose} />
+        <SheetPanel key={portalKey} {...content} isOpen={isOpen} onClose={onClose} />
       </Portal>
     )
   );

@@ -1,10 +1,14 @@
 export const settings = {
   plans: {free: 'Free plan', premium: 'Premium plan'},
   taxSection: 'Your taxes',
-  taxProfile: 'Tax profile',
-  taxProfileHint: 'Regime, activity, pension and opening figures',
-  glossary: 'Glossary',
-  glossaryHint: 'Italian tax terms in plain English',
+  links: {
+    TaxProfile: {title: 'Tax profile', hint: 'Regime, pension and opening figures'},
+    Issuer: {title: 'Invoice details', hint: 'Your name, address and IBAN'},
+    Glossary: {title: 'Glossary', hint: 'Italian tax terms in plain English'},
+    ExportData: {title: 'Export data', hint: 'Every record, invoice and receipt'},
+    Privacy: {title: 'Privacy', hint: 'What is stored and sent'},
+    DeleteAccount: {title: 'Delete account', hint: 'Remove your records for good'},
+  },
   searchGlossary: 'Search terms',
   noTermTitle: 'No matching term',
   noTermMessage: 'Try the Italian word, or what it means.',

@@ -20,7 +20,7 @@ export function GlossaryScreen({onBack}: {onBack: () => void}) {
     ),
   );
   return (
-    <StackScreen title={t('settings.glossary')} onBack={onBack}>
+    <StackScreen title={t('settings.links.Glossary.title')} onBack={onBack}>
       <SearchBox label={t('settings.searchGlossary')} query={query} onChange={setQuery} />
       {termIds.length === 0 ? (
         <EmptyState

@@ -13,7 +13,16 @@ import {LANGUAGE_NAMES, LanguageSheet} from '../../components/settings/LanguageS
 import {useFormatters} from '../../hooks/useFormatters';
 import type {PullToRefresh} from '../../hooks/usePullToRefresh';
 
-export type SettingsRoute = 'Glossary';
+const ROUTE_ICONS = {
+  TaxProfile: {icon: 'briefcase', tone: 'accent'},
+  Issuer: {icon: 'file-text', tone: 'success'},
+  Glossary: {icon: 'book-open', tone: 'warning'},
+  ExportData: {icon: 'download', tone: 'accent'},
+  Privacy: {icon: 'shield', tone: 'success'},
+  DeleteAccount: {icon: 'trash-2', tone: 'error'},
+} as const;
+
+type SettingsRoute = keyof typeof ROUTE_ICONS;
 
 interface Props {
   sectionTabs: ReactNode;
@@ -37,6 +46,14 @@ export function SettingsScreen({
   const {t} = useTranslation();
   const {locale} = useFormatters();
   const [isLanguageOpen, setIsLanguageOpen] = useState(false);
+  const renderLink = (route: SettingsRoute) => (
+    <ListRow
+      {...ROUTE_ICONS[route]}
+      title={t(`settings.links.${route}.title`)}
+      subtitle={t(`settings.links.${route}.hint`)}
+      onPress={() => onOpen(route)}
+    />
+  );
   const header = (
     <>
       {sectionTabs}
@@ -59,13 +76,9 @@ export function SettingsScreen({
     <TabScreen header={header} refresh={refresh}>
       <SectionHeader title={t('settings.taxSection')} />
       <ListCard>
-        <ListRow
-          icon="book-open"
-          tone="warning"
-          title={t('settings.glossary')}
-          subtitle={t('settings.glossaryHint')}
-          onPress={() => onOpen('Glossary')}
-        />
+        {renderLink('TaxProfile')}
+        {renderLink('Issuer')}
+        {renderLink('Glossary')}
       </ListCard>
       <SectionHeader title={t('settings.appSection')} />
       <ListCard>
@@ -83,6 +96,12 @@ export function SettingsScreen({
           trailing={null}
           onPress={onSignOut}
         />
+      </ListCard>
+      <SectionHeader title={t('settings.dataSection')} />
+      <ListCard>
+        {renderLink('ExportData')}
+        {renderLink('Privacy')}
+        {renderLink('DeleteAccount')}
       </ListCard>
       <LanguageSheet
         isOpen={isLanguageOpen}
