@@ -4,3 +4,9 @@ import type {SetAsidePlan} from '../setAside/setAsidePlan';
 export function getTransferLimitCents({target, pendingCents}: SetAsidePlan): number {
   return Math.max(0, target.amountCents - pendingCents);
 }
+
+/** Returns what this month's saving still needs after the pending transfers, within the limit. */
+export function getMonthlyTransferCents(plan: SetAsidePlan): number {
+  const remainingCents = Math.max(0, plan.remainingThisMonthCents - plan.pendingCents);
+  return Math.min(remainingCents, getTransferLimitCents(plan));
+}

@@ -1,6 +1,6 @@
 import {createPosition} from '../../test/factories/tax';
-import {getExampleShareCents} from './transferRule';
+import {splitExampleIncome} from './transferRule';
 
 test('gives a new forfettario €39 of tax and €203 of INPS on €1,000', () => {
-  expect(getExampleShareCents(createPosition())).toBe(24_200);
+  expect(splitExampleIncome(createPosition()).setAsideCents).toBe(24_200);
 });

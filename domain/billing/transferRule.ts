@@ -1,5 +1,5 @@
 import type {TaxPosition} from '../tax/computeTaxPosition';
-import {splitIncome} from '../tax/splitIncome';
+import {splitIncome, type IncomeSplit} from '../tax/splitIncome';
 import type {Transaction} from '../transactions/transaction';
 
 export const EXAMPLE_INCOME_CENTS = 100_000;
@@ -9,12 +9,12 @@ export function isNewIncome({type, amountCents, importId, deletedAt}: Transactio
   return type === 'income' && amountCents > 0 && importId === null && deletedAt === null;
 }
 
-/** Returns the tax share of `EXAMPLE_INCOME_CENTS` collected today, without VAT or ritenuta. */
-export function getExampleShareCents(position: TaxPosition): number {
+/** Splits `EXAMPLE_INCOME_CENTS` collected today, without VAT or ritenuta. */
+export function splitExampleIncome(position: TaxPosition): IncomeSplit {
   return splitIncome(position, {
     date: position.context.today,
     amountCents: EXAMPLE_INCOME_CENTS,
     vatCents: 0,
     withholdingCents: 0,
-  }).setAsideCents;
+  });
 }

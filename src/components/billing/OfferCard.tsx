@@ -71,6 +71,6 @@ const useStyles = createThemedStyles(({colors}) =>
       boxShadow: `0 1px 3px ${colors.shadow}`,
     },
     selected: {borderColor: colors.progress},
-    footer: {minHeight: 22},
+    footer: {minHeight: 22, alignContent: 'center'},
   }),
 );

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import type {User} from '../../../domain/account/user';
 import {getPlanStatus} from '../../../domain/billing/planStatus';
 import {getRomeDate} from '../../../domain/dates/romeTime';
 import {useFormatters} from '../../hooks/useFormatters';
-import {NARROW_WIDTH} from '../../styles/metrics';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {AppText} from '../common/AppText';
+import {Chip} from '../common/Chip';
 import {Logo} from '../common/Logo';
 import {Column, Row} from '../common/Stack';
 import {HeaderPanel} from '../layout/HeaderPanel';
@@ -17,19 +17,20 @@ function usePlanSummary(account: User): string {
   if (!account.subscription || status === 'free') {
     return t(`billing.plan.withoutSubscription.${account.plan}`);
   }
-  const date = formatDate(getRomeDate(Date.parse(account.subscription.expiresAt)));
+  const date = formatDate(getRomeDate(Date.parse(account.subscription.expiresAt)), 'medium');
   return t(`billing.plan.summaries.${status}`, {date});
 }
 
 export function PlanPanel({account}: {account: User}) {
   const {t} = useTranslation();
   const summary = usePlanSummary(account);
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <HeaderPanel>
       <Row gap={14}>
         <Logo size={44} />
-        <Column flex={1} gap={2}>
+        <Column flex={1} gap={2} align="flex-start">
+          {account.plan === 'premium' && <Chip tone="success" label={t('billing.plan.current')} />}
           <AppText role="heading" variant={isNarrow ? 'heading' : 'title'} color="onHeader">
             {t('billing.plan.name')}
           </AppText>

@@ -1,21 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {EXAMPLE_INCOME_CENTS} from '../../../domain/billing/transferRule';
+import type {IncomeSplit} from '../../../domain/tax/splitIncome';
 import {useFormatters} from '../../hooks/useFormatters';
+import {SplitBar} from '../charts/SplitBar';
 import {ListCard} from '../common/Card';
-import {Icon} from '../common/Icon';
-import {Row} from '../common/Stack';
+import {Column} from '../common/Stack';
 import {TermText} from '../common/TermText';
 import {SwitchRow} from '../form/SwitchRow';
 
 interface Props {
   isEnabled: boolean;
-  /** The tax share of `EXAMPLE_INCOME_CENTS`. */
-  exampleShareCents: number;
+  /** How `EXAMPLE_INCOME_CENTS` divides. */
+  exampleSplit: IncomeSplit;
   onChange: (isEnabled: boolean) => void;
 }
 
-export function RuleCard({isEnabled, exampleShareCents, onChange}: Props) {
+export function RuleCard({isEnabled, exampleSplit, onChange}: Props) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatters();
   return (
@@ -26,19 +27,21 @@ export function RuleCard({isEnabled, exampleShareCents, onChange}: Props) {
         value={isEnabled}
         onChange={onChange}
       />
-      <Row gap={10} style={styles.example}>
-        <Icon name="pie-chart" size={16} color="warning" />
+      <Column gap={8} style={styles.example}>
+        <SplitBar
+          centsByPart={{yours: exampleSplit.netIncomeCents, tax: exampleSplit.setAsideCents}}
+        />
         <TermText variant="caption" color="secondary">
           {t('billing.automatic.ruleExample', {
-            share: formatAmount(exampleShareCents, {precision: 'euro'}),
+            share: formatAmount(exampleSplit.setAsideCents, {precision: 'euro'}),
             income: formatAmount(EXAMPLE_INCOME_CENTS, {precision: 'euro'}),
           })}
         </TermText>
-      </Row>
+      </Column>
     </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  example: {paddingVertical: 12},
+  example: {paddingVertical: 14},
 });

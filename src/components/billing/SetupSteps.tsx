@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {AppText} from '../common/AppText';
 import {ListCard} from '../common/Card';
 import {ListRow} from '../common/ListRow';
@@ -15,7 +16,7 @@ const STEPS = [
 export function SetupSteps() {
   const {t} = useTranslation();
   return (
-    <Column gap={20}>
+    <Column gap={20} justify="center" style={styles.steps}>
       <Column gap={8} align="center">
         <Illustration icon="repeat" />
         <AppText role="heading" variant="heading" align="center">
@@ -36,3 +37,7 @@ export function SetupSteps() {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  steps: {flexGrow: 1},
+});

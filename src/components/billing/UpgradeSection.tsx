@@ -6,7 +6,7 @@ import type {ProductId} from '../../../domain/billing/products';
 import type {ErrorDetails} from '../../../domain/errors/AppError';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
-import {Row} from '../common/Stack';
+import {Column, Row} from '../common/Stack';
 import {ErrorMessage} from '../feedback/ErrorMessage';
 import {Notice} from '../feedback/Notice';
 import {OfferCard, OfferCardSkeleton} from './OfferCard';
@@ -93,19 +93,22 @@ export function UpgradeSection({
           message={t('billing.checkout.offline.message')}
         />
       )}
-      <Button
-        label={t(`billing.checkout.${isPurchasing ? status : purchaseAction}`)}
-        isLoading={isPurchasing}
-        disabled={!selectedOffer || !isOnline || status === 'restoring'}
-        onPress={() => selectedOffer && onPurchase(selectedOffer.productId)}
-      />
-      <Button
-        variant="link"
-        label={t('billing.checkout.restore')}
-        isLoading={status === 'restoring'}
-        disabled={!isOnline || isPurchasing}
-        onPress={onRestore}
-      />
+      <Column gap={4}>
+        <Button
+          label={t(`billing.checkout.${isPurchasing ? status : purchaseAction}`)}
+          variant={status === 'pending' ? 'secondary' : 'primary'}
+          isLoading={isPurchasing}
+          disabled={!selectedOffer || !isOnline || status === 'restoring'}
+          onPress={() => selectedOffer && onPurchase(selectedOffer.productId)}
+        />
+        <Button
+          variant="link"
+          label={t('billing.checkout.restore')}
+          isLoading={status === 'restoring'}
+          disabled={!isOnline || isPurchasing}
+          onPress={onRestore}
+        />
+      </Column>
     </>
   );
 }

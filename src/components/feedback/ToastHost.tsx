@@ -13,14 +13,14 @@ import type {ToastContent} from './toasts';
 /** Clears the tab bar, the add button above it, and a screen's footer. */
 const BOTTOM_CLEARANCE = 140;
 
-function ToastView({message, action, error}: ToastContent) {
+function ToastView({message, action, icon, error}: ToastContent) {
   const styles = useStyles();
   const {t} = useTranslation();
   const showGloss = useErrorGloss(error);
   const button = showGloss ? {label: t('common.inEnglish'), onPress: showGloss} : action;
   return (
     <View role="status" style={styles.toast}>
-      <Icon name={error ? 'alert-circle' : 'check'} size={18} color={error ? 'tax' : 'yours'} />
+      <Icon name={icon ?? 'check'} size={18} color={icon ? 'tax' : 'yours'} />
       <AppText variant="detail" color="onAction" style={styles.message}>
         {message}
       </AppText>

@@ -1,7 +1,7 @@
 import type {User} from '../../../domain/account/user';
 import {groupTransfers} from '../../../domain/billing/groupTransfers';
 import {getTransferLimitCents} from '../../../domain/billing/transferLimit';
-import {getExampleShareCents} from '../../../domain/billing/transferRule';
+import {splitExampleIncome} from '../../../domain/billing/transferRule';
 import {showErrorToast} from '../../components/feedback/toasts';
 import {useRepository} from '../../contexts/SessionContext';
 import {useOpenSubscription} from '../../hooks/useOpenSubscription';
@@ -60,7 +60,7 @@ export function AutomaticSetAsideContainer({navigation}: RootScreenProps<'Automa
       refusalActions={refusalActions}
       limitCents={getTransferLimitCents(position.setAside)}
       pendingCents={position.setAside.pendingCents}
-      exampleShareCents={getExampleShareCents(position)}
+      exampleSplit={splitExampleIncome(position)}
       transfers={transfers}
       refresh={refresh}
       onChangeRule={isRuleEnabled =>

@@ -1,6 +1,9 @@
 import {useState} from 'react';
 import {startTransferContract} from '../../../domain/billing/contracts';
-import {getTransferLimitCents} from '../../../domain/billing/transferLimit';
+import {
+  getMonthlyTransferCents,
+  getTransferLimitCents,
+} from '../../../domain/billing/transferLimit';
 import {useRepository} from '../../contexts/SessionContext';
 import {useIsOnline, useSingleton} from '../../hooks/useRecords';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
@@ -26,6 +29,7 @@ export function StartTransferContainer({navigation}: RootScreenProps<'StartTrans
   return (
     <StartTransferScreen
       limitCents={getTransferLimitCents(position.setAside)}
+      monthlyCents={getMonthlyTransferCents(position.setAside)}
       savingsIban={settings?.savingsIban}
       isOnline={isOnline}
       onSubmit={startTransfer}

@@ -1,7 +1,8 @@
 export const billing = {
   plan: {
     name: 'Daparte Premium',
-    withoutSubscription: {free: 'You are on the Free plan', premium: 'Your plan is active'},
+    current: 'Your plan',
+    withoutSubscription: {free: 'You are on the Free plan', premium: 'Every feature is unlocked'},
     summaries: {
       active: 'Renews on {{date}}',
       ending: 'Yours until {{date}}',
@@ -22,8 +23,9 @@ export const billing = {
       },
       onHold: {
         title: 'Premium is on hold',
-        message: 'It comes back as soon as the store can renew it. Your records are all here.',
-        action: 'Check it in the store',
+        message:
+          'Check your payment method in the store, then restore your purchases. Your records are all here.',
+        action: 'Open the store',
       },
       expired: {
         title: 'You are back on the Free plan',
@@ -112,7 +114,7 @@ export const billing = {
     },
     rule: 'Set aside from each income',
     ruleHint: 'Prepares a transfer of its tax share, never above your target.',
-    ruleExample: 'Today that is about {{share}} of every {{income}}, plus any VAT.',
+    ruleExample: 'Of your next {{income}} before VAT, about {{share}} is for tax and INPS.',
     openTransfers: 'Waiting for you',
     recentTransfers: 'Latest transfers',
     transferNow: 'Transfer now',
@@ -128,7 +130,12 @@ export const billing = {
   },
   start: {
     amount: 'Amount',
-    limit: 'Up to {{amount}}, which reaches your target',
+    limit: '{{amount}} left to reach your target',
+    suggestions: {
+      label: 'Suggested amounts',
+      month: 'This month’s share',
+      limit: 'All that is left',
+    },
     notice: 'Next you get the details to copy into your banking app.',
     offline: 'Connect to prepare a transfer.',
     action: 'Prepare transfer',

@@ -3,7 +3,11 @@ import type {billing as english} from '../en/billing';
 export const billing: typeof english = {
   plan: {
     name: 'Daparte Premium',
-    withoutSubscription: {free: 'Stai usando il piano Free', premium: 'Il tuo piano è attivo'},
+    current: 'Il tuo piano',
+    withoutSubscription: {
+      free: 'Stai usando il piano Free',
+      premium: 'Tutte le funzioni sono attive',
+    },
     summaries: {
       active: 'Rinnovo: {{date}}',
       ending: 'Ultimo giorno: {{date}}',
@@ -24,8 +28,9 @@ export const billing: typeof english = {
       },
       onHold: {
         title: 'Premium è sospeso',
-        message: 'Torna attivo appena lo store riesce a rinnovarlo. I tuoi dati sono tutti qui.',
-        action: 'Controlla nello store',
+        message:
+          'Controlla il metodo di pagamento nello store, poi ripristina gli acquisti. I tuoi dati sono tutti qui.',
+        action: 'Apri lo store',
       },
       expired: {
         title: 'Sei di nuovo sul piano Free',
@@ -37,10 +42,10 @@ export const billing: typeof english = {
     manage: 'Gestisci abbonamento',
   },
   features: {
-    invoicing: {title: 'Fatture elettroniche', description: 'Invia allo SdI e segui ogni stato'},
+    invoicing: {title: 'Fatture elettroniche', description: 'Invio allo SdI e ogni esito'},
     automaticSetAside: {
       title: 'Da parte in automatico',
-      description: 'La quota tasse di ogni incasso',
+      description: 'Le tasse di ogni incasso',
     },
     accountantSharing: {
       title: 'Invio al commercialista',
@@ -114,7 +119,7 @@ export const billing: typeof english = {
     },
     rule: 'Da parte a ogni incasso',
     ruleHint: 'Prepara il bonifico della quota tasse, mai oltre il tuo obiettivo.',
-    ruleExample: 'Oggi sono circa {{share}} ogni {{income}}, più l’eventuale IVA.',
+    ruleExample: 'Dei prossimi {{income}}, IVA esclusa, circa {{share}} vanno a tasse e INPS.',
     openTransfers: 'Da completare',
     recentTransfers: 'Ultimi bonifici',
     transferNow: 'Trasferisci ora',
@@ -129,7 +134,8 @@ export const billing: typeof english = {
   },
   start: {
     amount: 'Importo',
-    limit: 'Fino a {{amount}}, per raggiungere l’obiettivo',
+    limit: 'Mancano {{amount}} all’obiettivo',
+    suggestions: {label: 'Importi suggeriti', month: 'Quota del mese', limit: 'Tutto il resto'},
     notice: 'Al passo successivo trovi i dati da copiare nell’app della banca.',
     offline: 'Collegati per preparare un bonifico.',
     action: 'Prepara il bonifico',

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {TransferGroups} from '../../../domain/billing/groupTransfers';
 import type {TransferSettings} from '../../../domain/billing/transferSettings';
 import type {RecordSyncState} from '../../../domain/records/RecordSyncState';
+import type {IncomeSplit} from '../../../domain/tax/splitIncome';
 import {RuleCard} from '../../components/billing/RuleCard';
 import {SavingsAccountCard} from '../../components/billing/SavingsAccountCard';
 import {TransferLimitSummary} from '../../components/billing/TransferLimitSummary';
@@ -18,7 +19,7 @@ interface Props {
   refusalActions: RefusalActions;
   limitCents: number;
   pendingCents: number;
-  exampleShareCents: number;
+  exampleSplit: IncomeSplit;
   transfers: TransferGroups;
   refresh: PullToRefresh;
   onChangeRule: (isRuleEnabled: boolean) => void;
@@ -34,7 +35,7 @@ export function AutomaticSetAsideScreen({
   refusalActions,
   limitCents,
   pendingCents,
-  exampleShareCents,
+  exampleSplit,
   transfers,
   refresh,
   ...actions
@@ -54,19 +55,19 @@ export function AutomaticSetAsideScreen({
       footer={footer}
       onBack={actions.onBack}>
       <TransferLimitSummary limitCents={limitCents} pendingCents={pendingCents} />
-      <RuleCard
-        isEnabled={settings.isRuleEnabled}
-        exampleShareCents={exampleShareCents}
-        onChange={actions.onChangeRule}
-      />
-      <SavingsAccountCard iban={settings.savingsIban} onEdit={actions.onEditAccount} />
-      {syncState?.status === 'waiting' && <WaitingLabel />}
-      <RefusalMessage recordId={settings.id} syncState={syncState} actions={refusalActions} />
       <TransferList
         title={t('billing.automatic.openTransfers')}
         transfers={transfers.open}
         onOpen={actions.onOpenTransfer}
       />
+      <RuleCard
+        isEnabled={settings.isRuleEnabled}
+        exampleSplit={exampleSplit}
+        onChange={actions.onChangeRule}
+      />
+      <SavingsAccountCard iban={settings.savingsIban} onEdit={actions.onEditAccount} />
+      {syncState?.status === 'waiting' && <WaitingLabel />}
+      <RefusalMessage recordId={settings.id} syncState={syncState} actions={refusalActions} />
       <TransferList
         title={t('billing.automatic.recentTransfers')}
         transfers={transfers.recent}

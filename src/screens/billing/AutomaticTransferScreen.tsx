@@ -64,13 +64,13 @@ export function AutomaticTransferScreen({
       {status === 'pending' && !isCurrentAccount && (
         <Notice tone="warning" message={t('billing.transfer.previousAccount')} />
       )}
-      {status === 'failed' && savingsAccount && (
-        <SavingsAccountCard iban={savingsAccount.savingsIban} onEdit={actions.onEditAccount} />
-      )}
       <TransferDetailsCard
         transfer={transfer}
         accountHolder={isCurrentAccount ? savingsAccount.accountHolder : null}
       />
+      {status === 'failed' && savingsAccount && (
+        <SavingsAccountCard iban={savingsAccount.savingsIban} onEdit={actions.onEditAccount} />
+      )}
       {income && (
         <ListCard>
           <ListRow

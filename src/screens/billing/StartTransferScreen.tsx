@@ -1,7 +1,10 @@
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {createStartTransferFormSchema} from '../../../domain/billing/transferForms';
 import {SavingsAccountCard} from '../../components/billing/SavingsAccountCard';
+import {Column} from '../../components/common/Stack';
 import {Notice} from '../../components/feedback/Notice';
+import {ChoiceChips} from '../../components/form/ChoiceChips';
 import {HeroAmountField} from '../../components/form/HeroAmountField';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {StackScreen} from '../../components/layout/StackScreen';
@@ -10,6 +13,8 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 
 interface Props {
   limitCents: number;
+  /** What this month's saving still needs. */
+  monthlyCents: number;
   savingsIban: string | undefined;
   isOnline: boolean;
   onSubmit: (amountCents: number) => Promise<void>;
@@ -19,6 +24,7 @@ interface Props {
 
 export function StartTransferScreen({
   limitCents,
+  monthlyCents,
   savingsIban,
   isOnline,
   onSubmit,
@@ -32,6 +38,11 @@ export function StartTransferScreen({
     defaultValues: {amountCents: formatAmountInput(limitCents)},
     onSubmit: ({amountCents}) => onSubmit(amountCents),
   });
+  const amountText = useWatch({control: form.control, name: 'amountCents'});
+  const buildSuggestion = (name: 'month' | 'limit', amountCents: number) => ({
+    value: formatAmountInput(amountCents),
+    label: t(`billing.start.suggestions.${name}`),
+  });
   return (
     <StackScreen
       layout="form"
@@ -44,6 +55,16 @@ export function StartTransferScreen({
         label={t('billing.start.amount')}
         hint={t('billing.start.limit', {amount: formatAmount(limitCents)})}
       />
+      {monthlyCents > 0 && monthlyCents < limitCents && (
+        <Column align="center">
+          <ChoiceChips
+            label={t('billing.start.suggestions.label')}
+            options={[buildSuggestion('month', monthlyCents), buildSuggestion('limit', limitCents)]}
+            value={amountText}
+            onChange={text => form.setValue('amountCents', text, {shouldValidate: true})}
+          />
+        </Column>
+      )}
       {savingsIban !== undefined && (
         <SavingsAccountCard iban={savingsIban} onEdit={onEditAccount} />
       )}

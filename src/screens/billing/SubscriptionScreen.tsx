@@ -43,6 +43,9 @@ export function SubscriptionScreen({
   ...actions
 }: Props) {
   const isPremium = account.plan === 'premium';
+  const planStatus = getPlanStatus(account);
+  // A subscription on hold can still renew, so buying another could charge the user twice.
+  const isSubscribed = isPremium || planStatus === 'onHold';
   const header = (
     <>
       {sectionTabs}
@@ -54,9 +57,9 @@ export function SubscriptionScreen({
   );
   return (
     <TabScreen header={header} refresh={refresh}>
-      <PlanNotice status={getPlanStatus(account)} onManage={actions.onManage} />
+      <PlanNotice status={planStatus} onManage={actions.onManage} />
       <FeatureList isUnlocked={isPremium} onOpen={actions.onOpenFeature} />
-      {isPremium ? (
+      {isSubscribed ? (
         <>
           {checkoutNotice}
           <ManagementCard
