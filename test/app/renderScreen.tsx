@@ -1,5 +1,5 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {NavigationContainer} from '@react-navigation/native';
-import {createStackNavigator} from '@react-navigation/stack';
 import {render} from '@testing-library/react-native';
 import type {PropsWithChildren, ReactElement} from 'react';
 import type {Locale} from '../../domain/locale';
@@ -8,7 +8,9 @@ import type {Services} from '../../src/services/Services';
 import {createSessionStore} from '../../src/stores/sessionStore';
 import {createFakeServices} from '../fakes/services';
 
-const Stack = createStackNavigator();
+// A stack navigator updates its state on timers, outside `act`.
+const Tabs = createBottomTabNavigator();
+const renderNoTabBar = () => null;
 
 /** Renders a screen or component from its props, inside the app's providers and a navigator. */
 export function renderScreen(
@@ -22,9 +24,9 @@ export function renderScreen(
     return (
       <AppProviders services={services} sessionStore={sessionStore}>
         <NavigationContainer>
-          <Stack.Navigator screenOptions={{headerShown: false, animation: 'none'}}>
-            <Stack.Screen name="Subject">{() => children}</Stack.Screen>
-          </Stack.Navigator>
+          <Tabs.Navigator tabBar={renderNoTabBar} screenOptions={{headerShown: false}}>
+            <Tabs.Screen name="Subject">{() => children}</Tabs.Screen>
+          </Tabs.Navigator>
         </NavigationContainer>
       </AppProviders>
     );

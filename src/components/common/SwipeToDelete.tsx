@@ -8,22 +8,39 @@ import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
-interface Props {
-  recordId: string;
-  onDelete: () => void;
-  /** Spread `rowProps` on the row, so that screen readers offer the deletion without a swipe. */
-  children: (
-    rowProps: Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'>,
-  ) => ReactNode;
+interface RowProps extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
+  onPress?: () => void;
 }
 
-export function SwipeToDelete({recordId, onDelete, children}: Props) {
+interface Props {
+  recordId: string;
+  /** The row's press. It is ignored from the start of a swipe until the row closes. */
+  onPress?: () => void;
+  onDelete: () => void;
+  /** Spread `rowProps` on the row, so that screen readers offer the deletion without a swipe. */
+  children: (rowProps: RowProps) => ReactNode;
+}
+
+export function SwipeToDelete({recordId, onPress, onDelete, children}: Props) {
   const styles = useStyles();
   const {t} = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
+  const isSwiped = useRef(false);
 
   // A recycled list row must not show the previous record's open state.
-  useLayoutEffect(() => swipeable.current?.reset(), [recordId]);
+  useLayoutEffect(() => {
+    swipeable.current?.reset();
+    isSwiped.current = false;
+  }, [recordId]);
+
+  function pressRow() {
+    if (!isSwiped.current) {
+      onPress?.();
+    }
+  }
 
   const renderAction = () => (
     <Touchable aria-hidden tabIndex={-1} style={styles.action} onPress={onDelete}>
@@ -39,10 +56,17 @@ export function SwipeToDelete({recordId, onDelete, children}: Props) {
       ref={swipeable}
       overshootRight={false}
       containerStyle={styles.container}
-      renderRightActions={renderAction}>
+      renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => {
+        isSwiped.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwiped.current = false;
+      }}>
       {children({
         accessibilityActions: [{name: 'delete', label: t('common.delete')}],
         onAccessibilityAction: ({nativeEvent}) => nativeEvent.actionName === 'delete' && onDelete(),
+        ...(onPress && {onPress: pressRow}),
       })}
     </Swipeable>
   );
