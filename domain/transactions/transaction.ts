@@ -9,6 +9,9 @@ import {
 } from '../records/fieldSchemas';
 import {EXPENSE_CATEGORIES, INCOME_CATEGORIES} from './categories';
 
+export const MAX_COUNTERPARTY_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 1000;
+
 export const transactionRecord = defineRecord(
   {
     type: z.enum(['income', 'expense']),
@@ -22,8 +25,8 @@ export const transactionRecord = defineRecord(
     vatCents: signedCentsSchema.default(0),
     withholdingCents: signedCentsSchema.default(0),
     category: z.enum([...INCOME_CATEGORIES, ...EXPENSE_CATEGORIES]),
-    counterparty: createTextSchema(200).default(''),
-    note: createTextSchema(1000).nullable().default(null),
+    counterparty: createTextSchema(MAX_COUNTERPARTY_LENGTH).default(''),
+    note: createTextSchema(MAX_NOTE_LENGTH).nullable().default(null),
     attachmentKey: idSchema.nullable().default(null),
     /** The issued invoice that this income pays. */
     invoiceId: idSchema.nullable().default(null),

@@ -22,6 +22,11 @@ export function getCashFlowCents(transaction: Amounts & Pick<Transaction, 'type'
   return type === 'income' ? amountCents - withholdingCents : withholdingCents - amountCents;
 }
 
+/** Returns the amount as a list shows it: before ritenuta, and negative for money spent. */
+export function getListedAmountCents({type, amountCents}: Transaction): number {
+  return type === 'income' ? amountCents : -amountCents;
+}
+
 /** Sums the amounts as a list shows them: with VAT, before ritenute and less refunds. */
 export function sumTransactions(transactions: readonly Transaction[]) {
   const sumType = (type: Transaction['type']) =>

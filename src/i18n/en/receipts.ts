@@ -1,1 +1,66 @@
-export const receipts = {};
+export const receipts = {
+  title: 'Receipt',
+  filed: 'Receipt filed',
+  pendingTitle: 'Receipts to file',
+  progress: {
+    uploading: 'Uploading…',
+    parsing: 'Being read…',
+    review: 'Ready to review',
+    failed: 'Enter the details',
+  },
+  capture: {
+    action: 'Capture receipt',
+    attachmentTitle: 'Take a photo',
+    hint: 'Lay it flat and fit it all in the frame.',
+    checkHint: 'Can you read the total and the date?',
+    takePhoto: 'Take photo',
+    retake: 'Retake',
+    usePhoto: 'Use photo',
+    torchOn: 'Turn torch on',
+    torchOff: 'Turn torch off',
+    gallery: 'Choose from gallery',
+    openSettings: 'Open settings',
+    denied: {
+      title: 'Camera access is off',
+      message:
+        'Daparte uses the camera only to photograph receipts. Allow it in your phone’s settings, or choose a photo you already have.',
+    },
+    missing: {
+      title: 'No camera on this device',
+      message: 'You can still choose a photo from your gallery.',
+    },
+  },
+  review: {
+    title: 'Review receipt',
+    confirm: 'File expense',
+    checkFields: 'Read from your photo. Check it, then file it.',
+    missingTotal: 'The total wasn’t clear. Copy it from the photo.',
+    missingDate: 'The date wasn’t clear. Check it against the photo.',
+    canLeave: 'Fill it in now, or find it later in Transactions.',
+  },
+  duplicate: {
+    title: 'Already recorded?',
+    message: 'You have an expense of {{amount}} on {{date}} ({{name}}).',
+    attach: 'Attach the photo to it',
+  },
+  discard: {
+    action: 'Discard receipt',
+    title: 'Discard this receipt?',
+    message: 'Its photo will be deleted for good.',
+    confirm: 'Discard',
+    done: 'Receipt discarded',
+  },
+  attachment: {
+    title: 'Attachment',
+    attach: 'Attach',
+    replace: 'Replace',
+    remove: 'Remove',
+    choosePdf: 'Choose a PDF',
+    photo: 'Photo',
+    pdf: 'PDF document',
+    pdfHint: 'Opens in another app',
+    enlarge: 'Enlarge photo',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+  },
+};

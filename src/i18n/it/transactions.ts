@@ -1,3 +1,110 @@
+import {ITALIAN_CATEGORY_NAMES} from '../../../domain/transactions/italianCategoryNames';
 import type {transactions as english} from '../en/transactions';
 
-export const transactions: typeof english = {};
+export const transactions: typeof english = {
+  add: 'Aggiungi movimento',
+  saved: 'Movimento salvato',
+  deleted: 'Movimento eliminato',
+  invoiceNumber: 'Fattura {{number}}',
+  types: {income: 'Entrata', expense: 'Spesa'},
+  categories: ITALIAN_CATEGORY_NAMES,
+  list: {
+    chooseMonth: 'Scegli il mese',
+    previousYear: 'Anno precedente',
+    nextYear: 'Anno successivo',
+    filters: {all: 'Tutti', income: 'Entrate', expense: 'Spese'},
+    search: 'Cerca nei movimenti',
+    closeSearch: 'Chiudi la ricerca',
+    import: 'Importa da un file',
+    refund: 'rimborso',
+    hasAttachment: 'Con allegato',
+    showMonth: 'Mostra {{month}}',
+    empty: {
+      account: {
+        title: 'Ancora nessun movimento',
+        message: 'Aggiungi entrate e spese: Daparte calcola quanto resta a te.',
+      },
+      all: '{{month}}: nessun movimento',
+      income: '{{month}}: nessuna entrata',
+      expense: '{{month}}: nessuna spesa',
+      monthMessage: 'Aggiungi un movimento con + o scegli un altro mese.',
+      query: {
+        title: 'Cerca in tutti i mesi',
+        message: 'Scrivi un nome, una nota, una categoria o un importo.',
+      },
+      results: {title: 'Nessun risultato', message: 'Controlla il testo o usa meno parole.'},
+    },
+  },
+  form: {
+    newTitle: 'Nuovo movimento',
+    editTitle: 'Modifica movimento',
+    delete: 'Elimina movimento',
+    amount: 'Importo',
+    refundAmount: 'Importo rimborsato',
+    amountHints: {
+      invoiceTotal: 'Il totale della fattura: con IVA, prima della ritenuta.',
+      withVat: 'Il totale, IVA inclusa.',
+      notDeducted: 'Nel forfettario le spese non riducono le tasse.',
+    },
+    incoming: {counterparty: 'Da', date: 'Data di incasso'},
+    outgoing: {counterparty: 'Pagato a', date: 'Data di pagamento'},
+    counterpartyPlaceholders: {income: 'Cliente', expense: 'Negozio o fornitore'},
+    category: 'Categoria',
+    categoryShares: 'Deducibile {{deductible}} · IVA detraibile {{vat}}',
+    vat: 'IVA inclusa',
+    vatAmount: 'Importo IVA',
+    withholding: 'Ritenuta d’acconto',
+    withholdingAmount: 'Importo della ritenuta',
+    none: 'Nessuna',
+    custom: 'Altra',
+    document: 'Documento',
+    invoice: 'Fattura',
+    tillReceipt: 'Scontrino',
+    invoiceDate: 'Data della fattura',
+    invoiceDateHint: 'Solo se è diversa da quella del pagamento. L’IVA conta nel suo trimestre.',
+    depreciationRate: 'Aliquota annua di ammortamento',
+    depreciationHint:
+      'Oltre {{threshold}} il costo si deduce in più anni. Aliquota abituale: {{rate}}.',
+    foreignService: 'Servizio dall’estero',
+    foreignServiceHint: 'Fatturato senza IVA, come un abbonamento software.',
+    reverseCharge: {
+      title: '{{amount}} di IVA in reverse charge',
+      forfettario:
+        'Conta nella somma da mettere da parte. Degli adempimenti deve occuparsi il commercialista.',
+      ordinario:
+        'Conta nell’IVA del trimestre. Degli adempimenti deve occuparsi il commercialista.',
+    },
+    refund: 'Rimborso',
+    refundHints: {
+      income: 'Soldi restituiti a un cliente. Riducono le entrate.',
+      expense: 'Soldi restituiti da un fornitore. Riducono le spese.',
+    },
+    openingTotal:
+      'La data precede il tuo arrivo su Daparte: il movimento dettaglia il totale di {{amount}} indicato per il {{year}}, senza sommarsi. Conta il totale più alto.',
+    paysInvoice: 'Collegata a questo pagamento',
+    note: 'Nota',
+    addNote: 'Aggiungi nota',
+    moreOptions: 'Altro',
+  },
+  split: {
+    yours: 'Resta a te',
+    tax: 'Tasse e INPS',
+    vat: 'IVA',
+    withheld: 'Ritenuta, versata per te',
+    received: 'Arriva sul conto',
+    paidOut: 'Esce dal conto',
+    exitLimit:
+      'Con questo incasso esci subito dal regime forfettario. La sua quota include l’IRPEF di tutto l’anno.',
+  },
+  deduction: {
+    deductible: 'Deducibile',
+    maxYearlyCost: 'Su un massimo di {{amount}} l’anno',
+    maxRevenueShare: 'Limite: {{share}} dei ricavi',
+    maxAssetCost: 'Su un costo massimo di {{amount}}',
+    depreciation: 'Ammortamento',
+    yearlyRate: '{{rate}} l’anno',
+    recoveredVat: 'IVA che detrai',
+    vatShare: 'Quota detraibile: {{share}}',
+    needsInvoice: 'Solo con la fattura',
+  },
+};

@@ -1,0 +1,69 @@
+import {getIsoMonth, type IsoDate, type IsoMonth} from '../dates/isoDate';
+import {formatPlainAmount} from '../money/formatAmount';
+import {parseAmount} from '../money/parseAmount';
+import {toSearchText} from '../text/toSearchText';
+import type {Category} from './categories';
+import type {Transaction} from './transaction';
+
+export interface DayGroup {
+  date: IsoDate;
+  transactions: Transaction[];
+}
+
+/** Ids are time-ordered, so the transaction added last leads its day. */
+function compareNewestFirst(first: Transaction, second: Transaction): number {
+  const isNewer = first.date === second.date ? first.id > second.id : first.date > second.date;
+  return isNewer ? -1 : 1;
+}
+
+/** Returns the days newest first. */
+export function groupByDay(transactions: readonly Transaction[]): DayGroup[] {
+  const groups: DayGroup[] = [];
+  for (const transaction of [...transactions].sort(compareNewestFirst)) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.date === transaction.date) {
+      lastGroup.transactions.push(transaction);
+    } else {
+      groups.push({date: transaction.date, transactions: [transaction]});
+    }
+  }
+  return groups;
+}
+
+/** Returns the months that have a transaction, oldest first. */
+export function listActiveMonths(transactions: readonly Transaction[]): IsoMonth[] {
+  return [...new Set(transactions.map(({date}) => getIsoMonth(date)))].sort();
+}
+
+/**
+ * Indexes `transactions` once. The result returns those in which every word of `query` occurs in
+ * the counterparty, the note, the category's label or the amount.
+ */
+export function createTransactionSearch(
+  transactions: readonly Transaction[],
+  categoryLabels: Record<Category, string>,
+) {
+  const entries = transactions.map(transaction => {
+    const {counterparty, note, category, amountCents} = transaction;
+    const amountTexts = [
+      formatPlainAmount(amountCents, 'en'),
+      formatPlainAmount(amountCents, 'it'),
+    ];
+    const text = [counterparty, note, categoryLabels[category], ...amountTexts].join(' ');
+    return {transaction, text: toSearchText(text), magnitudeCents: Math.abs(amountCents)};
+  });
+
+  return function searchTransactions(query: string): Transaction[] {
+    const terms = toSearchText(query.replace(/€/g, ' '))
+      .split(/\s+/)
+      .map(word => ({word, amount: parseAmount(word)}));
+    return entries
+      .filter(({text, magnitudeCents}) =>
+        terms.every(
+          ({word, amount}) =>
+            text.includes(word) || (amount.isValid && amount.amountCents === magnitudeCents),
+        ),
+      )
+      .map(entry => entry.transaction);
+  };
+}

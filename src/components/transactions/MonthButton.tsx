@@ -1,0 +1,39 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import type {IsoMonth} from '../../../domain/dates/isoDate';
+import {useFormatters} from '../../hooks/useFormatters';
+import {NARROW_WIDTH} from '../../styles/metrics';
+import {capitalize} from '../../utils/capitalize';
+import {HeaderTitleButton} from '../layout/HeaderTitleButton';
+import {Sheet} from '../sheets/Sheet';
+import {MonthGrid, type MonthGridProps} from './MonthGrid';
+
+/** The header's title, which opens a sheet of months. */
+export function MonthButton({onSelect, ...gridProps}: MonthGridProps) {
+  const {t} = useTranslation();
+  const {formatDate} = useFormatters();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t('transactions.list.chooseMonth');
+
+  function selectMonth(month: IsoMonth) {
+    setIsOpen(false);
+    onSelect(month);
+  }
+
+  return (
+    <>
+      <HeaderTitleButton
+        title={capitalize(
+          formatDate(gridProps.selectedMonth, isNarrow ? 'shortMonthYear' : 'monthYear'),
+        )}
+        label={label}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
+        <MonthGrid {...gridProps} onSelect={selectMonth} />
+      </Sheet>
+    </>
+  );
+}

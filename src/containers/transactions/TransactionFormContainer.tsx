@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {TransactionDraft} from '../../../domain/transactions/transactionDraft';
+import {buildBlankValues, toFormValues} from '../../../domain/transactions/transactionFormValues';
+import {showToast} from '../../components/feedback/toasts';
+import {useSession} from '../../contexts/SessionContext';
+import {useToday} from '../../contexts/TodayContext';
+import {useFormatters} from '../../hooks/useFormatters';
+import {useRecord} from '../../hooks/useRecords';
+import {useTaxPosition} from '../../hooks/useTaxPosition';
+import {useUndoableDelete} from '../../hooks/useUndoableDelete';
+import type {RootScreenProps} from '../../navigation/types';
+import {TransactionFormScreen} from '../../screens/transactions/TransactionFormScreen';
+import {saveTransaction} from '../../services/media/attachments';
+import {createId} from '../../utils/createId';
+import {useAttachment} from '../receipts/useAttachment';
+import {useRevealInList} from './useRevealInList';
+
+export function TransactionFormContainer({navigation, route}: RootScreenProps<'TransactionForm'>) {
+  const {transactionId, type = 'income', attachmentKey} = route.params ?? {};
+  const {t} = useTranslation();
+  const formatters = useFormatters();
+  const today = useToday();
+  const session = useSession();
+  const position = useTaxPosition();
+  const [id] = useState(() => transactionId ?? createId());
+  const savedTransaction = useRecord('transactions', id);
+  const invoice = useRecord('invoices', savedTransaction?.invoiceId);
+  const deleteWithUndo = useUndoableDelete('transactions', t('transactions.deleted'));
+  const revealInList = useRevealInList();
+  const attachment = useAttachment(
+    attachmentKey === undefined ? (savedTransaction?.attachmentKey ?? null) : attachmentKey,
+    mediaKey => navigation.setParams({attachmentKey: mediaKey}),
+  );
+
+  async function saveDraft(draft: TransactionDraft) {
+    await saveTransaction(session, {...savedTransaction, ...draft, id});
+    revealInList(draft);
+    navigation.goBack();
+    showToast(t('transactions.saved'));
+  }
+
+  async function deleteTransaction() {
+    navigation.goBack();
+    if (savedTransaction) {
+      await deleteWithUndo(savedTransaction);
+    }
+  }
+
+  return (
+    <TransactionFormScreen
+      isNew={transactionId === undefined}
+      context={{position, savedTransaction}}
+      defaultValues={
+        savedTransaction
+          ? toFormValues(savedTransaction, formatters)
+          : buildBlankValues({type, date: today})
+      }
+      attachment={attachment}
+      paidInvoice={
+        invoice && {
+          number: invoice.number ?? '',
+          onOpen: () => navigation.navigate('Invoice', {invoiceId: invoice.id}),
+        }
+      }
+      onSubmit={saveDraft}
+      onDelete={deleteTransaction}
+      onBack={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {
+  TransactionDraft,
+  TransactionFormContext,
+} from '../../../domain/transactions/transactionDraft';
+import type {TransactionFormValues} from '../../../domain/transactions/transactionFormValues';
+import {ListCard} from '../../components/common/Card';
+import {IconButton} from '../../components/common/IconButton';
+import {ListRow} from '../../components/common/ListRow';
+import {SegmentedControl} from '../../components/common/SegmentedControl';
+import {SubmitButton} from '../../components/form/SubmitButton';
+import {StackScreen} from '../../components/layout/StackScreen';
+import type {Attachment} from '../../components/receipts/Attachment';
+import {TransactionFields} from '../../components/transactions/TransactionFields';
+import {useTransactionForm} from '../../components/transactions/useTransactionForm';
+
+const TYPES = ['income', 'expense'] as const;
+
+interface Props {
+  isNew: boolean;
+  context: TransactionFormContext;
+  defaultValues: TransactionFormValues;
+  attachment: Attachment;
+  /** The issued invoice that this income pays. */
+  paidInvoice: {number: string; onOpen: () => void} | null;
+  onSubmit: (draft: TransactionDraft) => Promise<void>;
+  onDelete: () => Promise<void>;
+  onBack: () => void;
+}
+
+export function TransactionFormScreen({
+  isNew,
+  attachment,
+  paidInvoice,
+  onDelete,
+  onBack,
+  ...formOptions
+}: Props) {
+  const {t} = useTranslation();
+  const form = useTransactionForm(formOptions);
+  const {setValue} = form;
+
+  useEffect(() => {
+    setValue('attachmentKey', attachment.mediaKey, {shouldDirty: true});
+  }, [attachment.mediaKey, setValue]);
+
+  return (
+    <StackScreen
+      layout="form"
+      backIcon="x"
+      title={t(isNew ? 'transactions.form.newTitle' : 'transactions.form.editTitle')}
+      submitCount={form.formState.submitCount}
+      onBack={onBack}
+      actions={
+        !isNew && (
+          <IconButton
+            icon="trash-2"
+            label={t('transactions.form.delete')}
+            onPress={() => form.runUnguarded(onDelete)}
+          />
+        )
+      }
+      footer={<SubmitButton form={form} label={t('common.save')} />}>
+      {paidInvoice ? (
+        <ListCard>
+          <ListRow
+            icon="file-text"
+            title={t('transactions.invoiceNumber', {number: paidInvoice.number})}
+            subtitle={t('transactions.form.paysInvoice')}
+            onPress={paidInvoice.onOpen}
+          />
+        </ListCard>
+      ) : (
+        <SegmentedControl
+          options={TYPES.map(type => ({value: type, label: t(`transactions.types.${type}`)}))}
+          value={form.values.type}
+          onChange={type => setValue('type', type, {shouldDirty: !isNew})}
+        />
+      )}
+      <TransactionFields form={form} attachment={attachment} autoFocus={isNew} />
+    </StackScreen>
+  );
+}
