@@ -15,7 +15,7 @@ export interface InvoiceBalance {
   /** The VAT and ritenuta that no payment has recorded yet. */
   outstandingVatCents: number;
   outstandingWithholdingCents: number;
-  creditNotes: Invoice[];
+  creditNotes: LockedInvoice[];
   payments: Transaction[];
 }
 

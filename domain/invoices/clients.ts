@@ -1,8 +1,9 @@
 import {AppError} from '../errors/AppError';
+import type {Locale} from '../locale';
 import {clientDetailsSchema, type Client, type ClientDetails} from './client';
 import {isEuCountry} from './countries';
 import type {Invoice} from './invoice';
-import {matchesQuery} from './matchesQuery';
+import {matchesQuery, sortByName} from './matchesQuery';
 
 /** Removes the spacing and punctuation of a typed code, and converts it to upper case. */
 export function normalizeCode(text: string): string {
@@ -11,6 +12,11 @@ export function normalizeCode(text: string): string {
 
 export function getClientName(client: ClientDetails): string {
   return client.type === 'person' ? `${client.firstName} ${client.lastName}`.trim() : client.name;
+}
+
+/** The default language of the PDF copy. */
+export function getClientLocale(client: ClientDetails): Locale {
+  return client.country === 'IT' || client.country === 'SM' ? 'it' : 'en';
 }
 
 export function isItalianBusiness(client: ClientDetails): boolean {
@@ -41,14 +47,10 @@ export function toClientDetails(client: Partial<ClientDetails> = {}): ClientDeta
 
 /** Matches name, tax numbers and city. Sorted by name. */
 export function searchClients(clients: readonly Client[], query: string): Client[] {
-  return clients
-    .filter(client =>
-      matchesQuery(
-        [getClientName(client), client.vatOrCf, client.codiceFiscale, client.city],
-        query,
-      ),
-    )
-    .sort((left, right) => getClientName(left).localeCompare(getClientName(right)));
+  const matches = clients.filter(client =>
+    matchesQuery([getClientName(client), client.vatOrCf, client.codiceFiscale, client.city], query),
+  );
+  return sortByName(matches, getClientName, query);
 }
 
 export function assertClientDeletable(clientId: string, invoices: readonly Invoice[]): void {

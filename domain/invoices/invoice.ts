@@ -13,6 +13,9 @@ import {issuerSnapshotSchema} from './issuer';
 
 export const MAX_LINE_COUNT = 100;
 
+/** The longest description or note that a draft stores. */
+export const MAX_TEXT_LENGTH = 2000;
+
 /**
  * `undelivered` is mancata consegna: legally issued. `failed` is a transmission of unknown outcome.
  */
@@ -27,7 +30,7 @@ const statusSchema = z.enum([
 ]);
 
 export const invoiceLineSchema = z.object({
-  description: createTextSchema(2000).default(''),
+  description: createTextSchema(MAX_TEXT_LENGTH).default(''),
   qty: z.number().nullable().default(1),
   /** Negative for a discount. */
   unitCents: signedCentsSchema.nullable().default(null),
@@ -82,7 +85,7 @@ export const invoiceContentSchema = z.object({
   withholdingRate: rateSchema.nullable().default(null),
   /** Null follows the issuer's `isHealthProvider`. */
   isHealthService: z.boolean().nullable().default(null),
-  note: createTextSchema(2000).default(''),
+  note: createTextSchema(MAX_TEXT_LENGTH).default(''),
 });
 
 export const invoiceRecord = defineRecord(

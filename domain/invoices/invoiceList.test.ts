@@ -2,10 +2,13 @@ import {
   buildInvoice,
   buildInvoiceContext,
   buildInvoicePayment,
+  buildIssuedCreditNote,
   buildIssuedInvoice,
 } from '../../test/factories/invoices';
 import {
   filterInvoiceItems,
+  findInvoiceItem,
+  findLatestSentInvoice,
   listInvoiceItems,
   summarizeOutstanding,
   type InvoiceFilter,
@@ -51,4 +54,28 @@ it('sums what clients still owe', () => {
     outstandingCents: 200_400,
     overdueCents: 100_200,
   });
+});
+
+describe('findInvoiceItem', () => {
+  const invoice = buildIssuedInvoice();
+  const context = buildInvoiceContext({}, [invoice, buildIssuedCreditNote(invoice, 40_000)]);
+
+  it('deducts the credit notes of the invoice', () => {
+    expect(findInvoiceItem('invoice-1', context, [], '2026-10-15')?.balance?.outstandingCents).toBe(
+      60_200,
+    );
+  });
+
+  it('gives a credit note no balance of its own', () => {
+    expect(findInvoiceItem('note-1', context, [], '2026-10-15')?.balance).toBeNull();
+  });
+});
+
+it('finds the latest invoice sent to a client, ignoring a newer draft', () => {
+  const invoices = [
+    buildIssuedInvoice({id: 'older', clientId: 'client-1', date: '2026-08-01'}),
+    buildIssuedInvoice({id: 'latest', clientId: 'client-1', date: '2026-09-01'}),
+    buildInvoice({id: 'draft', clientId: 'client-1'}),
+  ];
+  expect(findLatestSentInvoice('client-1', invoices)?.id).toBe('latest');
 });

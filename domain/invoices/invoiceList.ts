@@ -4,7 +4,7 @@ import type {Transaction} from '../transactions/transaction';
 import {computeBalances, type InvoiceBalance} from './balances';
 import {getClientName} from './clients';
 import type {Invoice} from './invoice';
-import {applySign} from './invoiceStatus';
+import {applySign, isLocked} from './invoiceStatus';
 import {getInvoiceTotals, type InvoiceContext} from './invoiceTerms';
 import {matchesQuery} from './matchesQuery';
 
@@ -63,6 +63,33 @@ export function listInvoiceItems(
       isOverdue: isPastDueDate && getReceivableCents(balance) > 0,
     };
   });
+}
+
+/** Returns one invoice's item, without calculating unrelated invoices. */
+export function findInvoiceItem(
+  invoiceId: string,
+  context: InvoiceContext,
+  transactions: readonly Transaction[],
+  today: IsoDate,
+): InvoiceListItem | null {
+  const ledgerId =
+    context.invoices.find(({id}) => id === invoiceId)?.creditedInvoiceId ?? invoiceId;
+  const invoices = context.invoices.filter(
+    ({id, creditedInvoiceId}) => id === ledgerId || creditedInvoiceId === ledgerId,
+  );
+  const items = listInvoiceItems({...context, invoices}, transactions, today);
+  return items.find(({invoice}) => invoice.id === invoiceId) ?? null;
+}
+
+/** Returns the newest invoice that was sent to a client, whose options the next one repeats. */
+export function findLatestSentInvoice(
+  clientId: string,
+  invoices: readonly Invoice[],
+): Invoice | null {
+  const sentInvoices = invoices.filter(
+    invoice => invoice.clientId === clientId && invoice.type === 'invoice' && isLocked(invoice),
+  );
+  return sentInvoices.sort(compareNewestFirst)[0] ?? null;
 }
 
 /** `query` matches the client's name and the invoice number. */

@@ -19,6 +19,10 @@ export function getSettlementCents(balance: InvoiceBalance): number {
   return Math.abs(balance.outstandingCents);
 }
 
+export function getSettlementKind(balance: InvoiceBalance): 'payment' | 'refund' {
+  return balance.state === 'refundDue' ? 'refund' : 'payment';
+}
+
 /**
  * Returns the fields of the income transaction for a payment, negative if a refund is due. VAT and
  * ritenuta are shares of what is outstanding, so instalments add up to the invoice exactly.

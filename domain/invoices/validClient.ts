@@ -79,3 +79,8 @@ export const validClientSchema = clientDetailsSchema.transform((client, context)
   }
   return clientDetailsSchema.parse({...result.data, type: client.type, country: client.country});
 });
+
+/** The client form nests its fields as the invoice editor does, so that both share them. */
+export const clientFormSchema = z.object({client: validClientSchema});
+
+export type ClientFormValues = {client: ClientDetails};

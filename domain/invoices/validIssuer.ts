@@ -27,11 +27,15 @@ export const issuerFormSchema = validIssuerSchema.extend({
   isHealthProvider: z.boolean(),
 });
 
+export type IssuerFormValues = z.input<typeof issuerFormSchema>;
+
+export type IssuerDetails = z.output<typeof issuerFormSchema>;
+
 /** Returns the form's initial values. It asks for the last number of the year of `invoiceDate`. */
 export function getIssuerFormValues(
   {issuer, taxProfile}: InvoiceContext,
   invoiceDate: IsoDate,
-): z.input<typeof issuerFormSchema> {
+): IssuerFormValues {
   const year = getYear(invoiceDate);
   const occupation = findOccupation(getYearSettings(taxProfile, year).occupationId);
   return {

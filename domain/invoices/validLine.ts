@@ -17,7 +17,7 @@ export const validLineSchema = z
     qty: z
       .number(withErrorCode('invoiceQuantityInvalid'))
       .refine(isValidQuantity, withErrorCode('invoiceQuantityInvalid')),
-    unitCents: z.number(withErrorCode('amountInvalid')),
+    unitCents: z.number(withErrorCode('invoicePriceInvalid')),
     vatRate: z.literal(VAT_RATES, withErrorCode('invoiceVatRateInvalid')),
   })
   .refine(line => !isLineTooLarge(line), {...withErrorCode('amountTooLarge'), path: ['unitCents']});

@@ -1,6 +1,7 @@
 import {clientDetailsSchema, type Client, type ClientDetails} from '../../domain/invoices/client';
 import {createCreditNote} from '../../domain/invoices/drafts';
 import {invoiceRecord, type Invoice, type InvoiceLine} from '../../domain/invoices/invoice';
+import {findInvoiceItem, type InvoiceListItem} from '../../domain/invoices/invoiceList';
 import type {InvoiceContext} from '../../domain/invoices/invoiceTerms';
 import {issuerRecord, type Issuer} from '../../domain/invoices/issuer';
 import {resolveInvoice, type ResolvedInvoice} from '../../domain/invoices/resolveInvoice';
@@ -132,4 +133,14 @@ export function buildInvoicePayment(overrides: Partial<Transaction> = {}): Trans
     amountCents: 100_200,
     ...overrides,
   });
+}
+
+/** The list item of `invoice` on 15 October 2026. */
+export function buildInvoiceItem(invoice: Invoice, payments: Transaction[] = []): InvoiceListItem {
+  return findInvoiceItem(
+    invoice.id,
+    buildInvoiceContext({}, [invoice]),
+    payments,
+    '2026-10-15',
+  ) as InvoiceListItem;
 }

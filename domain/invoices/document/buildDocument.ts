@@ -105,14 +105,14 @@ function getFooter(invoice: ResolvedInvoice, locale: Locale): string {
 
 export function buildInvoiceDocument(invoice: ResolvedInvoice, locale: Locale): InvoiceDocument {
   const labels = DOCUMENT_LABELS[locale];
-  const {description, quantity, unitPrice, amount} = labels;
+  const {description, quantity, unitPrice, vat, amount} = labels;
   return {
     title: labels[invoice.type],
     number: invoice.number ?? labels.draft,
     facts: listFacts(invoice, locale),
     parties: buildPartyBlocks(invoice, locale),
     hasVat: invoice.totals.lines.some(line => line.vatRate > 0),
-    headerRow: {description, quantity, unitPrice, vat: 'IVA', amount},
+    headerRow: {description, quantity, unitPrice, vat, amount},
     rows: listRows(invoice, locale),
     totals: listTotalRows(invoice, locale).map(({label, amountCents}) => ({
       label,

@@ -16,7 +16,8 @@ h1 small { display: block; color: ${COLORS.accent}; font-size: 13px; }
 h1 small, h2, th { font-weight: 600; letter-spacing: 0.07em; text-transform: uppercase; }
 h2, th { padding-bottom: 4px; color: ${COLORS.secondary}; font-size: 12px; text-align: left; }
 strong { display: block; font-size: 16px; font-weight: 600; }
-.facts { display: flex; flex-wrap: wrap; gap: 12px 32px; margin-top: 16px; }
+header, .facts { display: flex; flex-wrap: wrap; gap: 12px 24px; }
+header { justify-content: space-between; align-items: flex-end; }
 .parties { display: grid; grid-template-columns: repeat(auto-fit, minmax(240px, 1fr)); gap: 20px; }
 .parties, footer { padding-top: 20px; border-top: 1px solid ${COLORS.border}; }
 .detail { color: ${COLORS.secondary}; font-size: 14px; }
@@ -31,6 +32,14 @@ dl div:last-child { flex-wrap: wrap; column-gap: 12px; margin-top: 12px; padding
 dl div:last-child * { padding: 0; color: ${COLORS.accent}; font-weight: 600; }
 dl div:last-child dd { font-size: 22px; }
 footer p { margin-bottom: 6px; color: ${COLORS.secondary}; font-size: 12px; }
+@media (max-width: 480px) {
+  body { padding: 18px 16px 24px; font-size: 14px; }
+  body > * + * { margin-top: 18px; }
+  h1 { font-size: 28px; }
+  strong { font-size: 14px; }
+  .detail { font-size: 13px; }
+  .parties { grid-template-columns: repeat(auto-fit, minmax(140px, 1fr)); gap: 14px; padding-top: 16px; }
+}
 `;
 
 /** Every text of the document passes through here, and so is escaped. */
@@ -77,8 +86,10 @@ ${renderText('title', `${model.title} ${model.number}`)}
 <style>${STYLE}</style>
 </head>
 <body>
+<header>
 <h1>${renderText('small', model.title)} ${renderText('span', model.number)}</h1>
 <div class="facts">${model.facts.map(renderSection).join('')}</div>
+</header>
 <div class="parties">${model.parties.map(renderBlock).join('')}</div>
 ${renderTable(model)}
 <dl>${[...model.totals, model.payable].map(renderTotal).join('')}</dl>

@@ -22,7 +22,7 @@ export function listTotalRows(
     rate === null ? label : `${label} ${formatPercent(rate, locale)}`;
   const vatRows = totals.vatSummaries.map(({vatRate, taxableCents, vatCents}): TotalRow => ({
     kind: 'vat',
-    label: `${appendRate('IVA', vatRate)} ${labels.vatBase} ${formatAmount(taxableCents, locale)}`,
+    label: `${appendRate(labels.vat, vatRate)} ${labels.vatBase} ${formatAmount(taxableCents, locale)}`,
     amountCents: vatCents,
   }));
   // An imported invoice can carry the contribution of any pension fund, at any rate.

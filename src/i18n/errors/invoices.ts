@@ -78,9 +78,13 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
     gloss:
       'Enter a quantity above zero, up to 100,000, with at most 4 decimals. For a discount, make the price negative.',
   },
+  invoicePriceInvalid: {
+    message: 'Serve un prezzo valido.',
+    gloss: 'Enter a price with at most two decimals.',
+  },
   invoiceVatRateInvalid: {
     message: 'Scegli un’aliquota IVA tra 22%, 10%, 5%, 4% ed esente.',
-    gloss: 'Choose an IVA rate of 22%, 10%, 5% or 4%, or exempt.',
+    gloss: 'Choose a VAT rate of 22%, 10%, 5% or 4%, or exempt.',
   },
   invoiceTotalNotPositive: {
     message: 'Il totale deve essere maggiore di zero.',
@@ -102,6 +106,11 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
     message: 'Questa fattura è già stata inviata.',
     gloss: 'This invoice has already been sent, and can no longer be changed.',
   },
+  invoiceTransmissionFailed: {
+    message: 'L’invio non è stato confermato.',
+    gloss:
+      'The send was not confirmed, so SdI may or may not have the invoice. It stays locked until the outcome is known. Retry sends the same file, which SdI accepts only once.',
+  },
   invoiceNotIssued: {
     message: 'La fattura non è ancora stata emessa.',
     gloss: 'The invoice has not been issued yet. Wait until SdI has accepted it.',
@@ -116,7 +125,7 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
   },
   creditNoteTooLarge: {
     message: 'La nota di credito supera quanto resta da stornare.',
-    gloss: 'A credit note cannot exceed what remains of the invoice at each IVA rate.',
+    gloss: 'A credit note cannot exceed what remains of the invoice at each VAT rate.',
   },
   creditNoteDateTooEarly: {
     message: 'La nota di credito non può precedere la fattura.',

@@ -1,0 +1,54 @@
+import {
+  buildInvoice,
+  buildInvoiceItem,
+  buildInvoicePayment,
+  buildIssuedInvoice,
+} from '../../test/factories/invoices';
+import {findPrimaryAction, listMenuActions} from './invoiceActions';
+
+describe('findPrimaryAction', () => {
+  it('offers no editing while a send is queued', () => {
+    expect(findPrimaryAction(buildInvoiceItem(buildInvoice()), 'waiting')).toBeNull();
+  });
+
+  it('offers a retry for a failed invoice', () => {
+    expect(
+      findPrimaryAction(buildInvoiceItem(buildIssuedInvoice({status: 'failed'})), 'failed'),
+    ).toBe('retry');
+  });
+
+  it.each([
+    ['payment', 50_000],
+    ['sharePdf', 100_200],
+    ['refund', 120_000],
+  ])('offers %s after %d of 100200 cents are paid', (expected, amountCents) => {
+    const item = buildInvoiceItem(buildIssuedInvoice(), [buildInvoicePayment({amountCents})]);
+    expect(findPrimaryAction(item, 'delivered')).toBe(expected);
+  });
+});
+
+describe('listMenuActions', () => {
+  it('allows deleting a draft', () => {
+    expect(listMenuActions(buildInvoice(), 'draft', [])).toContain('delete');
+  });
+
+  it('does not allow deleting a rejected invoice', () => {
+    expect(listMenuActions(buildInvoice({status: 'rejected'}), 'rejected', [])).not.toContain(
+      'delete',
+    );
+  });
+
+  it('only allows duplicating a draft whose send is queued', () => {
+    expect(listMenuActions(buildInvoice(), 'waiting', [])).toEqual(['duplicate']);
+  });
+
+  it('allows nothing that changes an imported invoice', () => {
+    const invoice = buildIssuedInvoice({importId: 'import-1'});
+    expect(listMenuActions(invoice, 'delivered', [invoice])).toEqual([
+      'sharePdf',
+      'shareXml',
+      'duplicate',
+      'credit',
+    ]);
+  });
+});

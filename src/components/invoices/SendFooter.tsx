@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import type {Invoice} from '../../../domain/invoices/invoice';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {AppText} from '../common/AppText';
+import {Button} from '../common/Button';
+import {ErrorMessage} from '../feedback/ErrorMessage';
+import {Notice} from '../feedback/Notice';
+import {SendDeadlineNotice} from './SendDeadlineNotice';
+
+/** What the user must provide before an invoice can be sent. */
+export type SendPrerequisite = 'content' | 'premium' | 'issuer';
+
+interface Props {
+  invoice: Invoice;
+  prerequisite: SendPrerequisite | null;
+  isOnline: boolean;
+  onResolve: (prerequisite: SendPrerequisite) => void;
+  onSend: () => Promise<void>;
+}
+
+export function SendFooter({invoice, prerequisite, isOnline, onResolve, onSend}: Props) {
+  const {t} = useTranslation();
+  const send = useAsyncAction(onSend);
+  if (prerequisite) {
+    const {label, ...noticeProps} = {
+      content: {message: t('invoices.preview.incomplete'), label: t('invoices.detail.editDraft')},
+      premium: {
+        title: t('common.premium.invoicing.title'),
+        message: t('invoices.preview.draftKept'),
+        label: t('common.premium.action'),
+      },
+      issuer: {message: t('invoices.issuer.firstMessage'), label: t('common.continue')},
+    }[prerequisite];
+    return (
+      <>
+        <Notice {...noticeProps} />
+        <Button label={label} onPress={() => onResolve(prerequisite)} />
+      </>
+    );
+  }
+  return (
+    <>
+      <SendDeadlineNotice invoice={invoice} />
+      <AppText variant="caption" color="secondary" align="center">
+        {t(isOnline ? 'invoices.preview.finalHint' : 'invoices.preview.offlineHint')}
+      </AppText>
+      <ErrorMessage error={send.error} />
+      <Button
+        icon="send"
+        label={t('invoices.preview.send')}
+        isLoading={send.isRunning}
+        onPress={send.run}
+      />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {createBlankInvoice} from '../../../domain/invoices/drafts';
+import type {Invoice} from '../../../domain/invoices/invoice';
+import {isEditable} from '../../../domain/invoices/invoiceStatus';
+import {linkClient} from '../../../domain/invoices/linkClient';
+import {isIssuerComplete} from '../../../domain/invoices/validIssuer';
+import {parseRecord} from '../../../domain/records/collections';
+import {showToast} from '../../components/feedback/toasts';
+import {useSession} from '../../contexts/SessionContext';
+import {useToday} from '../../contexts/TodayContext';
+import {useIsPremium, useRecord, useRecords} from '../../hooks/useRecords';
+import type {RootScreenProps} from '../../navigation/types';
+import {InvoiceEditorScreen} from '../../screens/invoices/InvoiceEditorScreen';
+import {MissingInvoiceScreen} from '../../screens/invoices/MissingInvoiceScreen';
+import {buildWrite} from '../../services/sync/outboxRequests';
+import {createId} from '../../utils/createId';
+import {useInvoiceContext} from './useInvoiceContext';
+
+export function InvoiceEditorContainer({navigation, route}: RootScreenProps<'InvoiceEditor'>) {
+  const {t} = useTranslation();
+  const {userId, repository} = useSession();
+  const today = useToday();
+  const context = useInvoiceContext();
+  const clients = useRecords('clients');
+  const isPremium = useIsPremium();
+  const [newDraft] = useState(() =>
+    parseRecord('invoices', {
+      ...(route.params?.content ?? createBlankInvoice(today)),
+      id: route.params?.invoiceId ?? createId(),
+      userId,
+      version: createId(),
+      createdAt: new Date().toISOString(),
+    }),
+  );
+  const draft = useRecord('invoices', newDraft.id) ?? newDraft;
+
+  function saveInvoice(invoice: Invoice) {
+    const {clientId, changedClient} = linkClient(invoice, {
+      clients,
+      initialClient: draft.client,
+      newClientId: createId(),
+    });
+    return repository.commitRequests([
+      ...(changedClient ? [buildWrite('clients', changedClient)] : []),
+      buildWrite('invoices', {...invoice, clientId, version: createId()}),
+    ]);
+  }
+
+  async function saveAndClose(invoice: Invoice) {
+    await saveInvoice(invoice);
+    showToast(t('invoices.editor.draftSaved'));
+    navigation.goBack();
+  }
+
+  async function saveAndPreview(invoice: Invoice) {
+    await saveInvoice(invoice);
+    const needsIssuer = isPremium && !isIssuerComplete(context.issuer);
+    navigation.push(needsIssuer ? 'Issuer' : 'InvoicePreview', {invoiceId: invoice.id});
+  }
+
+  if (!isEditable(draft)) {
+    return <MissingInvoiceScreen onBack={navigation.goBack} />;
+  }
+  return (
+    <InvoiceEditorScreen
+      draft={draft}
+      context={context}
+      clients={clients}
+      onSaveDraft={saveAndClose}
+      onSend={saveAndPreview}
+      onBack={navigation.goBack}
+    />
+  );
+}
