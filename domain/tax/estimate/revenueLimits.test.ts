@@ -49,6 +49,21 @@ describe('the year after one above the lower limit', () => {
     expect(estimates.map(({regime}) => regime)).toEqual(['forfettario', 'ordinario']);
   });
 
+  test('stays ordinario when its settings only inherit the regime', () => {
+    const initialProfile = createTaxProfile();
+    const inheritedSettings = {
+      ...getYearSettings(initialProfile, 2027),
+      fromYear: 2027,
+      isRegimeConfirmed: false,
+    };
+    const profile = {
+      ...initialProfile,
+      yearSettings: [...initialProfile.yearSettings, inheritedSettings],
+    };
+
+    expect(createPosition({...fields, profile}).currentYear.regime).toBe('ordinario');
+  });
+
   test('keeps the regime that the user confirms for it', () => {
     const initialProfile = createTaxProfile();
     const profile = applyYearSettings(initialProfile, {

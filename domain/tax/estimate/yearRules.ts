@@ -29,7 +29,7 @@ function findRegimeChangeReason(
   if (computeRevenueLimits(context, taxYear).state === 'aboveExitLimit') {
     return 'aboveExitLimit';
   }
-  const isRegimeConfirmed = settings.fromYear === taxYear;
+  const isRegimeConfirmed = settings.fromYear === taxYear && settings.isRegimeConfirmed;
   return !isRegimeConfirmed && computeRevenueLimits(context, taxYear - 1).state !== 'within'
     ? 'priorYearAboveLimit'
     : null;
