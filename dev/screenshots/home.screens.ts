@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import {test} from '../../test/e2e/support/fixtures';
 import {seedIncome, seedTaxProfile} from '../../test/e2e/support/taxRecords';
 import {captureScreen} from './captureScreen';
@@ -7,11 +7,8 @@ const today = '2026-10-15';
 
 test.beforeEach(({app}) => app.setDeviceDate(today));
 
-function pressFigure(page: Page, label: string) {
-  return page
-    .getByRole('button', {name: new RegExp(`^${label}: `)})
-    .last()
-    .click();
+function pressFigure(parent: Page | Locator, label: string) {
+  return parent.getByRole('button', {name: new RegExp(`^${label}: `)}).click();
 }
 
 test('home and breakdown', async ({page, app, t, seedAccount}) => {
@@ -21,11 +18,11 @@ test('home and breakdown', async ({page, app, t, seedAccount}) => {
 
   await pressFigure(page, t('home.summary.taxAndInps'));
   await captureScreen(page, 'breakdown-forfettario', {isFullHeight: true});
-  await pressFigure(page, t('breakdown.labels.coefficient'));
+  await pressFigure(page.getByRole('dialog'), t('breakdown.labels.coefficient'));
   await captureScreen(page, 'breakdown-rule');
   await app.pressButton(t('common.back'));
-  await pressFigure(page, t('breakdown.labels.revenue'));
-  await pressFigure(page, t('breakdown.labels.recordedRevenue'));
+  await pressFigure(page.getByRole('dialog'), t('breakdown.labels.revenue'));
+  await pressFigure(page.getByRole('dialog'), t('breakdown.labels.recordedRevenue'));
   await captureScreen(page, 'breakdown-transactions');
   await app.pressButton(t('common.back'));
   await captureScreen(page, 'breakdown-revenue');
@@ -85,7 +82,7 @@ test('large amounts above the exit limit', async ({page, app, t, seedAccount}) =
   await captureScreen(page, 'setAside-large', {isFullHeight: true});
   await pressFigure(page, t('breakdown.labels.taxAndInps'));
   await captureScreen(page, 'breakdown-irpef', {isFullHeight: true});
-  await pressFigure(page, t('breakdown.labels.revenue'));
-  await pressFigure(page, t('breakdown.labels.recordedRevenue'));
+  await pressFigure(page.getByRole('dialog'), t('breakdown.labels.revenue'));
+  await pressFigure(page.getByRole('dialog'), t('breakdown.labels.recordedRevenue'));
   await captureScreen(page, 'breakdown-large');
 });

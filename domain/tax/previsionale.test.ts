@@ -22,8 +22,8 @@ test('warns when the acconti exceed the likely tax and INPS', () => {
   expect(findPrevisionaleWarning(position)).toMatchObject({
     projectedRevenueCents: 20_000_00,
     excesses: [
-      {levy: 'incomeTax', reducibleCents: 780_00},
-      {levy: 'inps', likelyCents: 4_067_00, reducibleCents: 2_440_00},
+      {levy: 'incomeTax', reducible: {amountCents: 780_00}},
+      {levy: 'inps', likelyCents: 4_067_00, reducible: {amountCents: 2_440_00}},
     ],
   });
 });
@@ -39,7 +39,7 @@ test('counts the deduction that a lower INPS acconto gives up', () => {
   // 15% of €23,400 less €8,134 of INPS, of which €407 goes unpaid.
   expect(findPrevisionaleWarning(position)?.excesses).toMatchObject([
     {levy: 'incomeTax', likelyCents: 2_351_00},
-    {levy: 'inps', reducibleCents: 407_00},
+    {levy: 'inps', reducible: {amountCents: 407_00}},
   ]);
 });
 

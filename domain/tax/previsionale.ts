@@ -15,7 +15,6 @@ export interface AccontoExcess {
   /** The year's tax after ritenute, or its INPS, at the projected revenue. */
   likelyCents: number;
   /** The most by which the metodo previsionale could lower the second acconto. */
-  reducibleCents: number;
   reducible: Calculation;
 }
 
@@ -59,7 +58,7 @@ function computeExcess(position: TaxPosition, settlement: Settlement): AccontoEx
     levy,
     accontiCents: acconti.amountCents,
     likelyCents: likely.amountCents,
-    reducibleCents: reducible.amountCents,
+
     reducible,
   };
 }
@@ -69,14 +68,14 @@ function listExcesses(position: TaxPosition, revenueCents: number): AccontoExces
   const simulateExcesses = (amounts?: RowAmounts) =>
     simulateYear(position, revenueCents, amounts)
       .settlements.map(settlement => computeExcess(position, settlement))
-      .filter(excess => excess.reducibleCents > 0);
+      .filter(excess => excess.reducible.amountCents > 0);
   const excesses = simulateExcesses();
   const inpsExcess = excesses.find(({levy}) => levy === 'inps');
   if (!inpsExcess) {
     return excesses;
   }
   const {rowId, unpaidCents} = findSecondAcconto(position, 'inps');
-  const loweredAmounts = {[rowId]: unpaidCents - inpsExcess.reducibleCents};
+  const loweredAmounts = {[rowId]: unpaidCents - inpsExcess.reducible.amountCents};
   return [...simulateExcesses(loweredAmounts).filter(({levy}) => levy !== 'inps'), inpsExcess];
 }
 
@@ -90,7 +89,7 @@ export function findPrevisionaleWarning(position: TaxPosition): PrevisionaleWarn
   }
   const projectedRevenueCents = projectYearRevenue(position);
   const excesses = listExcesses(position, projectedRevenueCents);
-  const reducibleCents = sumCents(excesses, excess => excess.reducibleCents);
+  const reducibleCents = sumCents(excesses, excess => excess.reducible.amountCents);
   const penaltyRate = position.schedule.currentEstimate.parameters.ravvedimento.fullPenaltyRate;
   return reducibleCents < MIN_REDUCIBLE_CENTS
     ? null

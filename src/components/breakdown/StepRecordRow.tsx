@@ -1,11 +1,10 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {getClientName} from '../../../domain/invoices/clients';
 import type {Invoice} from '../../../domain/invoices/invoice';
 import type {StepRecord} from '../../../domain/tax/stepRecords';
 import {useFormatters} from '../../hooks/useFormatters';
-import {NARROW_WIDTH} from '../../styles/metrics';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {AppText} from '../common/AppText';
 import {ListCard} from '../common/Card';
 import {ListRow} from '../common/ListRow';
@@ -23,7 +22,7 @@ interface Props {
 function StepRecordRowView({record, invoice, onPress}: Props) {
   const {t} = useTranslation();
   const {formatAmount, formatDate} = useFormatters();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const {date, amountCents, transaction} = record;
   const name = invoice ? getClientName(invoice.client) : transaction?.counterparty;
   const {

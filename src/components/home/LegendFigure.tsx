@@ -1,5 +1,6 @@
 import type {Calculation} from '../../../domain/tax/calculation/calculation';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import type {ColorName} from '../../styles/theme';
 import {FigureButton, type ShowBreakdown} from '../breakdown/FigureButton';
 import {LegendDot} from '../charts/SplitBar';
@@ -21,7 +22,7 @@ interface Props {
   onShowBreakdown: ShowBreakdown;
 }
 
-/** A labelled amount below a chart. */
+/** A labelled amount below a chart. A narrow screen omits its cents, so that three fit in a row. */
 export function LegendFigure({
   label,
   accessibilityLabel = label,
@@ -31,6 +32,7 @@ export function LegendFigure({
   onShowBreakdown,
 }: Props) {
   const {formatAmount} = useFormatters();
+  const precision = useIsNarrow() ? 'euro' : 'cent';
   return (
     <FigureButton
       label={accessibilityLabel}
@@ -42,7 +44,9 @@ export function LegendFigure({
           {label}
         </AppText>
       </Row>
-      <AppText color={TEXT_COLORS[surface].amount}>{formatAmount(calculation.amountCents)}</AppText>
+      <AppText color={TEXT_COLORS[surface].amount}>
+        {formatAmount(calculation.amountCents, {precision})}
+      </AppText>
     </FigureButton>
   );
 }

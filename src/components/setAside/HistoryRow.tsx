@@ -1,13 +1,14 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions, type AccessibilityProps} from 'react-native';
+import type {AccessibilityProps} from 'react-native';
 import type {RecordSyncState} from '../../../domain/records/RecordSyncState';
 import {getSignedCents} from '../../../domain/setAside/balance';
 import type {SetAside} from '../../../domain/setAside/setAside';
 import {isEditableSetAside} from '../../../domain/setAside/transferForm';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {RefusalActions} from '../../hooks/useRefusalActions';
-import {NARROW_WIDTH} from '../../styles/metrics';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
+import {TRANSFER_STATUS_STYLES} from '../billing/transferStatusStyles';
 import {AppText} from '../common/AppText';
 import {ListCard} from '../common/Card';
 import {Chip} from '../common/Chip';
@@ -38,8 +39,7 @@ interface Props {
 function HistoryCard({record, syncState, actions, ...rowProps}: Props & AccessibilityProps) {
   const {t} = useTranslation();
   const {formatAmount, formatDate} = useFormatters();
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const {date, note, status} = record;
   const kind = record.source === 'auto' ? 'automatic' : record.kind;
   const figures = (
@@ -49,8 +49,8 @@ function HistoryCard({record, syncState, actions, ...rowProps}: Props & Accessib
       </AppText>
       {status !== 'done' && (
         <Chip
-          label={t(`setAside.history.${status}`)}
-          tone={status === 'failed' ? 'error' : 'warning'}
+          label={t(`billing.transfer.statuses.${status}`)}
+          tone={TRANSFER_STATUS_STYLES[status].tone}
         />
       )}
     </>

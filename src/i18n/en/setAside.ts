@@ -2,7 +2,7 @@ export const setAside = {
   header: {
     target: 'Still to set aside',
     progress: '{{balance}} set aside of {{required}}',
-    pending: '{{amount}} on its way',
+    pending: '{{amount}} to confirm',
     ring: 'Share set aside',
   },
   logTransfer: 'Log transfer',
@@ -24,7 +24,7 @@ export const setAside = {
   },
   nextYear: {
     title: 'Joins your target on 1 January',
-    accontiHint: 'They grow with this year’s income',
+    accontiHint: 'Already in your monthly saving',
   },
   limits: {
     title: 'Regime forfettario limit',
@@ -95,8 +95,6 @@ export const setAside = {
       withdrawal: 'Withdrawal',
       taxPayment: 'Tax payment',
     },
-    pending: 'Pending',
-    failed: 'Failed',
   },
   form: {
     titles: {

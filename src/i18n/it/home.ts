@@ -22,7 +22,7 @@ export const home: typeof english = {
     expenses: 'Spese',
   },
   setAside: {
-    title: 'Da parte per le tasse',
+    title: 'Per le tasse',
     remaining: 'Mancano {{amount}}',
     complete: 'In pari',
     ofRequired: 'su {{amount}}',

@@ -2,9 +2,9 @@ import type {setAside as english} from '../en/setAside';
 
 export const setAside: typeof english = {
   header: {
-    target: 'Da mettere da parte',
-    progress: '{{balance}} da parte su {{required}}',
-    pending: '{{amount}} in arrivo',
+    target: 'Ancora da accantonare',
+    progress: '{{balance}} su {{required}}',
+    pending: '{{amount}} da confermare',
     ring: 'Quota messa da parte',
   },
   logTransfer: 'Registra',
@@ -18,7 +18,7 @@ export const setAside: typeof english = {
     title: '{{amount}} al mese coprono ogni scadenza',
     covered: 'Ogni scadenza è coperta',
     progressLabel: 'Da parte questo mese',
-    progress: '{{saved}} da parte in {{month}}, mancano {{remaining}}',
+    progress: '{{saved}} in {{month}}, mancano {{remaining}}',
     complete: '{{saved}} da parte in {{month}}: sei in pari',
     column: '{{title}}, {{date}}: {{amount}}, copertura {{percent}}%',
     legendCovered: 'Da parte',
@@ -26,10 +26,10 @@ export const setAside: typeof english = {
   },
   nextYear: {
     title: 'Nell’obiettivo dal 1º gennaio',
-    accontiHint: 'Crescono con gli incassi di quest’anno',
+    accontiHint: 'Già nella quota mensile',
   },
   limits: {
-    title: 'Limite del forfettario',
+    title: 'Limite forfettario',
     ofLimit: 'su {{amount}}',
     remaining: 'Restano {{amount}}',
     exceeded: 'Superato',
@@ -87,7 +87,7 @@ export const setAside: typeof english = {
   },
   history: {
     title: 'Storico',
-    screenTitle: 'Storico degli accantonamenti',
+    screenTitle: 'Storico accantonamenti',
     showAll: 'Vedi tutto',
     emptyTitle: 'Ancora nessun accantonamento',
     emptyMessage: 'Quando sposti denaro nei risparmi per le tasse, registralo qui.',
@@ -98,8 +98,6 @@ export const setAside: typeof english = {
       withdrawal: 'Prelievo',
       taxPayment: 'Tasse pagate',
     },
-    pending: 'In attesa',
-    failed: 'Non riuscito',
   },
   form: {
     titles: {
@@ -131,11 +129,11 @@ export const setAside: typeof english = {
   },
   whatIf: {
     title: 'E se…',
-    subtitle: 'Prova un altro incasso per il {{year}}',
+    subtitle: 'Simula gli incassi del {{year}}',
     amount: 'Incassi totali del {{year}}',
     amountHint: 'Tocca per modificare. Escludi l’IVA.',
     presets: 'Punti di partenza',
-    pace: 'A questo ritmo',
+    pace: 'Proiezione',
     soFar: 'Finora',
     limit: 'Al limite',
     netIncome: 'Resta a te a fine {{year}}',

@@ -74,7 +74,10 @@ export function HomeScreen({position, hasRecords, refresh, onShowBreakdown, ...a
           onOpenSetAside={() => actions.onOpenTaxes('setAside')}
         />
       )}
-      <RegimeNotice summary={summary} onConfirmRegime={actions.onConfirmRegime} />
+      <RegimeNotice
+        summary={summary}
+        onConfirmRegime={isCurrentYear ? actions.onConfirmRegime : undefined}
+      />
       <EstimateNotices
         notices={notices}
         onConfirmAssumptions={actions.onConfirmAssumptions}

@@ -1,12 +1,10 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isPlanEmpty} from '../../../domain/setAside/setAsidePlan';
-import {explainStep} from '../../../domain/tax/calculation/calculation';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
 import type {CreditToClaim} from '../../../domain/tax/schedule/credits';
 import {listVatQuarters} from '../../../domain/tax/vatOverview';
 import type {ShowBreakdown} from '../../components/breakdown/FigureButton';
-import {StepList} from '../../components/breakdown/StepList';
 import {Button} from '../../components/common/Button';
 import {ButtonRow} from '../../components/common/ButtonRow';
 import {ListCard} from '../../components/common/Card';
@@ -22,6 +20,7 @@ import {RegimeNotice} from '../../components/setAside/RegimeNotice';
 import {RevenueLimitCard} from '../../components/setAside/RevenueLimitCard';
 import {ReverseChargeNotice} from '../../components/setAside/ReverseChargeNotice';
 import {TargetSummary} from '../../components/setAside/TargetSummary';
+import {TargetTermsCard} from '../../components/setAside/TargetTermsCard';
 import {VatQuartersCard} from '../../components/setAside/VatQuartersCard';
 import type {PullToRefresh} from '../../hooks/usePullToRefresh';
 
@@ -88,12 +87,7 @@ export function SetAsideScreen({
         </EmptyState>
       ) : (
         <>
-          <ListCard>
-            <StepList
-              calculation={plan.target}
-              onOpenStep={step => onShowBreakdown(explainStep(step))}
-            />
-          </ListCard>
+          <TargetTermsCard target={plan.target} onShowBreakdown={onShowBreakdown} />
           <ReverseChargeNotice target={plan.target} />
           <MonthlySavingCard plan={plan} onShowBreakdown={onShowBreakdown} />
           <NextYearCard nextYear={plan.nextYear} onShowBreakdown={onShowBreakdown} />
