@@ -1,5 +1,4 @@
 import {zipSync, type Zippable} from 'fflate';
-import {mapInBatches} from './mapInBatches';
 import type {PackageFile} from './packageFile';
 
 /** A function's response holds 32 MB. The margin covers ZIP headers and estimated sizes. */
@@ -43,17 +42,18 @@ export async function buildZip(
   {files}: ZipPart,
   readFile: (file: PackageFile) => Promise<Buffer | null>,
 ): Promise<Buffer> {
-  const contents = await mapInBatches(files, readFile);
   const entries: Zippable = {};
   const missingPaths: string[] = [];
-  files.forEach(({path}, index) => {
-    const content = contents[index];
+  // Files are read one at a time, because each PDF that is being rendered holds its parsed fonts.
+  for (const file of files) {
+    const {path} = file;
+    const content = await readFile(file);
     if (content) {
       entries[path] = [content, {level: COMPRESSED_FORMAT_PATTERN.test(path) ? 0 : 6}];
     } else {
       missingPaths.push(path);
     }
-  });
+  }
   if (missingPaths.length > 0) {
     const lines = ['Questi file sono stati eliminati nel frattempo:', ...missingPaths];
     entries['file-mancanti.txt'] = Buffer.from(lines.join('\r\n'));

@@ -4,9 +4,10 @@ import {formatDate} from '../../../../domain/dates/formatDate';
 import {AppError} from '../../../../domain/errors/AppError';
 import {isLocked} from '../../../../domain/invoices/invoiceStatus';
 import type {TaxContext} from '../../../../domain/tax/taxContext';
+import {ITALIAN_CATEGORY_NAMES} from '../../../../domain/transactions/italianCategoryNames';
 import {createInvoiceCsv, INVOICE_TYPE_NAMES} from '../../packages/csv/invoiceCsv';
-import {createPaymentCsv, listPaymentLines} from '../../packages/csv/paymentCsv';
-import {CATEGORY_NAMES, createTransactionCsv} from '../../packages/csv/transactionCsv';
+import {createPaymentCsv, summarizePayment} from '../../packages/csv/paymentCsv';
+import {createTransactionCsv} from '../../packages/csv/transactionCsv';
 import {listAttachments, loadAttachmentFiles, loadInvoiceFiles} from '../../packages/documentFiles';
 import type {PackageDependencies, PackageFile} from '../../packages/packageFile';
 import {KIND_NAMES} from '../wording';
@@ -65,7 +66,7 @@ function buildReceiptGroup(selection: Selection, fileByKey: FileByKey): GroupCon
         date: formatDate(date, 'it', 'numeric'),
       });
     }
-    return {document, detail: CATEGORY_NAMES[category], files: [file]};
+    return {document, detail: ITALIAN_CATEGORY_NAMES[category], files: [file]};
   });
   return {kind: 'receipt', csvFile: null, items};
 }
@@ -75,7 +76,7 @@ function buildTransactionGroup(selection: Selection, fileByKey: FileByKey): Grou
   const {pairs, records} = joinRecords(selection, 'transaction', transactions);
   const items = pairs.map(({document, record}) => ({
     document,
-    detail: CATEGORY_NAMES[record.category],
+    detail: ITALIAN_CATEGORY_NAMES[record.category],
     files: [],
   }));
   return {kind: 'transaction', csvFile: createTransactionCsv(records, invoices, fileByKey), items};
@@ -84,12 +85,11 @@ function buildTransactionGroup(selection: Selection, fileByKey: FileByKey): Grou
 function buildPaymentGroup(selection: Selection): GroupContent {
   const {sources, taxContext} = selection;
   const {pairs, records} = joinRecords(selection, 'payment', sources.deadlines);
-  const items = pairs.map(({document, record}) => {
-    const references = listPaymentLines(taxContext, record).map(({code, row, description}) =>
-      code ? `${code}/${row.taxYear}` : description,
-    );
-    return {document, detail: [...new Set(references)].join(' · '), files: []};
-  });
+  const items = pairs.map(({document, record}) => ({
+    document,
+    detail: summarizePayment(taxContext, record),
+    files: [],
+  }));
   return {kind: 'payment', csvFile: createPaymentCsv(taxContext, records), items};
 }
 

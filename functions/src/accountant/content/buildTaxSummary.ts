@@ -13,6 +13,7 @@ const REGIME_NAMES = {
   forfettario: 'Regime forfettario',
   ordinario: 'Regime ordinario semplificato',
 };
+const INCOME_NAMES = {forfettario: 'Reddito lordo', ordinario: 'Ricavi meno costi deducibili'};
 const TAX_NAMES = {forfettario: 'Imposta sostitutiva', ordinario: 'IRPEF e addizionali'};
 const FUND_NAMES = {
   separata: 'gestione separata',
@@ -31,7 +32,7 @@ function describeSettings({regime, settings}: YearEstimate): string {
 function listEstimateRows(estimate: YearEstimate): SummarySection['rows'] {
   const withholdingRow = {label: 'Ritenute subite', amountCents: estimate.withholding.amountCents};
   return [
-    {label: 'Reddito lordo', amountCents: estimate.income.amountCents},
+    {label: INCOME_NAMES[estimate.regime], amountCents: estimate.income.amountCents},
     {label: 'Contributi deducibili', amountCents: estimate.inpsPaid.amountCents},
     ...(withholdingRow.amountCents === 0 ? [] : [withholdingRow]),
     {label: TAX_NAMES[estimate.regime], amountCents: estimate.taxCents},
@@ -82,7 +83,7 @@ function buildDeadlineSection({calendar}: TaxPosition): SummarySection {
       label: formatDate(date, 'it') + (state === 'overdue' ? ', scaduta' : ''),
       amountCents: total.amountCents,
     }));
-  return {heading: 'Prossime scadenze', caption: 'Importi stimati, non segnati come pagati', rows};
+  return {heading: 'Scadenze da pagare', caption: 'Importi stimati', rows};
 }
 
 /** Summarizes each whole tax year that `period` touches, because tax is not computed for less. */
@@ -97,7 +98,7 @@ export function buildTaxSummary(position: TaxPosition, period: Period): TaxSumma
   return {
     sections: [...yearSections, buildDeadlineSection(position)].filter(({rows}) => rows.length > 0),
     disclaimer:
-      `Stime di Daparte al ${formatDate(today, 'it')}, per cassa, su tutti i dati registrati ` +
+      `Stime di Daparte al ${formatDate(today, 'it', 'numeric')}, per cassa, su tutti i dati registrati ` +
       'nell’anno. Non sostituiscono la dichiarazione dei redditi.',
   };
 }

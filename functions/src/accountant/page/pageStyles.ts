@@ -42,7 +42,12 @@ h1 { margin: 4px 0 6px; font-size: clamp(28px, 5vw, 42px); font-weight: 300; lin
   background: #FFFFFF; color: #4338CA; font-size: 16px; font-weight: 600; text-decoration: none;
 }
 .button:hover { background: #EEF2FF; }
-.button small { margin-left: auto; color: #5F6673; }
+.button span { display: flex; flex: 1; align-items: center; justify-content: space-between; }
+.button small { color: #5F6673; }
+.multipart { grid-column: 1 / -1; grid-template-columns: repeat(auto-fill, minmax(136px, 1fr)); text-align: left; }
+.multipart .button { gap: 8px; padding: 0 12px; font-size: 14px; }
+.multipart span { display: block; line-height: 1.25; }
+.multipart p { grid-column: 1 / -1; }
 nav {
   display: grid; grid-template-columns: repeat(4, 1fr); gap: 14px; margin-bottom: 8px; padding: 16px 20px;
   border: 1px solid #FFFFFF33; border-radius: 16px; background: #FFFFFF1A;
@@ -80,10 +85,11 @@ footer { padding: 28px 0 40px; color: var(--secondary); font-size: 14px; text-al
   .introduction { margin: 24px 0 20px; }
   nav { grid-template-columns: 1fr 1fr; }
   .card { padding-inline: 16px; }
-  li { grid-template: 'date amount' 'name files' / minmax(0, 1fr) auto; gap: 2px 12px; }
+  li { grid-template: 'date amount' 'name files' / minmax(0, 1fr) auto; gap: 4px 12px; }
   li time { grid-area: date; font-size: 13px; }
   li b { grid-area: amount; }
   .name { grid-area: name; }
+  .name:has(+ .files:empty) { grid-column: 1 / -1; }
   .files { grid-area: files; }
   .file { line-height: 44px; }
 }

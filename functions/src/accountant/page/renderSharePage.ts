@@ -26,14 +26,19 @@ function renderFileLink(url: string, path: string, subject: string): Markup {
   return markup`<a class="file" href="${url}/${path}" aria-label="${format}: ${subject}">${format}</a>`;
 }
 
+function renderPartButton({fileName, byteCount}: ZipPart, label: string, url: string): Markup {
+  return markup`<a class="button" href="${url}/${fileName}">
+    ${DOWNLOAD_ICON}<span>${label} <small>ZIP, ${formatByteCount(byteCount, 'it')}</small></span>
+  </a>`;
+}
+
 function renderDownloads(parts: ZipPart[], {url, expiresAt}: LinkDetails): Markup {
-  const buttons = parts.map(({fileName, byteCount}, index) => {
+  const buttons = parts.map((part, index) => {
     const label = parts.length === 1 ? 'Scarica tutto' : `Parte ${index + 1} di ${parts.length}`;
-    return markup`<a class="button" href="${url}/${fileName}">
-      ${DOWNLOAD_ICON}${label} <small>ZIP, ${formatByteCount(byteCount, 'it')}</small>
-    </a>`;
+    return renderPartButton(part, label, url);
   });
-  return markup`<div class="downloads">${buttons}<p>${describeExpiry(expiresAt)}</p></div>`;
+  const className = parts.length === 1 ? 'downloads' : 'downloads multipart';
+  return markup`<div class="${className}">${buttons}<p>${describeExpiry(expiresAt)}</p></div>`;
 }
 
 function renderHeader(content: ShareContent, link: LinkDetails): Markup {

@@ -1,5 +1,6 @@
 import type {Deadline, Levy, PaymentKind, RecordedRow} from '../../../../domain/calendar/deadline';
 import {getF24Fields} from '../../../../domain/calendar/f24Fields';
+import {groupBy} from '../../../../domain/calendar/ordering';
 import {getYearRules} from '../../../../domain/tax/estimate/yearRules';
 import type {TaxContext} from '../../../../domain/tax/taxContext';
 import type {Regime} from '../../../../domain/taxProfile/taxProfile';
@@ -53,13 +54,23 @@ function describeRow(row: RecordedRow, regime: Regime): string {
     .join(', ');
 }
 
-export function listPaymentLines(context: TaxContext, payment: Deadline): PaymentLine[] {
+function listPaymentLines(context: TaxContext, payment: Deadline): PaymentLine[] {
   return payment.rows.map(row => {
     const rules = getYearRules(context, row.taxYear);
     // The number of instalments changes only the rateazione field, which is not listed.
     const code = getF24Fields(row, rules, 1)?.code ?? null;
     return {payment, row, code, description: describeRow(row, rules.regime)};
   });
+}
+
+/** Returns "Anno 2025: 1792, PXX · Anno 2026: 1790". */
+export function summarizePayment(context: TaxContext, payment: Deadline): string {
+  const linesByYear = groupBy(listPaymentLines(context, payment), ({row}) => String(row.taxYear));
+  const yearSummaries = [...linesByYear].map(([year, lines]) => {
+    const codes = new Set(lines.map(({code, description}) => code ?? description));
+    return `Anno ${year}: ${[...codes].join(', ')}`;
+  });
+  return yearSummaries.join(' · ');
 }
 
 const COLUMNS: CsvColumns<PaymentLine> = {

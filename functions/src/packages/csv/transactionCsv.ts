@@ -1,5 +1,5 @@
 import type {Invoice} from '../../../../domain/invoices/invoice';
-import type {Category} from '../../../../domain/transactions/categories';
+import {ITALIAN_CATEGORY_NAMES} from '../../../../domain/transactions/italianCategoryNames';
 import type {Transaction} from '../../../../domain/transactions/transaction';
 import {getCashFlowCents} from '../../../../domain/transactions/transactionAmounts';
 import {createInlineFile, type PackageFile} from '../packageFile';
@@ -11,31 +11,6 @@ import {
   formatInvoiceNumberCell,
   type CsvColumns,
 } from './buildCsv';
-
-export const CATEGORY_NAMES: Record<Category, string> = {
-  services: 'Servizi',
-  goods: 'Beni',
-  otherIncome: 'Altre entrate',
-  general: 'Spese generali',
-  software: 'Software',
-  workspace: 'Ufficio',
-  phone: 'Telefono e internet',
-  travel: 'Viaggi',
-  meals: 'Pasti e alberghi',
-  equipment: 'Attrezzature',
-  materials: 'Materiali',
-  professionalFees: 'Consulenze',
-  marketing: 'Pubblicità',
-  training: 'Formazione',
-  insurance: 'Assicurazioni',
-  bankFees: 'Spese bancarie',
-  homeOffice: 'Studio in casa',
-  vehicle: 'Auto',
-  vehicleHire: 'Noleggio auto',
-  vehiclePurchase: 'Acquisto auto',
-  entertainment: 'Rappresentanza',
-  nonDeductible: 'Non deducibile',
-};
 
 /** `invoices` and `attachmentFileByKey` resolve what each transaction refers to. */
 export function createTransactionCsv(
@@ -49,7 +24,7 @@ export function createTransactionCsv(
     Data: row => formatDateCell(row.date),
     Tipo: row => (row.type === 'income' ? 'Entrata' : 'Uscita'),
     Controparte: row => row.counterparty,
-    Categoria: row => CATEGORY_NAMES[row.category],
+    Categoria: row => ITALIAN_CATEGORY_NAMES[row.category],
     Imponibile: row => formatAmountCell(row.amountCents - row.vatCents),
     IVA: row => formatAmountCell(row.vatCents),
     Totale: row => formatAmountCell(row.amountCents),
