@@ -100,7 +100,7 @@ export function collectNotices(
       .map(estimate => estimate.taxYear),
     creditsToClaim: listCreditsToClaim(context, schedule.rows, schedule.offsets),
     hasUnpaidDeadlinesBeforeSetup: calendar.some(
-      entry => entry.state === 'overdue' && isBeforeSetup(context, entry.date),
+      entry => entry.state === 'overdue' && !entry.custom && isBeforeSetup(context, entry.date),
     ),
   };
 }

@@ -10,10 +10,16 @@ interface Props {
   notices: Notices;
   onConfirmAssumptions: () => void;
   onOpenOpeningFigures: () => void;
+  onOpenPastDeadlines: () => void;
 }
 
 /** Asks for the one thing that would most improve the estimate, so that notices never pile up. */
-export function EstimateNotices({notices, onConfirmAssumptions, onOpenOpeningFigures}: Props) {
+export function EstimateNotices({
+  notices,
+  onConfirmAssumptions,
+  onOpenOpeningFigures,
+  onOpenPastDeadlines,
+}: Props) {
   const {t} = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const {missingRevenueYears, hasUnpaidDeadlinesBeforeSetup, assumptions} = notices;
@@ -26,7 +32,10 @@ export function EstimateNotices({notices, onConfirmAssumptions, onOpenOpeningFig
         icon="edit-3"
         title={t(`home.notices.${topic}.title`)}
         message={t(`home.notices.${topic}.message`, {years})}
-        action={{label: t(`home.notices.${topic}.action`), onPress: onOpenOpeningFigures}}
+        action={{
+          label: t(`home.notices.${topic}.action`),
+          onPress: topic === 'missingRevenue' ? onOpenOpeningFigures : onOpenPastDeadlines,
+        }}
       />
     );
   }

@@ -46,6 +46,7 @@ export function HomeContainer({navigation}: TabScreenProps<'Home'>) {
         onOpenTaxes={section => navigation.navigate('Taxes', {section})}
         onOpenDeadline={entryId => navigation.navigate('Deadline', {entryId})}
         onOpenOpeningFigures={() => navigation.navigate('OpeningFigures')}
+        onOpenPastDeadlines={() => navigation.navigate('TaxProfileEdit', {part: 'pastDeadlines'})}
         onConfirmRegime={() => navigation.navigate('TaxProfileEdit', {part: 'regime'})}
         onConfirmAssumptions={saveAssumptions}
       />

@@ -28,6 +28,7 @@ interface Props {
   onOpenTaxes: (section: 'setAside' | 'calendar') => void;
   onOpenDeadline: (entryId: string) => void;
   onOpenOpeningFigures: () => void;
+  onOpenPastDeadlines: () => void;
   onConfirmRegime: () => void;
   onConfirmAssumptions: () => void;
 }
@@ -82,6 +83,7 @@ export function HomeScreen({position, hasRecords, refresh, onShowBreakdown, ...a
         notices={notices}
         onConfirmAssumptions={actions.onConfirmAssumptions}
         onOpenOpeningFigures={actions.onOpenOpeningFigures}
+        onOpenPastDeadlines={actions.onOpenPastDeadlines}
       />
       {isCurrentYear && (hasPlan || hasRecords) && (
         <NextDeadlines
