@@ -1,3 +1,4 @@
+import {useMediaCleanup} from '../containers/receipts/useMediaCleanup';
 import {GlossaryContainer} from '../containers/settings/GlossaryContainer';
 import {FirstLoadContainer} from '../containers/startup/FirstLoadContainer';
 import {useAccountRecord} from '../hooks/useAccountRecord';
@@ -5,7 +6,7 @@ import {useAutomaticSync} from '../hooks/useAutomaticSync';
 import {useRecordsStore, useSingleton} from '../hooks/useRecords';
 import {MainTabs} from './MainTabs';
 import {RootStack} from './RootStack';
-import {accountRoutes} from './routes/accountRoutes';
+import {accountRoutes, pendingDeletionRoutes} from './routes/accountRoutes';
 import {accountantRoutes} from './routes/accountantRoutes';
 import {billingRoutes} from './routes/billingRoutes';
 import {calendarRoutes} from './routes/calendarRoutes';
@@ -34,18 +35,32 @@ const mainRoutes = (
   </>
 );
 
+const routesWithoutProfile = (
+  <>
+    {setupRoutes}
+    {accountRoutes}
+  </>
+);
+
+const firstLoadRoute = <RootStack.Screen name="FirstLoad" component={FirstLoadContainer} />;
+
+function useRoutes() {
+  const hasCompletedPull = useRecordsStore(state => state.hasCompletedPull);
+  const account = useSingleton('account');
+  const taxProfile = useSingleton('taxProfile');
+  if (!hasCompletedPull) {
+    return firstLoadRoute;
+  }
+  if (account?.deletionRequestedAt) {
+    return pendingDeletionRoutes;
+  }
+  return taxProfile ? mainRoutes : routesWithoutProfile;
+}
+
 export function SignedInNavigator() {
   useAutomaticSync();
   useAccountRecord();
-  const hasCompletedPull = useRecordsStore(state => state.hasCompletedPull);
-  const loadedRoutes = useSingleton('taxProfile') ? mainRoutes : setupRoutes;
-  return (
-    <RootStack.Navigator screenOptions={useStackOptions()}>
-      {hasCompletedPull ? (
-        loadedRoutes
-      ) : (
-        <RootStack.Screen name="FirstLoad" component={FirstLoadContainer} />
-      )}
-    </RootStack.Navigator>
-  );
+  useMediaCleanup();
+  const routes = useRoutes();
+  return <RootStack.Navigator screenOptions={useStackOptions()}>{routes}</RootStack.Navigator>;
 }

@@ -4,7 +4,7 @@ import type {AuthUser} from '../services/backend/AuthService';
 import {getDeviceLocale, loadPreferences, savePreferences} from '../services/preferences';
 import type {Services} from '../services/Services';
 import {openRepository, type Repository} from '../services/sync/repository';
-import {openUserStorage} from '../services/sync/userStorage';
+import {recordEndedSession, removeDeletedAccounts, removeUserData} from './endedSessions';
 
 export interface Session extends AuthUser {
   repository: Repository;
@@ -29,7 +29,7 @@ export interface SessionState {
 }
 
 export function createSessionStore(services: Services) {
-  const {auth, crashReporter, files, notifications, secureStorage, storage} = services;
+  const {auth, crashReporter, notifications, secureStorage, storage} = services;
   const reportError = (error: unknown) => crashReporter.reportError(error);
   let unsubscribeFromAuth = () => {};
 
@@ -38,10 +38,13 @@ export function createSessionStore(services: Services) {
       const repository = await openRepository(user.userId, services);
       crashReporter.setUserId(user.userId);
       set({session: {...user, repository}, hasExpired: false});
-      // The local data stays, so that unsent changes go out when the user signs in again.
+      // Unless the account was deleted, the local data stays for the user's next sign-in.
       unsubscribeFromAuth = auth.subscribeToSessionEnd(() => {
         set({hasExpired: true});
-        closeSession().catch(reportError);
+        closeSession()
+          .then(() => recordEndedSession(storage, user.userId))
+          .then(() => removeDeletedAccounts(services))
+          .catch(reportError);
       });
     }
 
@@ -72,6 +75,7 @@ export function createSessionStore(services: Services) {
             await secureStorage.clear().catch(reportError);
           }
           set({...preferences, status: 'ready'});
+          removeDeletedAccounts(services).catch(reportError);
         } catch (error) {
           reportError(error);
           set({status: 'failed'});
@@ -87,11 +91,7 @@ export function createSessionStore(services: Services) {
         const {session} = get();
         if (session) {
           await closeSession().catch(reportError);
-          await Promise.all([
-            auth.signOut(),
-            openUserStorage(storage, session.userId).removeAll(),
-            files.removeDirectory(session.userId),
-          ]);
+          await Promise.all([auth.signOut(), removeUserData(services, session.userId)]);
         }
       },
 
