@@ -16,6 +16,9 @@ test.beforeEach(({app}) => app.setDeviceDate(TODAY));
 test('setup of a forfettario', async ({page, app, t, seedAccount}) => {
   await app.openSignIn();
   await app.submitPassword(await seedAccount('withoutProfile'));
+  await app.pressButton(t('common.tabs.Account'));
+  await captureScreen(page, 'setup-account');
+  await app.pressButton(t('common.close'));
   await app.fillField(t('taxProfile.business.partitaIva'), '12345');
   await app.pressButton(t('common.continue'));
   await captureScreen(page, 'setup-business-errors');

@@ -73,3 +73,13 @@ test('shows both periods after a change of fund from next year', async ({app, se
     '2026: Gestione separataFrom 2027: Artigiani',
   );
 });
+
+test('signs out from the first step of setup', async ({app, seedAccount}) => {
+  await app.openSignIn();
+  await app.submitPassword(await seedAccount('withoutProfile'));
+
+  await app.pressButton('Account');
+  await app.pressButton(/^Sign out/);
+
+  await expect(app.getField('E-mail')).toBeVisible();
+});

@@ -32,7 +32,7 @@ export function PastDeadlinesStep({questionnaire, form, answers}: StepProps) {
             key={entry.id}
             title={getEntryTitle(entry)}
             subtitle={
-              <Row gap={0} justify="space-between" wrap>
+              <Row gap={6} justify="space-between" wrap>
                 <AppText variant="caption" color={payment ? 'secondary' : 'error'}>
                   {t(`taxProfile.pastDeadlines.${payment ? 'paid' : 'unpaid'}`, {
                     date: formatDate(entry.date, 'medium'),

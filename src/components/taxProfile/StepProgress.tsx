@@ -11,7 +11,7 @@ export function StepProgress({stepNumber, stepCount}: {stepNumber: number; stepC
   const {t} = useTranslation();
   const text = t('taxProfile.progress', {number: stepNumber, total: stepCount});
   return (
-    <Row accessible role="progressbar" aria-label={text} flex={1} gap={12}>
+    <Row accessible role="progressbar" aria-label={text} gap={12} style={styles.progress}>
       <Row flex={1} gap={3}>
         {Array.from({length: stepCount}, (_, index) => (
           <View key={index} style={[styles.segment, index < stepNumber && styles.reached]} />
@@ -26,6 +26,7 @@ export function StepProgress({stepNumber, stepCount}: {stepNumber: number; stepC
 
 const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
+    progress: {paddingRight: 10},
     segment: {flex: 1, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.tint},
     reached: {backgroundColor: colors.progress},
   }),

@@ -7,6 +7,7 @@ import {DeadlineRow} from '../calendar/DeadlineRow';
 import {AmountRow} from '../common/AmountRow';
 import {Card, ListCard} from '../common/Card';
 import {SectionHeader} from '../common/SectionHeader';
+import {TermText} from '../common/TermText';
 import {Notice} from '../feedback/Notice';
 import {RegimeChangeNotice} from './RegimeChangeNotice';
 
@@ -16,6 +17,7 @@ export function TargetDetails({position}: {position: TaxPosition}) {
   const formatters = useFormatters();
   const getLabelText = useLabelText();
   const {steps} = position.setAside.target;
+  const accontiCents = position.setAside.nextYear.acconti.amountCents;
   const {missingRevenueYears} = position.notices;
   const nextEntry = position.calendar.find(entry => entry.rows.length > 0);
   return (
@@ -29,7 +31,7 @@ export function TargetDetails({position}: {position: TaxPosition}) {
           })}
         />
       )}
-      {steps.length > 0 && (
+      {position.setAside.required.amountCents > 0 && (
         <Card gap={2}>
           {steps.map((step, index) => (
             <AmountRow
@@ -38,6 +40,13 @@ export function TargetDetails({position}: {position: TaxPosition}) {
               value={formatStep(step, formatters, {hasPlusSign: index > 0})}
             />
           ))}
+          {accontiCents > 0 && (
+            <TermText variant="caption" color="secondary">
+              {t('taxProfile.result.nextYearAcconti', {
+                amount: formatters.formatAmount(accontiCents),
+              })}
+            </TermText>
+          )}
         </Card>
       )}
       {nextEntry && (

@@ -31,7 +31,7 @@ export function ProfileEditContainer({
     <QuestionnaireScreen
       questionnaire={questionnaire}
       onSave={saveChange}
-      onExit={navigation.goBack}
+      firstStepHeader={{backIcon: 'x', onBack: navigation.goBack}}
     />
   );
 }

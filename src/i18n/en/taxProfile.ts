@@ -243,6 +243,7 @@ export const taxProfile = {
     missingRevenue:
       'Your income for {{years}} would complete this estimate. You can add it later in your tax profile.',
     yearSeparator: ' and ',
+    nextYearAcconti: 'Next year’s acconti add {{amount}} on 1 January.',
     nextPayment: 'Next payment',
     import: 'Import statements or invoices',
   },

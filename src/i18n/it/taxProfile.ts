@@ -250,12 +250,13 @@ export const taxProfile: typeof english = {
     missingRevenue:
       'Per completare la stima mancano gli incassi del {{years}}. Puoi aggiungerli poi nel profilo fiscale.',
     yearSeparator: ' e del ',
+    nextYearAcconti: 'Il 1° gennaio si aggiungono {{amount}} di acconti.',
     nextPayment: 'Prossimo versamento',
     import: 'Importa estratti conto o fatture',
   },
   summary: {
     partitaIva: 'Partita IVA {{number}}',
-    startDate: 'Inizio attività: {{date}}',
+    startDate: 'Inizio: {{date}}',
     rulesSection: 'Imposte e contributi',
     activity: 'Attività',
     split: {standard: 'acconti\u00a040/60', isa: 'acconti\u00a050/50'},

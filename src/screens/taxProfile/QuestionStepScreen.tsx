@@ -38,7 +38,10 @@ const STEP_COMPONENTS: Record<StepName, ComponentType<StepProps>> = {
   pastDeadlines: PastDeadlinesStep,
 };
 
-export type StepHeader = Pick<ComponentProps<typeof StackScreen>, 'title' | 'backIcon' | 'onBack'>;
+export type StepHeader = Pick<
+  ComponentProps<typeof StackScreen>,
+  'title' | 'backIcon' | 'onBack' | 'actions'
+>;
 
 interface Props {
   header: StepHeader;

@@ -14,7 +14,7 @@ function renderOpeningFigures(startDate: string, onSave = jest.fn()) {
     createTaxInput({profile, today: '2026-02-02'}),
   );
   return renderScreen(
-    <QuestionnaireScreen questionnaire={questionnaire} onSave={onSave} onExit={jest.fn()} />,
+    <QuestionnaireScreen questionnaire={questionnaire} onSave={onSave} firstStepHeader={{}} />,
   );
 }
 
@@ -52,4 +52,25 @@ test('shows a failed save in Italian', async () => {
   await pressButton('Save changes');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/^Salvataggio non riuscito/);
+});
+
+test('saves the payment of a past deadline that the user ticks', async () => {
+  const onSave = jest.fn();
+  const profile = createTaxProfile({
+    inpsFund: 'artcom',
+    openingFigures: {cutoffDate: '2026-06-01'},
+  });
+  const questionnaire = createQuestionnaire(
+    'pastDeadlines',
+    createTaxInput({profile, today: '2026-06-01'}),
+  );
+  await renderScreen(
+    <QuestionnaireScreen questionnaire={questionnaire} onSave={onSave} firstStepHeader={{}} />,
+  );
+
+  await userEvent.press(screen.getByRole('checkbox', {checked: false}));
+  await pressButton('Continue');
+  await pressButton('Save changes');
+
+  expect(onSave.mock.calls[0][0].deadlines.saved).toMatchObject([{paidDate: '2026-05-18'}]);
 });

@@ -1,11 +1,7 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {getInitialAnswers} from '../../../domain/taxProfile/initialAnswers';
 import type {Questionnaire} from '../../../domain/taxProfile/questionnaire';
 import {asksFromYear} from '../../../domain/taxProfile/steps';
-import {Button} from '../../components/common/Button';
-import {Row} from '../../components/common/Stack';
 import {StepProgress} from '../../components/taxProfile/StepProgress';
 import {useQuestionnaireSteps} from '../../components/taxProfile/useQuestionnaireSteps';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -16,13 +12,12 @@ import {ResultStepScreen, type SaveProfile} from './ResultStepScreen';
 interface Props {
   questionnaire: Questionnaire;
   onSave: SaveProfile;
-  /** Leaves from the first step: setup signs out, and an edit closes. */
-  onExit: () => void;
+  /** The header controls of the first step, which has no step to go back to. */
+  firstStepHeader: Omit<StepHeader, 'title'>;
 }
 
 /** The steps of setup, or of an edit to one part of the profile. */
-export function QuestionnaireScreen({questionnaire, onSave, onExit}: Props) {
-  const {t} = useTranslation();
+export function QuestionnaireScreen({questionnaire, onSave, firstStepHeader}: Props) {
   const formatters = useFormatters();
   const [initialAnswers] = useState(() => getInitialAnswers(questionnaire, formatters));
   const [answers, setAnswers] = useState(initialAnswers);
@@ -30,22 +25,13 @@ export function QuestionnaireScreen({questionnaire, onSave, onExit}: Props) {
     questionnaire,
     answers,
   );
-  const isSetup = questionnaire.scope === 'setup';
   const isFirstStep = stepIndex === 0;
   const hasEdits = JSON.stringify(answers) !== JSON.stringify(initialAnswers);
-  const runUnguarded = useDiscardGuard(hasEdits && !isSetup);
+  const runUnguarded = useDiscardGuard(hasEdits && questionnaire.scope !== 'setup');
 
   const header: StepHeader = {
-    title: (
-      <Row gap={16} style={styles.title}>
-        <StepProgress stepNumber={stepIndex + 1} stepCount={stepCount} />
-        {isSetup && isFirstStep && (
-          <Button variant="link" label={t('common.signOut.action')} onPress={onExit} />
-        )}
-      </Row>
-    ),
-    ...(!isFirstStep && {onBack: goBack}),
-    ...(isFirstStep && !isSetup && {backIcon: 'x', onBack: onExit}),
+    title: <StepProgress stepNumber={stepIndex + 1} stepCount={stepCount} />,
+    ...(isFirstStep ? firstStepHeader : {onBack: goBack}),
   };
 
   return step ? (
@@ -68,7 +54,3 @@ export function QuestionnaireScreen({questionnaire, onSave, onExit}: Props) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  title: {paddingRight: 10},
-});
