@@ -86,16 +86,14 @@ function findCombination(receivables: Receivable[], cashCents: number): Receivab
 
 /**
  * Spreads each payment that names a client or an invoice number over those invoices: an exact
- * combination if there is one, otherwise the cited invoice and then the oldest.
+ * combination if there is one, otherwise the cited invoice and then the order of `receivables`.
  */
 export function allocatePayments(
   payments: readonly CashFlow[],
   receivables: readonly Receivable[],
 ): Allocation[] {
   // Copies, because `cashCents` falls with each allocation.
-  const findReceivables = createReceivableLookup(
-    sortByDate(receivables).map(entry => ({...entry})),
-  );
+  const findReceivables = createReceivableLookup(receivables.map(entry => ({...entry})));
   const allocations: Allocation[] = [];
   for (const payment of sortByDate(payments)) {
     const {cited, named} = findReceivables(payment);

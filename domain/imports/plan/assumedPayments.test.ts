@@ -5,6 +5,7 @@ import {
   buildRow,
   buildStatementFile,
   importInTurn,
+  listImportOrders,
 } from '../../../test/factories/imports';
 import type {InvoiceDocument} from '../invoiceDocument';
 import type {StatementRow} from '../statement';
@@ -61,4 +62,33 @@ describe('a later statement', () => {
       ]);
     },
   );
+});
+
+describe('a received invoice that was paid on its own date', () => {
+  const invoice = buildInvoiceFile(buildReceivedDocument());
+  const statement = buildStatementFile([buildRow('2026-03-10', -122_00)]);
+  const nextStatement = buildStatementFile([buildRow('2026-04-10', -122_00)]);
+
+  it.each(listImportOrders(invoice, statement))(
+    'is not moved by next month’s debit when imported %s',
+    (_order, batches) => {
+      expect(importInTurn([...batches, [nextStatement]]).transactions).toMatchObject([
+        {date: '2026-03-10'},
+        {date: '2026-04-10'},
+      ]);
+    },
+  );
+});
+
+it('gives a credit to an open invoice before one assumed paid long before the statement', () => {
+  const invoices = buildInvoiceFile(
+    buildIssuedDocument({date: '2026-06-01'}),
+    buildIssuedDocument({number: '8/2026', date: '2026-10-01', dueDate: '2026-10-31'}),
+  );
+  const row = buildRow('2026-10-09', 1000_00, {counterparty: 'Officine Esempio'});
+
+  expect(importInTurn([[invoices], [buildStatementFile([row])]]).transactions).toMatchObject([
+    {date: '2026-06-01'},
+    {date: '2026-10-09'},
+  ]);
 });

@@ -3,7 +3,7 @@ import {createCategorySuggester} from '../../receipts/suggestCategory';
 import type {Transaction} from '../../transactions/transaction';
 import {getWholeId} from '../importIds';
 import type {ParsedFile} from '../parsedFile';
-import {isAssumedIncome} from './assumedPayments';
+import {isAssumedIncome, matchAssumedPayments} from './assumedPayments';
 import {classifyDocuments} from './classifyDocuments';
 import {computePosition} from './computePosition';
 import type {
@@ -24,7 +24,6 @@ import {buildRowItems, listStatementRows} from './rowItems';
 import {
   listUnexplainedRows,
   markDuplicates,
-  matchAssumedPayments,
   matchRecordedPayments,
   suggestDeadlines,
   suggestFromText,
@@ -118,7 +117,9 @@ function suggestCategories(items: PlanItem[], {transactions}: ImportContext): Pl
 }
 
 function listUnreadRows({fileName, content}: ParsedFile): SkippedItem[] {
-  return content.kind === 'statement' ? content.skippedRows.map(row => ({...row, fileName})) : [];
+  return content.kind === 'statement'
+    ? content.skippedRows.map(row => ({...row, fileName, figures: null}))
+    : [];
 }
 
 function listFailure({fileName, content}: ParsedFile): FailedFile[] {

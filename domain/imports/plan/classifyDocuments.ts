@@ -71,8 +71,10 @@ export function classifyDocuments(files: readonly ParsedFile[], context: ImportC
     const reason = findDefect(document, context) ?? findDuplication(entry);
     if (reason) {
       const party = direction === 'issued' ? document.customer : document.supplier;
-      const text = [document.date, document.number, party.name].join(' · ');
-      skippedItems.push({fileName, rowNumber: null, reason, text});
+      const {date, number, totalCents, currency} = document;
+      const text = `${party.name} · ${number}`;
+      const figures = {date, amountCents: totalCents, currency};
+      skippedItems.push({fileName, rowNumber: null, reason, text, figures});
     } else {
       documentsById.set(id, entry);
     }

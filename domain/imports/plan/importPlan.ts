@@ -84,7 +84,8 @@ export interface IssuedItem extends BaseItem, IssuedDocument {
 export interface ReceivedItem extends BaseItem {
   kind: 'received';
   document: InvoiceDocument;
-  paidDate: IsoDate;
+  /** The date of its statement row in the same import. */
+  paidDate: IsoDate | null;
 }
 
 export type PlanItem = RowItem | IssuedItem | ReceivedItem;
@@ -114,7 +115,10 @@ export interface SkippedItem {
   /** Null for an invoice. */
   rowNumber: number | null;
   reason: SkipReason;
+  /** The name, or the cells of a row that could not be read. */
   text: string;
+  /** Null for a row that could not be read. */
+  figures: {date: IsoDate; amountCents: number; currency: string} | null;
 }
 
 export interface FailedFile {

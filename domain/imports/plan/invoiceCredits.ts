@@ -2,7 +2,7 @@ import {groupBy} from '../../calendar/ordering';
 import {sumCents} from '../../money/cents';
 import type {Transaction} from '../../transactions/transaction';
 import type {Allocation} from './allocatePayments';
-import {isAssumedIncome} from './assumedPayments';
+import {isAssumedIncome, listLikelyPaidIds} from './assumedPayments';
 import type {ImportContext, IssuedItem, PlanDraft, RowItem} from './importPlan';
 import {applySuggestion, markDuplicate} from './itemActions';
 import {listRecordedReceivables, matchOpenInvoices} from './matchOpenInvoices';
@@ -39,7 +39,10 @@ export function explainInvoiceCredits(
       ...transactions.filter(transaction => !isAssumedIncome(transaction)),
       ...listPlannedPayments(draft.issued, transactions),
     ],
-    listRecordedReceivables(invoices, draft.unclaimedTransactions),
+    {
+      recordedReceivables: listRecordedReceivables(invoices, draft.unclaimedTransactions),
+      likelyPaidIds: listLikelyPaidIds(transactions, draft.rows),
+    },
   );
   const allocationsByRowId = groupBy(allocations, ({paymentId}) => paymentId);
   const allocationsByInvoiceId = groupBy(allocations, ({invoiceId}) => invoiceId);

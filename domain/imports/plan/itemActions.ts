@@ -76,12 +76,34 @@ function updateItems(items: Items, ids: ItemIds, update: (item: PlanItem) => Pla
   return items.map(item => (ids.has(item.id) ? update(item) : item));
 }
 
+/** An invoice becomes unpaid when its last row is unlinked, and paid again when one is linked. */
+function updatePaidInvoices(items: Items, changedIds: ItemIds): PlanItem[] {
+  const linkedIds = new Set(items.filter(({action}) => action === 'link').map(({id}) => id));
+  return items.map(item => {
+    if (
+      item.kind !== 'issued' ||
+      item.suggestion?.kind !== 'paidByRow' ||
+      item.action === 'exclude'
+    ) {
+      return item;
+    }
+    const rowIds = item.suggestion.allocations.map(({paymentId}) => paymentId);
+    if (!rowIds.some(id => changedIds.has(id))) {
+      return item;
+    }
+    return rowIds.some(id => linkedIds.has(id))
+      ? {...item, action: 'link'}
+      : {...item, action: 'add', paidDate: null};
+  });
+}
+
 /** `link` adds an item that has nothing to link, so it serves to include any selection. */
 export function setAction(items: Items, ids: ItemIds, action: ItemAction): PlanItem[] {
-  return updateItems(items, ids, item => ({
+  const changedItems = updateItems(items, ids, item => ({
     ...item,
     action: action === 'link' && !canLink(item) ? 'add' : action,
   }));
+  return updatePaidInvoices(changedItems, ids);
 }
 
 /** Applies an income category to incomes only, and an expense category to expenses only. */

@@ -5,6 +5,7 @@ import {getCashFlowCents} from '../../transactions/transactionAmounts';
 import {amendedFieldsSchema} from '../importChanges';
 import {getPartId, getPaymentId} from '../importIds';
 import type {Allocation} from './allocatePayments';
+import {buildConfirmedDates} from './assumedPayments';
 import {computeGrossAmounts, needsGrossUp} from './grossUp';
 import type {IssuedItem, PlanItem, ReceivedItem, RowItem} from './importPlan';
 import {getFollowedSuggestion, listPaidInvoices} from './itemActions';
@@ -73,7 +74,9 @@ function addRowTransactions(row: RowItem, resolution: Resolution): void {
 function resolveRow(row: RowItem, resolution: Resolution): void {
   const suggestion = getFollowedSuggestion(row);
   if (suggestion?.kind === 'correctsDate') {
-    resolution.changes.amendTransaction(suggestion.transactionId, {date: row.date});
+    const {findTransaction, amendTransaction} = resolution.changes;
+    const invoiceDate = findTransaction(suggestion.transactionId)?.invoiceDate ?? null;
+    amendTransaction(suggestion.transactionId, buildConfirmedDates(row.date, invoiceDate));
   } else if (suggestion?.kind !== 'paysDeadline') {
     addRowTransactions(row, resolution);
   }
@@ -93,7 +96,8 @@ function resolveReceived(item: ReceivedItem, {changes}: Resolution): void {
     return;
   }
   const note = `${document.isCreditNote ? 'Nota di credito' : 'Fattura'} ${document.number}`;
-  changes.additions.push({id, type, date: paidDate, category, counterparty, note, ...figures});
+  const dates = paidDate ? buildConfirmedDates(paidDate, document.date) : {date: document.date};
+  changes.additions.push({id, type, category, counterparty, note, ...figures, ...dates});
 }
 
 /** Returns the amounts of `income` without `cashCents`, at the same rates of VAT and ritenuta. */

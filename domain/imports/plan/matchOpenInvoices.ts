@@ -15,6 +15,7 @@ import {
   matchByAmount,
   matchByName,
   NAMED_INVOICE_WINDOW,
+  sortByDate,
   toCashFlow,
   type CashFlow,
 } from './matchPayments';
@@ -77,6 +78,12 @@ function createExactAllocator(matchExactly: typeof matchByName): typeof allocate
 const allocateByName = createExactAllocator(matchByName);
 const allocateByAmount = createExactAllocator(matchByAmount);
 
+interface PriorPayments {
+  recordedReceivables?: readonly Receivable[];
+  /** Invoices that count as open, but were probably paid before the first of the payments. */
+  likelyPaidIds?: ReadonlySet<string | null>;
+}
+
 /**
  * Allocates `payments` to issued invoices, from the strongest evidence to the weakest. A payment
  * may equal what an invoice's credit notes have left, or the amount that was due before them.
@@ -85,17 +92,24 @@ export function matchOpenInvoices(
   payments: readonly CashFlow[],
   invoices: readonly Invoice[],
   transactions: readonly Transaction[],
-  recordedReceivables: readonly Receivable[] = [],
+  {recordedReceivables = [], likelyPaidIds = new Set()}: PriorPayments = {},
 ): Allocation[] {
   const creditedIds = new Set(invoices.map(invoice => invoice.creditedInvoiceId));
   const creditedInvoices = invoices.filter(({id}) => creditedIds.has(id));
   const netReceivables = listOpenReceivables(invoices, transactions);
   const grossReceivables = listOpenReceivables(creditedInvoices, transactions);
+  const unpaid = netReceivables.filter(({id}) => !likelyPaidIds.has(id));
+  const likelyPaid = netReceivables.filter(({id}) => likelyPaidIds.has(id));
   const steps = [
-    {allocate: allocateByName, receivables: netReceivables},
+    {allocate: allocateByName, receivables: unpaid},
+    {allocate: allocateByName, receivables: likelyPaid},
     {allocate: allocateByName, receivables: grossReceivables},
-    {allocate: allocatePayments, receivables: [...recordedReceivables, ...netReceivables]},
-    {allocate: allocateByAmount, receivables: netReceivables},
+    {
+      allocate: allocatePayments,
+      receivables: [recordedReceivables, unpaid, likelyPaid].flatMap(sortByDate),
+    },
+    {allocate: allocateByAmount, receivables: unpaid},
+    {allocate: allocateByAmount, receivables: likelyPaid},
     {allocate: allocateByAmount, receivables: grossReceivables},
   ];
   return steps.reduce<Allocation[]>((allocations, {allocate, receivables}) => {

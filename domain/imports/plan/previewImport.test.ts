@@ -99,3 +99,16 @@ it('records no income for an invoice that is marked unpaid', () => {
     transactionCount: 0,
   });
 });
+
+it('shows an invoice as unpaid once the row that pays it is excluded', () => {
+  const files = [
+    buildInvoiceFile(buildIssuedDocument()),
+    buildStatementFile([buildRow('2026-04-20', 1000_00)]),
+  ];
+  const {items} = buildImportPlan(files, buildImportContext());
+
+  expect(setAction(items, new Set([items[0]!.id]), 'exclude')).toMatchObject([
+    {kind: 'row', action: 'exclude'},
+    {kind: 'issued', action: 'add', paidDate: null},
+  ]);
+});

@@ -37,7 +37,7 @@ function createReceivedItem({id, fileName, document}: IdentifiedDocument): Recei
     suggestion: null,
     action: 'add',
     document,
-    paidDate: document.date,
+    paidDate: null,
   };
 }
 

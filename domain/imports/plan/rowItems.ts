@@ -1,4 +1,3 @@
-import {formatPlainAmount} from '../../money/formatAmount';
 import {DEFAULT_CATEGORIES} from '../../transactions/categories';
 import {getRowKey} from '../importIds';
 import type {ParsedFile} from '../parsedFile';
@@ -62,11 +61,9 @@ function createRowItem({
 }
 
 function createSkippedItem(row: IdentifiedRow, reason: SkipReason): SkippedItem {
-  const amountText = `${formatPlainAmount(row.amountCents, 'it')} ${row.currency}`;
-  const text = [row.date, amountText, row.counterparty || row.description]
-    .filter(Boolean)
-    .join(' · ');
-  return {fileName: row.fileName, rowNumber: row.rowNumber, reason, text};
+  const {fileName, rowNumber, date, amountCents, currency} = row;
+  const text = row.counterparty || row.description;
+  return {fileName, rowNumber, reason, text, figures: {date, amountCents, currency}};
 }
 
 /** Separates the rows that can be imported from the rest. */

@@ -1,5 +1,4 @@
 import type {CalendarEntry} from '../../calendar/calendarEntry';
-import type {Invoice} from '../../invoices/invoice';
 import type {Issuer} from '../../invoices/issuer';
 import type {Transaction} from '../../transactions/transaction';
 import {hasIdPrefix} from '../importIds';
@@ -9,7 +8,6 @@ import type {RowItem} from './importPlan';
 import {applySuggestion, markDuplicate} from './itemActions';
 import {
   BOOKING_WINDOW,
-  matchInvoices,
   matchPayments,
   SAME_DAY,
   toCashFlow,
@@ -97,34 +95,14 @@ export function matchRecordedPayments(
   rows: readonly RowItem[],
   transactions: readonly Transaction[],
 ): Map<string, CashFlow> {
-  const sameDayMatches = matchPayments(rows, transactions.map(toCashFlow), SAME_DAY);
-  const claimedIds = new Set([...sameDayMatches.values()].map(({id}) => id));
-  // The date of an imported statement row is exact, and an assumed date is corrected instead.
-  const enteredPayments = transactions.filter(
-    entry => !claimedIds.has(entry.id) && !hasIdPrefix(entry.id, 'bank') && !hasAssumedDate(entry),
-  );
+  const payments = transactions.filter(entry => !hasAssumedDate(entry)).map(toCashFlow);
+  const sameDayMatches = matchPayments(rows, payments, SAME_DAY);
+  const claimedPayments = new Set(sameDayMatches.values());
   const nearbyMatches = matchPayments(
     rows.filter(row => !sameDayMatches.has(row.id)),
-    enteredPayments.map(toCashFlow),
+    // The date of an imported statement row is exact.
+    payments.filter(payment => !claimedPayments.has(payment) && !hasIdPrefix(payment.id, 'bank')),
     BOOKING_WINDOW,
   );
   return new Map([...sameDayMatches, ...nearbyMatches]);
-}
-
-/**
- * Returns, by row id, the transaction that an earlier import created from an invoice. Its date is
- * an assumption, so the match starts from the date of the invoice.
- */
-export function matchAssumedPayments(
-  rows: readonly RowItem[],
-  transactions: readonly Transaction[],
-  invoices: readonly Invoice[],
-): Map<string, CashFlow> {
-  const datesByInvoiceId = new Map<string | null, string>(invoices.map(({id, date}) => [id, date]));
-  const assumedPayments = transactions.filter(hasAssumedDate).map(transaction => ({
-    ...toCashFlow(transaction),
-    date:
-      transaction.invoiceDate ?? datesByInvoiceId.get(transaction.invoiceId) ?? transaction.date,
-  }));
-  return matchInvoices(rows, assumedPayments);
 }

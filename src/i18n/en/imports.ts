@@ -1,1 +1,255 @@
-export const imports = {};
+export const imports = {
+  title: 'Import',
+  counts: {
+    files: '{{count}} files',
+    transactions_one: '{{count}} transaction',
+    transactions_other: '{{count}} transactions',
+    invoices_one: '{{count}} invoice',
+    invoices_other: '{{count}} invoices',
+  },
+  start: {
+    title: 'Bring in your real figures',
+    subtitle: 'You check everything before it is saved, and can undo it later.',
+    action: 'Choose files',
+    limits: 'Up to 10 MB, 20,000 rows or 2,000 files at a time.',
+    offline: 'You are offline. Connect to import files or undo an import.',
+    whereToFind: 'Where to get them',
+  },
+  sources: {
+    statements: {
+      title: 'Bank statements',
+      formats: 'CSV or XLSX, from any bank',
+      steps: [
+        'Open your bank’s app or website, and go to the account’s transactions (Movimenti).',
+        'Choose the period. From 1 January of last year gives the best estimate.',
+        'Export it as CSV or Excel, not PDF, and save the file on this phone.',
+      ],
+      tip: 'Periods can overlap: Daparte recognises what you already have.',
+    },
+    invoices: {
+      title: 'E-invoices',
+      formats: 'XML, P7M or a ZIP of them',
+      steps: [
+        'Sign in to “Fatture e Corrispettivi” on the Agenzia delle Entrate website.',
+        'Under “Consultazione”, open the invoices that you issued or received.',
+        'Download the files and save them on this phone. A ZIP can stay as it is.',
+      ],
+      tip: 'Your invoicing software or your commercialista can give you the same files.',
+    },
+  },
+  history: {
+    title: 'Past imports',
+    updatesOnly: 'Updates only',
+    reverted: 'Undone',
+    unfinished: 'Not finished',
+    unfinishedHint: 'Only part of it may be saved. Undo it, then import again.',
+    undoLabel: 'Undo {{name}}',
+    undoTitle: 'Undo this import?',
+    undoMessage:
+      'Everything it added is removed, even if you have edited it since. What it changed goes back to how it was.',
+    undoAction: 'Undo import',
+    keepAction: 'Keep it',
+    undone: 'Import undone',
+  },
+  progress: {
+    reading: {title: 'Reading your files', message: 'Nothing is saved yet.'},
+    saving: {
+      title: 'Saving your import',
+      message: 'A large one can take a minute. Keep Daparte open.',
+    },
+  },
+  otherFiles: 'Choose other files',
+  question: {
+    skipFile: 'Leave out this file',
+    source: '{{fileName}}, row {{rowNumber}}',
+    unreadable: 'This row would be skipped',
+    dateOrder: {
+      title: 'Which date is this?',
+      subtitle: 'Your answer applies to every date in the file.',
+      dayFirst: 'Day first, as in Italy',
+      monthFirst: 'Month first, as in the US',
+    },
+    decimalSeparator: {
+      title: 'How much is this?',
+      subtitle: 'Your answer applies to every amount in the file.',
+      comma: 'A comma comes before the cents',
+      point: 'A point comes before the cents',
+    },
+  },
+  columns: {
+    title: 'Which column is which?',
+    subtitle: 'Daparte does not know the layout of {{fileName}}.',
+    name: 'Column {{number}}',
+    none: 'None',
+    amountLayout: 'Money in and out',
+    layouts: {signed: 'In one column', separate: 'In two columns'},
+    roles: {
+      date: 'Date',
+      amount: 'Amount, negative for money out',
+      credit: 'Money in',
+      debit: 'Money out',
+      description: 'Description (optional)',
+      counterparty: 'Payer or payee (optional)',
+      currency: 'Currency, if not all in euro',
+    },
+  },
+  paidDate: {
+    title: 'When were you paid?',
+    subtitle:
+      'Income counts in the year it arrives. We assumed the due dates: tap an invoice to correct it.',
+    changeAll: 'Change all',
+    hint: 'Not sure? Import your bank statement later, and it corrects these dates.',
+    notInStatement:
+      'We found no payment for these in your statement. If one is there under another name or amount, choose “Not paid yet” so that it counts once.',
+    action: 'Confirm dates',
+    label: 'Payment date',
+    paid: 'Paid {{date}}',
+    settled: 'Settled {{date}}',
+    options: {
+      dueDate: 'On the due date',
+      invoiceDate: 'On the invoice date',
+      otherDate: 'On another day',
+      unpaid: 'Not paid yet',
+    },
+  },
+  review: {
+    title: 'Review',
+    action_one: 'Import {{count}} item',
+    action_other: 'Import {{count}} items',
+    search: 'Search this import',
+    filters: {all: 'All', income: 'Income', expense: 'Expenses', suggested: 'To check'},
+    noResults: 'Nothing here',
+    noResultsMessage: 'Try another filter or other words.',
+    openingReplaced:
+      '{{amount}} of this income is part of the totals you entered at setup, so it counts once.',
+    failedFiles_one: '{{count}} file could not be read',
+    failedFiles_other: '{{count}} files could not be read',
+    skipped_one: '{{count}} item skipped',
+    skipped_other: '{{count}} items skipped',
+    seeWhy: 'See why',
+    select: 'Select',
+    selected_one: '{{count}} selected',
+    selected_other: '{{count}} selected',
+    selectAll: 'Select all',
+    selectNone: 'Clear',
+  },
+  summary: {
+    targetAfter: 'To set aside after import',
+    target: 'Still to set aside',
+    change: 'Estimate · {{amount}} from this import',
+    unchanged: 'Estimate · unchanged by this import',
+    income: 'Income',
+    expenses: 'Expenses',
+  },
+  item: {
+    row: 'Bank transaction',
+    invoice: 'Invoice {{number}}',
+    creditNote: 'Nota di credito {{number}}',
+    excluded: 'Excluded',
+    excludedAs: 'Excluded · {{reason}}',
+    refund: 'Refund',
+    refundSwitch: 'Refund of a purchase',
+    refundHint: 'Reduces your expenses instead of counting as income.',
+    category: 'Category',
+    selectSimilar: 'Select all with this name',
+    actionLabel: 'What to do',
+    actions: {link: 'Link', add: 'Include', addUnlinked: 'Keep separate', exclude: 'Exclude'},
+  },
+  suggestions: {
+    duplicate: {
+      label: 'already there',
+      message: 'This looks like “{{name}}” of {{date}}, which is already counted.',
+    },
+    ownTransfer: {
+      label: 'own transfer',
+      message:
+        'This looks like a transfer between your own accounts: neither income nor an expense.',
+    },
+    taxPayment: {
+      label: 'F24',
+      message:
+        'An F24 is not an expense. No open deadline has this amount, so mark it paid in Calendar if you need to.',
+    },
+    paysInvoice: {
+      label: 'Pays invoice {{number}}',
+      message:
+        'This looks like the payment of invoice {{number}}. Linked, it counts once, on the bank’s date.',
+    },
+    paysInvoicePart: {
+      label: 'Pays part of {{number}}',
+      message:
+        'This looks like part of invoice {{number}}. Linked, it counts once, on the bank’s date.',
+    },
+    paysInvoices: {
+      label: 'Pays {{count}} invoices',
+      message:
+        'This looks like the payment of invoices {{number}}. Linked, it counts once, on the bank’s date.',
+    },
+    paysDeadline: {
+      label: 'Pays a deadline',
+      message: 'This F24 has the amount due on {{date}}. Linking marks that deadline as paid.',
+    },
+    correctsDate: {
+      label: 'Corrects a payment date',
+      message:
+        'You already imported this invoice of {{name}}. Linking gives it the bank’s date and adds nothing.',
+    },
+    paid: {
+      label: 'Paid {{date}}',
+      message: 'We found its payment of {{date}}. Linked, the two count once.',
+    },
+    partlyPaid: {
+      label: 'Partly paid',
+      message:
+        'We found a part payment of {{date}}. Linked, it counts once and the rest stays open.',
+    },
+  },
+  rates: {
+    title: 'VAT and ritenuta',
+    missing: 'Needs VAT and ritenuta',
+    missingTitle_one: '{{count}} payment has no invoice',
+    missingTitle_other: '{{count}} payments have no invoice',
+    missingMessage: 'Set the VAT and ritenuta to get the right estimate.',
+    message:
+      'What reaches your bank includes VAT, less any ritenuta. The two rates give the income behind it.',
+    action: 'Set VAT and ritenuta',
+    vat: 'VAT',
+    withholding: 'Ritenuta d’acconto',
+    none: 'None',
+    value: 'VAT {{vat}} · ritenuta {{withholding}}',
+    apply_one: 'Apply to {{count}} payment',
+    apply_other: 'Apply to {{count}} payments',
+  },
+  omissions: {
+    title: 'Not imported',
+    nothingTitle: 'Nothing to import',
+    nothingMessage: 'Your figures have not changed. Here is why.',
+    reasons: {
+      failedFile: 'Files that could not be read',
+      balance: 'Balances and totals',
+      notTransaction: 'Not a transaction',
+      notBooked: 'Pending or cancelled',
+      zeroAmount: 'Amount of zero',
+      invalidDate: 'Date not readable',
+      invalidAmount: 'Amount not readable',
+      unknownDirection: 'Not clear if money in or out',
+      extraCells: 'More cells than columns',
+      foreignCurrency: 'Not in euro',
+      futureDate: 'Dated in the future',
+      alreadyRecorded: 'Already in Daparte',
+      repeated: 'Repeated in these files',
+      otherPartitaIva: 'Not your partita IVA',
+      selfInvoice: 'Self-billed: not a sale or purchase',
+      numberTaken: 'Number used by another invoice',
+    },
+  },
+  success: {
+    title: 'Import complete',
+    transactions: 'Transactions added',
+    invoices: 'Invoices added',
+    updated: 'Transactions updated',
+    deadlines: 'Deadlines marked paid',
+    action: 'See your set-aside',
+    importMore: 'Import more',
+  },
+};

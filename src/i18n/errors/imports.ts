@@ -7,12 +7,12 @@ export const importErrors: ErrorTable<ImportErrorCode> = {
     gloss: 'The files exceed the limit of {{limit}} MB. Import them in smaller batches.',
   },
   importTooManyRows: {
-    message: 'Puoi importare fino a {{limit}} righe alla volta. Scegli un periodo più breve.',
-    gloss: 'You can import up to {{limit}} rows at a time. Choose a shorter period.',
+    message: 'Puoi importare fino a 20.000 righe alla volta. Scegli un periodo più breve.',
+    gloss: 'You can import up to 20,000 rows at a time. Choose a shorter period.',
   },
   importTooManyFiles: {
-    message: 'Puoi importare fino a {{limit}} file alla volta. Importali in più volte.',
-    gloss: 'You can import up to {{limit}} files at a time. Import them in smaller batches.',
+    message: 'Puoi importare fino a 2.000 file alla volta. Importali in più volte.',
+    gloss: 'You can import up to 2,000 files at a time. Import them in smaller batches.',
   },
   importUnpackedTooLarge: {
     message: 'Una volta estratti, i file superano {{limit}} MB. Importali in più volte.',

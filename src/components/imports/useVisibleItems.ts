@@ -1,0 +1,16 @@
+import {useDeferredValue, useMemo, useState} from 'react';
+import type {PlanItem} from '../../../domain/imports/plan/importPlan';
+import {createItemFilter, type ReviewFilter} from '../../../domain/imports/plan/reviewList';
+
+/** `query` is null while the search box is closed. */
+export function useVisibleItems(items: readonly PlanItem[]) {
+  const [filterItems] = useState(createItemFilter);
+  const [filter, setFilter] = useState<ReviewFilter>('all');
+  const [query, setQuery] = useState<string | null>(null);
+  const deferredQuery = useDeferredValue(query ?? '');
+  const visibleItems = useMemo(
+    () => filterItems(items, filter, deferredQuery),
+    [filterItems, items, filter, deferredQuery],
+  );
+  return {visibleItems, filter, setFilter, query, setQuery};
+}

@@ -1,0 +1,96 @@
+import {useDeferredValue, useMemo, useState} from 'react';
+import {commitImportContract, type Upload} from '../../../domain/imports/contracts';
+import type {ParsedFile} from '../../../domain/imports/parsedFile';
+import {buildImportPlan} from '../../../domain/imports/plan/buildImportPlan';
+import {usesPaidDate} from '../../../domain/imports/plan/itemActions';
+import {buildImportChanges, previewImport} from '../../../domain/imports/plan/previewImport';
+import {useRepository} from '../../contexts/SessionContext';
+import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import type {RootScreenProps} from '../../navigation/types';
+import {EmptyImportScreen} from '../../screens/imports/EmptyImportScreen';
+import {ImportProgressScreen} from '../../screens/imports/ImportProgressScreen';
+import {ImportReviewScreen} from '../../screens/imports/ImportReviewScreen';
+import {ImportSuccessScreen} from '../../screens/imports/ImportSuccessScreen';
+import {PaidDatesScreen} from '../../screens/imports/PaidDatesScreen';
+import {useImportContext} from './useImportContext';
+
+interface Props extends Pick<RootScreenProps<'ImportFiles'>, 'navigation'> {
+  uploads: Upload[];
+  files: ParsedFile[];
+}
+
+function waitForNextFrame(): Promise<unknown> {
+  return new Promise(resolve => requestAnimationFrame(resolve));
+}
+
+export function ImportReviewContainer({uploads, files, navigation}: Props) {
+  const repository = useRepository();
+  const context = useImportContext();
+  const [plan] = useState(() => buildImportPlan(files, context));
+  const [items, setItems] = useState(plan.items);
+  const [step, setStep] = useState<'paidDates' | 'review' | 'done'>(() =>
+    plan.items.some(usesPaidDate) ? 'paidDates' : 'review',
+  );
+  const deferredItems = useDeferredValue(items);
+  const preview = useMemo(() => previewImport(deferredItems, context), [deferredItems, context]);
+  const review = {items, preview, setItems};
+  const {failedFiles, skippedItems} = plan;
+
+  const saving = useAsyncAction(async () => {
+    // The progress screen appears before thousands of records are validated.
+    await waitForNextFrame();
+    const changes = buildImportChanges(items, context);
+    await repository.callFunction(commitImportContract, {
+      importId: context.importId,
+      files: uploads,
+      changes,
+    });
+    setStep('done');
+  });
+  useDiscardGuard(items.length > 0 && step !== 'done' && !saving.isRunning);
+
+  if (items.length === 0) {
+    return <EmptyImportScreen omissions={plan} onClose={navigation.goBack} />;
+  }
+  if (saving.isRunning) {
+    return <ImportProgressScreen phase="saving" />;
+  }
+  switch (step) {
+    case 'paidDates':
+      return (
+        <PaidDatesScreen
+          review={review}
+          onContinue={() => setStep('review')}
+          onClose={navigation.goBack}
+        />
+      );
+    case 'review':
+      return (
+        <ImportReviewScreen
+          review={review}
+          omissions={plan}
+          confirmError={saving.error}
+          onShowOmissions={() =>
+            navigation.navigate('ImportOmissions', {failedFiles, skippedItems})
+          }
+          onConfirm={saving.run}
+          onClose={navigation.goBack}
+        />
+      );
+    case 'done':
+      return (
+        <ImportSuccessScreen
+          result={preview}
+          onOpenSetAside={() =>
+            navigation.navigate(
+              'Tabs',
+              {screen: 'Taxes', params: {section: 'setAside'}},
+              {pop: true},
+            )
+          }
+          onClose={navigation.goBack}
+        />
+      );
+  }
+}
