@@ -14,7 +14,7 @@ export type Period = Pick<AccountantRequest, 'periodFrom' | 'periodTo'>;
 
 export const PERIOD_PRESETS = ['lastQuarter', 'lastYear', 'yearToDate'] as const;
 
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 export function isInPeriod(date: IsoDate, {periodFrom, periodTo}: Period): boolean {
   return date >= periodFrom && date <= periodTo;

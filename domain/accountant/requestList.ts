@@ -4,7 +4,7 @@ import type {TaxPractice} from './taxPractice';
 
 const REQUEST_STATUSES = ['open', 'sent', 'closed'] as const;
 
-export type RequestStatus = (typeof REQUEST_STATUSES)[number];
+type RequestStatus = (typeof REQUEST_STATUSES)[number];
 
 export function getRequestStatus({closedAt, shareId}: AccountantRequest): RequestStatus {
   if (closedAt !== null) {

@@ -2,7 +2,7 @@ import type {AccountantRequest} from './accountantRequest';
 
 export const SHARE_LIFETIME_DAYS = 14;
 
-export type LinkState = 'unopened' | 'opened' | 'expired' | 'revoked';
+type LinkState = 'unopened' | 'opened' | 'expired' | 'revoked';
 
 export interface ShareLink {
   shareId: string;
