@@ -84,9 +84,19 @@ function findCombination(receivables: Receivable[], cashCents: number): Receivab
   return rest ? [first, ...rest] : findCombination(others, cashCents);
 }
 
+/** Prefers one exact amount, then an exact combination, then whatever was issued by that day. */
+function selectTargets(payment: CashFlow, cited: Receivable[], named: Receivable[]): Receivable[] {
+  const issued = [...new Set([...cited, ...named.filter(({date}) => date <= payment.date)])];
+  const exactMatch = issued.find(({cashCents}) => cashCents === payment.cashCents);
+  if (exactMatch) {
+    return [exactMatch];
+  }
+  return findCombination(issued.slice(0, MAX_COMBINED_COUNT), payment.cashCents) ?? issued;
+}
+
 /**
- * Spreads each payment that names a client or an invoice number over those invoices: an exact
- * combination if there is one, otherwise the cited invoice and then the order of `receivables`.
+ * Spreads each payment that names a client or an invoice number over those invoices: the cited one
+ * first, and then in the order of `receivables`.
  */
 export function allocatePayments(
   payments: readonly CashFlow[],
@@ -97,12 +107,8 @@ export function allocatePayments(
   const allocations: Allocation[] = [];
   for (const payment of sortByDate(payments)) {
     const {cited, named} = findReceivables(payment);
-    const candidates = [...new Set([...cited, ...named])];
-    const targets =
-      findCombination(candidates.slice(0, MAX_COMBINED_COUNT), payment.cashCents) ??
-      candidates.filter(entry => entry.date <= payment.date || cited.includes(entry));
     let remainingCents = payment.cashCents;
-    for (const target of targets) {
+    for (const target of selectTargets(payment, cited, named)) {
       const cashCents = Math.min(remainingCents, target.cashCents);
       if (cashCents > 0) {
         allocations.push(createAllocation(payment, target, cashCents));

@@ -159,3 +159,28 @@ it('adds a client’s credit that comes weeks after their invoice was marked pai
 
   expect(importFiles([statement], markPaidByHand(INVOICE)).transactions).toHaveLength(2);
 });
+
+it('does not give a credit to an older invoice of its amount that earlier credits have paid', () => {
+  const lastInvoice = buildInvoiceFile(buildIssuedDocument({number: '9/2026', date: '2026-05-01'}));
+  const statement = buildStatementFile([
+    buildCredit('2026-03-15', 400_00),
+    buildCredit('2026-03-25', 1100_00),
+    buildCredit('2026-05-05', 1000_00),
+  ]);
+
+  expect(summarizeIncome(importFiles([TWO_INVOICES, lastInvoice, statement])).incomeCents).toBe(
+    2500_00,
+  );
+});
+
+it('keeps an invoice for its exact payment when an earlier credit pays something unknown', () => {
+  const statement = buildStatementFile([
+    buildCredit('2026-03-15', 700_00),
+    buildCredit('2026-04-09', 1000_00),
+  ]);
+
+  expect(importFiles([INVOICE, statement]).transactions).toMatchObject([
+    {amountCents: 1000_00, invoiceId: expect.any(String)},
+    {amountCents: 700_00, invoiceId: null},
+  ]);
+});

@@ -1,7 +1,9 @@
+import {groupBy} from '../../calendar/ordering';
 import {addDays} from '../../dates/isoDate';
 import {computeBalances} from '../../invoices/balances';
 import {getClientName} from '../../invoices/clients';
 import type {Invoice} from '../../invoices/invoice';
+import {sumCents} from '../../money/cents';
 import type {Transaction} from '../../transactions/transaction';
 import {hasIdPrefix} from '../importIds';
 import {
@@ -75,6 +77,27 @@ function createExactAllocator(matchExactly: typeof matchByName): typeof allocate
   };
 }
 
+/** Allocates only the groups of payments and invoices that settle each other to the cent. */
+function allocateBalancedGroups(payments: readonly CashFlow[], receivables: readonly Receivable[]) {
+  const allocations = allocatePayments(payments, receivables);
+  const allocationsById = new Map([
+    ...groupBy(allocations, ({paymentId}) => paymentId),
+    ...groupBy(allocations, ({invoiceId}) => invoiceId),
+  ]);
+  const isUnbalanced = ({id, cashCents}: CashFlow) =>
+    sumCents(allocationsById.get(id) ?? [], entry => entry.cashCents) !== cashCents;
+  const unbalancedIds = new Set(
+    [...payments, ...receivables].filter(isUnbalanced).map(({id}) => id),
+  );
+  // The loop also visits the ids that it adds, and so covers each unbalanced group.
+  for (const id of unbalancedIds) {
+    allocationsById
+      .get(id)
+      ?.forEach(entry => unbalancedIds.add(entry.paymentId).add(entry.invoiceId));
+  }
+  return allocations.filter(({paymentId}) => !unbalancedIds.has(paymentId));
+}
+
 const allocateByName = createExactAllocator(matchByName);
 const allocateByAmount = createExactAllocator(matchByAmount);
 
@@ -100,14 +123,13 @@ export function matchOpenInvoices(
   const grossReceivables = listOpenReceivables(creditedInvoices, transactions);
   const unpaid = netReceivables.filter(({id}) => !likelyPaidIds.has(id));
   const likelyPaid = netReceivables.filter(({id}) => likelyPaidIds.has(id));
+  const allReceivables = [recordedReceivables, unpaid, likelyPaid].flatMap(sortByDate);
   const steps = [
+    {allocate: allocateBalancedGroups, receivables: allReceivables},
     {allocate: allocateByName, receivables: unpaid},
     {allocate: allocateByName, receivables: likelyPaid},
     {allocate: allocateByName, receivables: grossReceivables},
-    {
-      allocate: allocatePayments,
-      receivables: [recordedReceivables, unpaid, likelyPaid].flatMap(sortByDate),
-    },
+    {allocate: allocatePayments, receivables: allReceivables},
     {allocate: allocateByAmount, receivables: unpaid},
     {allocate: allocateByAmount, receivables: likelyPaid},
     {allocate: allocateByAmount, receivables: grossReceivables},
