@@ -17,5 +17,5 @@ export function defineCallable<InputSchema extends z.ZodType, Output>(
   return {timeoutSeconds: 30, ...contract};
 }
 
-/** Milan. */
-export const FUNCTIONS_REGION = 'europe-west8';
+/** Belgium: an EU region that also has Cloud Scheduler. */
+export const FUNCTIONS_REGION = 'europe-west1';

@@ -23,3 +23,7 @@ test('marks a repeated term once', () => {
 test('ignores a term inside another word', () => {
   expect(listTermIds('A private visa')).toEqual([]);
 });
+
+test('matches a term that ends with an accented letter', () => {
+  expect(splitAtTerms('Coefficiente di redditività')).toHaveLength(1);
+});

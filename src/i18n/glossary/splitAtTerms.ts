@@ -11,7 +11,7 @@ const TERM_IDS_BY_FORM = new Map(
 
 // Longer forms come first, so that "partita IVA" matches before "IVA".
 const FORMS = [...TERM_IDS_BY_FORM.keys()].sort((left, right) => right.length - left.length);
-const TERM_PATTERN = new RegExp(`\\b(${FORMS.join('|')})\\b`, 'i');
+const TERM_PATTERN = new RegExp(`\\b(${FORMS.join('|')})(?![\\wÀ-ÿ])`, 'i');
 
 /** Splits `text` into segments, and marks the first occurrence of each glossary term. */
 export function splitAtTerms(text: string): TextSegment[] {
