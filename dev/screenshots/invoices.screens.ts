@@ -150,7 +150,7 @@ test('payments and credit notes', async ({page, app, t, seedAccount}) => {
 
   await app.pressButton(t('invoices.payment.title'));
   await captureScreen(page, 'invoices-payment');
-  await app.fillField(t('invoices.payment.amount'), '20000');
+  await app.fillField(t('invoices.payment.amount'), '120000');
   await app.pressButton(t('common.save'));
   await captureScreen(page, 'invoices-part-paid', FULL_HEIGHT);
 
@@ -163,4 +163,8 @@ test('payments and credit notes', async ({page, app, t, seedAccount}) => {
   await captureScreen(page, 'invoices-credit');
   await app.pressButton(t('common.continue'));
   await captureScreen(page, 'invoices-credit-editor', FULL_HEIGHT);
+
+  await app.pressButton(t('common.close'));
+  await chooseInvoiceAction(app, t, t('invoices.detail.duplicate'));
+  await captureScreen(page, 'invoices-editor-above-limit');
 });

@@ -5,6 +5,7 @@ import {expect, test as base} from './support/fixtures';
 import {
   chooseInvoiceAction,
   expectInvoiceStatus,
+  fillClient,
   fillNewInvoice,
   pressRow,
   sendInvoice,
@@ -111,4 +112,17 @@ test('a client typed in an invoice cannot be deleted while the invoice exists', 
   await expect(page.getByRole('status')).toContainText(
     'Non puoi eliminare questo cliente perché ha fatture collegate (1).',
   );
+});
+
+test('a new client is stored with a normalized partita IVA', async ({app, t, account}) => {
+  await app.signIn(account);
+  await app.openTab('Invoices', 'clients');
+  await app.pressButton('New client');
+  await fillClient(app, t, {vatOrCf: 'it 765 4321 0017'});
+
+  await app.pressButton('Save');
+
+  await expect
+    .poll(() => account.getCollection('clients').listRecords())
+    .toMatchObject([{vatOrCf: '76543210017'}]);
 });

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getYear} from '../../../domain/dates/isoDate';
 import {createBlankInvoice} from '../../../domain/invoices/drafts';
 import type {Invoice} from '../../../domain/invoices/invoice';
 import {isEditable} from '../../../domain/invoices/invoiceStatus';
@@ -10,6 +11,7 @@ import {showToast} from '../../components/feedback/toasts';
 import {useSession} from '../../contexts/SessionContext';
 import {useToday} from '../../contexts/TodayContext';
 import {useIsPremium, useRecord, useRecords} from '../../hooks/useRecords';
+import {useTaxPosition} from '../../hooks/useTaxPosition';
 import type {RootScreenProps} from '../../navigation/types';
 import {InvoiceEditorScreen} from '../../screens/invoices/InvoiceEditorScreen';
 import {MissingInvoiceScreen} from '../../screens/invoices/MissingInvoiceScreen';
@@ -34,6 +36,8 @@ export function InvoiceEditorContainer({navigation, route}: RootScreenProps<'Inv
     }),
   );
   const draft = useRecord('invoices', newDraft.id) ?? newDraft;
+  const {taxYear, regimeChangeReason} = useTaxPosition().schedule.currentEstimate;
+  const followsCurrentRegime = draft.type === 'invoice' && getYear(draft.date) === taxYear;
 
   function saveInvoice(invoice: Invoice) {
     const {clientId, changedClient} = linkClient(invoice, {
@@ -67,6 +71,8 @@ export function InvoiceEditorContainer({navigation, route}: RootScreenProps<'Inv
       draft={draft}
       context={context}
       clients={clients}
+      isRegimeOutdated={followsCurrentRegime && regimeChangeReason !== null}
+      onOpenTaxProfile={() => navigation.navigate('TaxProfile')}
       onSaveDraft={saveAndClose}
       onSend={saveAndPreview}
       onBack={navigation.goBack}

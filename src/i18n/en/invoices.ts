@@ -86,6 +86,9 @@ export const invoices = {
   editor: {
     titles: {invoice: 'Invoice', creditNote: 'Credit note'},
     corrects: 'Corrects invoice {{number}} of {{date}}.',
+    regimeOutdated:
+      'Your income is above the limit of regime forfettario, so this invoice may need VAT. It has none until you change your regime.',
+    openTaxProfile: 'Open tax profile',
     client: 'Client',
     pickClient: 'Choose a saved client',
     changeClient: 'Change',

@@ -94,6 +94,9 @@ export const invoices: typeof english = {
   editor: {
     titles: {invoice: 'Fattura', creditNote: 'Nota di credito'},
     corrects: 'Rettifica la fattura {{number}} del {{date}}.',
+    regimeOutdated:
+      'Hai superato il limite del regime forfettario, quindi questa fattura può richiedere l’IVA. Ne resta priva finché non cambi regime.',
+    openTaxProfile: 'Apri il profilo fiscale',
     client: 'Cliente',
     pickClient: 'Scegli un cliente salvato',
     changeClient: 'Cambia',

@@ -12,16 +12,18 @@ import {
 import {InvoiceEditorScreen} from './InvoiceEditorScreen';
 
 async function renderEditor(overrides: Partial<Invoice> = {}, context = buildInvoiceContext()) {
-  const handlers = {onSaveDraft: jest.fn(), onSend: jest.fn(), onBack: jest.fn()};
-  await renderScreen(
-    <InvoiceEditorScreen
-      draft={buildInvoice(overrides)}
-      context={context}
-      clients={[]}
-      {...handlers}
-    />,
-  );
-  return handlers;
+  const props = {
+    draft: buildInvoice(overrides),
+    context,
+    clients: [],
+    isRegimeOutdated: false,
+    onOpenTaxProfile: jest.fn(),
+    onSaveDraft: jest.fn(),
+    onSend: jest.fn(),
+    onBack: jest.fn(),
+  };
+  await renderScreen(<InvoiceEditorScreen {...props} />);
+  return props;
 }
 
 function pressButton(name: string) {
@@ -45,6 +47,14 @@ describe('InvoiceEditorScreen', () => {
     await renderEditor({}, buildInvoiceContext({regime: 'ordinario'}));
     await fireEvent(screen.getByLabelText('Ritenuta d’acconto 20%'), 'valueChange', true);
     expect(screen.getAllByText('€1,020.00')).not.toHaveLength(0);
+  });
+
+  it('adds VAT when the regime changes while it is open', async () => {
+    const props = await renderEditor();
+    await screen.rerender(
+      <InvoiceEditorScreen {...props} context={buildInvoiceContext({regime: 'ordinario'})} />,
+    );
+    expect(screen.getByText('VAT 22% on €1,000.00')).toBeOnTheScreen();
   });
 
   it('clears the codice destinatario error when a PEC is entered', async () => {

@@ -31,6 +31,9 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 
 interface Props extends DraftProps {
   clients: readonly Client[];
+  /** A revenue limit has ended regime forfettario, which the tax profile still names. */
+  isRegimeOutdated: boolean;
+  onOpenTaxProfile: () => void;
   /** Receives the invoice as typed, even if it is incomplete. */
   onSaveDraft: (invoice: Invoice) => Promise<void>;
   /** Receives a valid invoice. */
@@ -38,7 +41,15 @@ interface Props extends DraftProps {
   onBack: () => void;
 }
 
-export function InvoiceEditorScreen({clients, onSaveDraft, onSend, onBack, ...draftProps}: Props) {
+export function InvoiceEditorScreen({
+  clients,
+  isRegimeOutdated,
+  onOpenTaxProfile,
+  onSaveDraft,
+  onSend,
+  onBack,
+  ...draftProps
+}: Props) {
   const {draft, context} = draftProps;
   const {t} = useTranslation();
   const {locale, formatDate} = useFormatters();
@@ -97,6 +108,13 @@ export function InvoiceEditorScreen({clients, onSaveDraft, onSend, onBack, ...dr
           />
         )}
         {draft.status === 'rejected' && <RejectionNotice invoice={draft} />}
+        {isRegimeOutdated && (
+          <Notice
+            tone="warning"
+            message={t('invoices.editor.regimeOutdated')}
+            action={{label: t('invoices.editor.openTaxProfile'), onPress: onOpenTaxProfile}}
+          />
+        )}
         <ClientSection {...draftProps} clients={clients} />
         <LineSection {...draftProps} />
         <Column gap={12}>

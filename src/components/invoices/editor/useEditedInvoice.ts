@@ -13,9 +13,10 @@ export function useEditedInvoice<Selection>(
   {draft, context}: DraftProps,
   select: (invoice: Invoice, context: InvoiceContext) => Selection,
 ): Selection {
-  const {control} = useFormContext<InvoiceFormValues>();
-  return useWatch({
-    control,
-    compute: (values: InvoiceFormValues) => select(applyFormValues(draft, values), context),
-  });
+  const {control, getValues} = useFormContext<InvoiceFormValues>();
+  const computeSelection = (values: InvoiceFormValues) =>
+    select(applyFormValues(draft, values), context);
+  // useWatch only triggers the render: its own result is stale after a change of `context`.
+  useWatch({control, compute: computeSelection});
+  return computeSelection(getValues());
 }
