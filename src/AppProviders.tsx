@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {ErrorBoundary} from './components/feedback/ErrorBoundary';
+import {GuideProvider} from './components/guide/GuideProvider';
 import {OverlayProvider} from './components/sheets/OverlayProvider';
 import {ServicesContext} from './contexts/ServicesContext';
 import {SessionContext, SessionStoreContext} from './contexts/SessionContext';
@@ -48,11 +49,13 @@ export function AppProviders({services, sessionStore, children}: Props) {
                 <TodayProvider>
                   {/* The key discards one user's screens and open sheets when the session ends. */}
                   <SessionContext key={session?.userId} value={session}>
-                    <ErrorBoundary
-                      onError={error => services.crashReporter.reportError(error)}
-                      renderFallback={renderCrashScreen}>
-                      <OverlayProvider>{children}</OverlayProvider>
-                    </ErrorBoundary>
+                    <GuideProvider>
+                      <ErrorBoundary
+                        onError={error => services.crashReporter.reportError(error)}
+                        renderFallback={renderCrashScreen}>
+                        <OverlayProvider>{children}</OverlayProvider>
+                      </ErrorBoundary>
+                    </GuideProvider>
                   </SessionContext>
                 </TodayProvider>
               </ThemeProvider>

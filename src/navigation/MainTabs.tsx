@@ -2,6 +2,7 @@ import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigatio
 import {AccountantContainer} from '../containers/accountant/AccountantContainer';
 import {SubscriptionContainer} from '../containers/billing/SubscriptionContainer';
 import {CalendarContainer} from '../containers/calendar/CalendarContainer';
+import {GuideContainer} from '../containers/guide/GuideContainer';
 import {HomeContainer} from '../containers/home/HomeContainer';
 import {ClientListContainer} from '../containers/invoices/ClientListContainer';
 import {InvoiceListContainer} from '../containers/invoices/InvoiceListContainer';
@@ -21,11 +22,14 @@ const InvoicesTab = createSectionedTab({
   invoices: InvoiceListContainer,
   clients: ClientListContainer,
 });
-const TaxesTab = createSectionedTab({
-  setAside: SetAsideContainer,
-  calendar: CalendarContainer,
-  accountant: AccountantContainer,
-});
+const TaxesTab = createSectionedTab(
+  {
+    setAside: SetAsideContainer,
+    calendar: CalendarContainer,
+    accountant: AccountantContainer,
+  },
+  {setAside: 'setAsideSection', calendar: 'calendarSection'},
+);
 const AccountTab = createSectionedTab({
   subscription: SubscriptionContainer,
   settings: SettingsContainer,
@@ -38,16 +42,25 @@ export function MainTabs() {
   usePurchaseUpdates();
   useRuleTransfers();
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false, freezeOnBlur: true}}>
-      <Tabs.Screen name="Home" component={HomeContainer} />
-      <Tabs.Screen name="Transactions" component={TransactionListContainer} />
-      <Tabs.Screen name="Invoices" component={InvoicesTab} initialParams={{section: 'invoices'}} />
-      <Tabs.Screen name="Taxes" component={TaxesTab} initialParams={{section: 'setAside'}} />
-      <Tabs.Screen
-        name="Account"
-        component={AccountTab}
-        initialParams={{section: 'subscription'}}
-      />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenOptions={{headerShown: false, freezeOnBlur: true}}>
+        <Tabs.Screen name="Home" component={HomeContainer} />
+        <Tabs.Screen name="Transactions" component={TransactionListContainer} />
+        <Tabs.Screen
+          name="Invoices"
+          component={InvoicesTab}
+          initialParams={{section: 'invoices'}}
+        />
+        <Tabs.Screen name="Taxes" component={TaxesTab} initialParams={{section: 'setAside'}} />
+        <Tabs.Screen
+          name="Account"
+          component={AccountTab}
+          initialParams={{section: 'subscription'}}
+        />
+      </Tabs.Navigator>
+      <GuideContainer />
+    </>
   );
 }

@@ -5,6 +5,7 @@ import {AppText} from '../components/common/AppText';
 import {Icon, type IconName} from '../components/common/Icon';
 import {Touchable} from '../components/common/Touchable';
 import {OfflineBanner} from '../components/feedback/OfflineBanner';
+import {GuideTarget} from '../components/guide/GuideTarget';
 import {useIsOnline} from '../hooks/useRecords';
 import {createThemedStyles} from '../styles/createThemedStyles';
 import type {TabParams} from './types';
@@ -21,6 +22,8 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   const {t} = useTranslation();
   const isOnline = useIsOnline();
+  // On any other tab the user has left the guide's path, and gets its bar instead of a spotlight.
+  const isOnHome = state.routes[state.index]?.name === 'Home';
   return (
     <>
       {!isOnline && <OfflineBanner />}
@@ -39,14 +42,18 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
               aria-selected={isSelected}
               style={styles.tab}
               onPress={() => navigation.navigate(name, route.params)}>
-              <Icon name={TAB_ICONS[name]} size={22} color={color} />
-              <AppText
-                color={color}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={styles.label}>
-                {t(`common.tabs.${name}`)}
-              </AppText>
+              <GuideTarget
+                id={isOnHome && name === 'Taxes' && 'taxesTab'}
+                style={styles.tabContent}>
+                <Icon name={TAB_ICONS[name]} size={22} color={color} />
+                <AppText
+                  color={color}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.label}>
+                  {t(`common.tabs.${name}`)}
+                </AppText>
+              </GuideTarget>
             </Touchable>
           );
         })}
@@ -63,8 +70,8 @@ const useStyles = createThemedStyles(({colors}) =>
       borderTopColor: colors.border,
       backgroundColor: colors.card,
     },
-    tab: {
-      flexGrow: 1,
+    tab: {flexGrow: 1},
+    tabContent: {
       alignItems: 'center',
       justifyContent: 'center',
       gap: 3,

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {GuideTargetId} from '../../domain/guide/guideSteps';
 import {SegmentedControl} from '../components/common/SegmentedControl';
 import type {common} from '../i18n/en/common';
 import type {SectionProps} from './types';
@@ -12,6 +13,7 @@ interface Props<Section> {
 /** Creates a bottom tab that shows the container named by its `section` route parameter. */
 export function createSectionedTab<Section extends keyof typeof common.sections>(
   containers: Record<Section, ComponentType<SectionProps>>,
+  guideTargetIds: Partial<Record<NoInfer<Section>, GuideTargetId>> = {},
 ) {
   const sections = Object.keys(containers) as Section[];
   return function SectionedTab({route, navigation}: Props<Section>) {
@@ -23,7 +25,11 @@ export function createSectionedTab<Section extends keyof typeof common.sections>
         sectionTabs={
           <SegmentedControl
             surface="header"
-            options={sections.map(section => ({value: section, label: labels[section]}))}
+            options={sections.map(section => ({
+              value: section,
+              label: labels[section],
+              guideTargetId: guideTargetIds[section],
+            }))}
             value={route.params.section}
             onChange={section => navigation.setParams({section})}
           />

@@ -10,6 +10,7 @@ import {capitalize} from '../../utils/capitalize';
 import {AppText} from '../common/AppText';
 import {TermText} from '../common/TermText';
 import {Notice} from '../feedback/Notice';
+import {GuideTarget} from '../guide/GuideTarget';
 import {CalculationSections} from './CalculationSections';
 import {useLabelText} from './useLabelText';
 
@@ -70,13 +71,15 @@ export function CalculationPage(props: Props) {
   const {t} = useTranslation();
   const subtitle = useSubtitle(props);
   const footnote = useFootnote(props);
-  const concernsExpenses =
-    calculation.label === 'expenses' || ESTIMATE_LABELS.includes(calculation.label);
+  const isEstimate = rules !== undefined && ESTIMATE_LABELS.includes(calculation.label);
+  const concernsExpenses = calculation.label === 'expenses' || isEstimate;
   return (
     <>
-      <TermText variant="caption" color="secondary" style={styles.subtitle}>
-        {subtitle}
-      </TermText>
+      <GuideTarget id={isEstimate && 'taxTerms'} style={styles.subtitle}>
+        <TermText variant="caption" color="secondary">
+          {subtitle}
+        </TermText>
+      </GuideTarget>
       {calculation.steps.length > 0 ? (
         <CalculationSections calculation={calculation} onOpenStep={onOpenStep} />
       ) : (

@@ -9,6 +9,7 @@ import {ListCard} from '../common/Card';
 import {ListRow} from '../common/ListRow';
 import {SectionHeader} from '../common/SectionHeader';
 import {Column} from '../common/Stack';
+import {GuideTarget} from '../guide/GuideTarget';
 import {DeadlineRow} from './DeadlineRow';
 import {EntryRefusals, isEntryWaiting, type DeadlineSync} from './EntryRefusals';
 
@@ -16,6 +17,8 @@ interface Props {
   group: EntryGroup;
   sync: DeadlineSync;
   action?: ButtonAction;
+  /** The entry that the guide points at. */
+  guideEntryId?: string;
   onOpenEntry: (entryId: string) => void;
   onAddDeadline: (date: IsoDate) => void;
 }
@@ -28,7 +31,14 @@ function useGroupTitle({kind, period}: EntryGroup): string {
     : t(`calendar.groups.${kind}`, {year: period});
 }
 
-export function EntryGroupCard({group, sync, action, onOpenEntry, onAddDeadline}: Props) {
+export function EntryGroupCard({
+  group,
+  sync,
+  action,
+  guideEntryId,
+  onOpenEntry,
+  onAddDeadline,
+}: Props) {
   const {t} = useTranslation();
   const {kind, period, entries} = group;
   return (
@@ -36,14 +46,14 @@ export function EntryGroupCard({group, sync, action, onOpenEntry, onAddDeadline}
       <SectionHeader title={useGroupTitle(group)} action={action} />
       <ListCard>
         {entries.map(entry => (
-          <Column key={entry.id}>
+          <GuideTarget key={entry.id} id={entry.id === guideEntryId && 'deadlineRow'}>
             <DeadlineRow
               entry={entry}
               isWaiting={isEntryWaiting(entry, sync)}
               onPress={() => onOpenEntry(entry.id)}
             />
             <EntryRefusals entry={entry} sync={sync} />
-          </Column>
+          </GuideTarget>
         ))}
         {entries.length === 0 && (
           <ListRow

@@ -11,6 +11,7 @@ import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {IconButton} from '../common/IconButton';
 import {Column, Row} from '../common/Stack';
+import {GuideTarget} from '../guide/GuideTarget';
 import {DayCell} from './DayCell';
 
 interface Props {
@@ -35,12 +36,14 @@ export function MonthCard({calendar, selection, onSelect, onShowList}: Props) {
             <AppText role="heading" aria-live="polite" variant="section">
               {capitalize(formatDate(month, 'monthYear'))}
             </AppText>
-            <IconButton
-              variant="accent"
-              icon="list"
-              label={t('calendar.showList')}
-              onPress={onShowList}
-            />
+            <GuideTarget id="deadlineListButton">
+              <IconButton
+                variant="accent"
+                icon="list"
+                label={t('calendar.showList')}
+                onPress={onShowList}
+              />
+            </GuideTarget>
           </Row>
           <IconButton
             icon="chevron-left"

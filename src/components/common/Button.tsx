@@ -10,6 +10,8 @@ import {Touchable, type TouchableProps} from './Touchable';
 const CONTENT_COLORS = {
   primary: 'onAction',
   secondary: 'onTint',
+  /** A smaller `secondary`. */
+  compact: 'onTint',
   destructive: 'onAction',
   link: 'accent',
   destructiveLink: 'error',
@@ -31,7 +33,7 @@ export function Button({label, variant = 'primary', icon, isLoading, disabled, .
   const styles = useStyles();
   const {colors} = useTheme();
   const color = CONTENT_COLORS[variant];
-  const isCompact = variant === 'link' || variant === 'destructiveLink' || variant === 'header';
+  const isCompact = variant !== 'primary' && variant !== 'secondary' && variant !== 'destructive';
   return (
     <Touchable
       {...props}
@@ -66,6 +68,12 @@ const useStyles = createThemedStyles(({colors}) => {
     },
     primary: {...filled, backgroundColor: colors.action},
     secondary: {...filled, backgroundColor: colors.tint},
+    compact: {
+      gap: 4,
+      paddingHorizontal: 12,
+      borderRadius: RADIUS.card,
+      backgroundColor: colors.tint,
+    },
     destructive: {...filled, backgroundColor: colors.destructive},
     link: {gap: 6},
     destructiveLink: {gap: 6},

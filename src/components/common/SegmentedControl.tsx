@@ -1,6 +1,8 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {NARROW_WIDTH, RADIUS, SIZE} from '../../styles/metrics';
+import type {Option} from '../form/Option';
+import {GuideTarget} from '../guide/GuideTarget';
 import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
@@ -10,7 +12,7 @@ const LABEL_COLORS = {
 } as const;
 
 interface Props<Value> {
-  options: readonly {value: Value; label: string}[];
+  options: readonly Pick<Option<Value>, 'value' | 'label' | 'guideTargetId'>[];
   value: Value;
   onChange: (value: Value) => void;
   surface?: keyof typeof LABEL_COLORS;
@@ -35,7 +37,9 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             style={[styles.segment, options.length === 2 && styles.half]}
             onPress={() => onChange(option.value)}>
-            <View style={[styles.thumb, isSelected && styles[`${surface}Thumb`]]}>
+            <GuideTarget
+              id={!isSelected && option.guideTargetId}
+              style={[styles.thumb, isSelected && styles[`${surface}Thumb`]]}>
               <AppText
                 variant={isNarrow ? 'captionStrong' : 'detailStrong'}
                 color={LABEL_COLORS[surface][isSelected ? 'selected' : 'unselected']}
@@ -43,7 +47,7 @@ export function SegmentedControl<Value extends string>({
                 adjustsFontSizeToFit>
                 {option.label}
               </AppText>
-            </View>
+            </GuideTarget>
           </Touchable>
         );
       })}

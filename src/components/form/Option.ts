@@ -1,3 +1,4 @@
+import type {GuideTargetId} from '../../../domain/guide/guideSteps';
 import type {TermId} from '../../i18n/glossary/terms';
 import type {Tone} from '../../styles/theme';
 import type {IconName} from '../common/Icon';
@@ -10,4 +11,6 @@ export interface Option<Value> {
   tone?: Tone;
   /** Adds a help icon that opens this term's gloss, in option cards. */
   termId?: TermId;
+  /** Marks the option for the guide, in option sheets and segmented controls. */
+  guideTargetId?: GuideTargetId | false;
 }

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {OptionSheet} from '../sheets/OptionSheet';
 
 const CHOICES = [
-  {value: 'income', icon: 'arrow-down-left', tone: 'success'},
+  {value: 'income', icon: 'arrow-down-left', tone: 'success', guideTargetId: 'incomeChoice'},
   {value: 'expense', icon: 'arrow-up-right', tone: 'pink'},
   {value: 'receipt', icon: 'camera', tone: 'accent'},
 ] as const;

@@ -5,6 +5,7 @@ import {FigureButton, type ShowBreakdown} from '../breakdown/FigureButton';
 import {AmountText} from '../common/AmountText';
 import {AppText} from '../common/AppText';
 import {Row} from '../common/Stack';
+import {GuideTarget} from '../guide/GuideTarget';
 import {HeaderPanel} from '../layout/HeaderPanel';
 import {LegendFigure} from './LegendFigure';
 import {YearSplitBar} from './YearSplitBar';
@@ -48,12 +49,14 @@ export function YearSummaryCard({summary, isCurrentYear, onShowBreakdown}: Props
       <Row gap={6} justify="space-between" wrap style={styles.legend}>
         <LegendFigure {...figureProps} label={t('home.summary.revenue')} calculation={revenue} />
         {taxAndInps && (
-          <LegendFigure
-            {...figureProps}
-            label={t('home.summary.taxAndInps')}
-            calculation={taxAndInps}
-            dotColor="tax"
-          />
+          <GuideTarget id="taxFigure">
+            <LegendFigure
+              {...figureProps}
+              label={t('home.summary.taxAndInps')}
+              calculation={taxAndInps}
+              dotColor="tax"
+            />
+          </GuideTarget>
         )}
         <LegendFigure
           {...figureProps}

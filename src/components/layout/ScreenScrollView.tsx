@@ -9,6 +9,7 @@ import {
   type HostInstance,
   type ScrollViewProps,
 } from 'react-native';
+import {ScrollViewContext} from '../../contexts/GuideContext';
 import {ErrorViewsContext} from './ErrorViewsContext';
 
 /** Leaves room for a field's label above it and its error below it. */
@@ -37,6 +38,7 @@ export function ScreenScrollView({
   const viewport = useRef<View>(null);
   const scrollView = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
+  const getScrollView = useCallback(() => scrollView.current, []);
 
   const scrollIntoView = useCallback(
     (target: Pick<HostInstance, 'measureInWindow'> | null, marginAbove = REVEAL_MARGIN) => {
@@ -76,15 +78,17 @@ export function ScreenScrollView({
   return (
     <View ref={viewport} collapsable={false} style={styles.viewport}>
       <ErrorViewsContext value={errorViews}>
-        <ScrollView
-          ref={scrollView}
-          keyboardShouldPersistTaps="handled"
-          scrollEventThrottle={16}
-          onScroll={({nativeEvent}) => {
-            scrollOffset.current = nativeEvent.contentOffset.y;
-          }}
-          {...props}
-        />
+        <ScrollViewContext value={getScrollView}>
+          <ScrollView
+            ref={scrollView}
+            keyboardShouldPersistTaps="handled"
+            scrollEventThrottle={16}
+            onScroll={({nativeEvent}) => {
+              scrollOffset.current = nativeEvent.contentOffset.y;
+            }}
+            {...props}
+          />
+        </ScrollViewContext>
       </ErrorViewsContext>
     </View>
   );

@@ -2,6 +2,7 @@ import {Icon} from '../common/Icon';
 import {ListRow} from '../common/ListRow';
 import {Column} from '../common/Stack';
 import type {Option} from '../form/Option';
+import {GuideTarget} from '../guide/GuideTarget';
 import {Sheet} from './Sheet';
 
 interface Props<Value> {
@@ -24,23 +25,24 @@ export function OptionSheet<Value>({
   return (
     <Sheet {...sheetProps}>
       <Column>
-        {options.map(({value, label, description, icon, tone}) => (
-          <ListRow
-            key={label}
-            {...(selectedValue !== undefined && {
-              role: 'radio',
-              'aria-checked': value === selectedValue,
-            })}
-            title={label}
-            subtitle={description}
-            icon={icon}
-            tone={tone}
-            trailing={value === selectedValue && <Icon name="check" color="accent" />}
-            onPress={() => {
-              sheetProps.onClose();
-              onSelect(value);
-            }}
-          />
+        {options.map(({value, label, description, icon, tone, guideTargetId}) => (
+          <GuideTarget key={label} id={guideTargetId}>
+            <ListRow
+              {...(selectedValue !== undefined && {
+                role: 'radio',
+                'aria-checked': value === selectedValue,
+              })}
+              title={label}
+              subtitle={description}
+              icon={icon}
+              tone={tone}
+              trailing={value === selectedValue && <Icon name="check" color="accent" />}
+              onPress={() => {
+                sheetProps.onClose();
+                onSelect(value);
+              }}
+            />
+          </GuideTarget>
         ))}
       </Column>
     </Sheet>

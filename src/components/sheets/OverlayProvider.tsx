@@ -1,5 +1,6 @@
-import {PortalProvider} from '@gorhom/portal';
+import {PortalHost, PortalProvider} from '@gorhom/portal';
 import {useMemo, useState, type PropsWithChildren} from 'react';
+import {GUIDE_PORTAL_HOST, useReportGuideAction} from '../../contexts/GuideContext';
 import {OverlayContext, type Confirmation, type Overlays} from '../../contexts/OverlayContext';
 import type {ErrorText} from '../../i18n/errors/ErrorTable';
 import type {TermId} from '../../i18n/glossary/terms';
@@ -12,20 +13,24 @@ interface PendingConfirmation extends Confirmation {
   resolve: (isConfirmed: boolean) => void;
 }
 
-/** Hosts every sheet and toast above `children`. Sheet content sees only the contexts above it. */
+/** Hosts sheets, the guide and toasts above `children`. They see only the contexts above it. */
 export function OverlayProvider({children}: PropsWithChildren) {
+  const reportGuideAction = useReportGuideAction();
   const [termId, setTermId] = useState<TermId | null>(null);
   const [errorText, setErrorText] = useState<ErrorText | null>(null);
   const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
 
   const overlays = useMemo<Overlays>(
     () => ({
-      showTerm: setTermId,
+      showTerm: id => {
+        setTermId(id);
+        reportGuideAction('openTerm');
+      },
       showErrorGloss: setErrorText,
       requestConfirmation: request =>
         new Promise(resolve => setConfirmation({...request, resolve})),
     }),
-    [],
+    [reportGuideAction],
   );
 
   function answerConfirmation(isConfirmed: boolean) {
@@ -35,11 +40,13 @@ export function OverlayProvider({children}: PropsWithChildren) {
 
   return (
     <OverlayContext value={overlays}>
-      <PortalProvider>
+      <PortalProvider shouldAddRootHost={false}>
         {children}
         <TermSheet termId={termId} onClose={() => setTermId(null)} />
         <ErrorGlossSheet errorText={errorText} onClose={() => setErrorText(null)} />
         <ConfirmationSheet confirmation={confirmation} onAnswer={answerConfirmation} />
+        <PortalHost name="root" />
+        <PortalHost name={GUIDE_PORTAL_HOST} />
       </PortalProvider>
       <ToastHost />
     </OverlayContext>

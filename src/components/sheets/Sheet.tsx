@@ -3,10 +3,25 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
-import {useEffect, useEffectEvent, useId, useRef, useState, type PropsWithChildren} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useRef,
+  useState,
+  type PropsWithChildren,
+} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  ScrollViewContext,
+  SheetIdContext,
+  useGuideRegistry,
+  useIsGuideOpen,
+} from '../../contexts/GuideContext';
+import {useBackPress} from '../../hooks/useBackPress';
 import {SIZE} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
 import {IconButton} from '../common/IconButton';
@@ -57,21 +72,34 @@ export function Sheet({isOpen, onClose, title, onBack, children}: Props) {
   );
 }
 
+/** Lists an open sheet for the guide, which ignores the controls behind it. Returns its id. */
+function useSheetRegistration(isOpen: boolean, onClose: () => void): string {
+  const sheetId = useId();
+  const {openSheets} = useGuideRegistry();
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isOpen) {
+      openSheets.set(sheetId, () => closeSheet());
+      return () => {
+        openSheets.delete(sheetId);
+      };
+    }
+  }, [isOpen, openSheets, sheetId]);
+  return sheetId;
+}
+
 function SheetPanel({isOpen, onClose, title, onBack, children}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
-  const handleBackPress = useEffectEvent(() => {
-    (onBack ?? onClose)();
-    return true;
-  });
+  const scrollView = useRef<BottomSheetScrollViewMethods & ScrollView>(null);
+  const getScrollView = useCallback(() => scrollView.current, []);
+  const sheetId = useSheetRegistration(isOpen, onClose);
+  // VoiceOver cannot leave a modal view, and must be able to reach the guide's Exit button.
+  const isModal = !useIsGuideOpen();
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackPress(onBack ?? onClose, isOpen);
+  useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
     if (isOpen) {
@@ -88,7 +116,8 @@ function SheetPanel({isOpen, onClose, title, onBack, children}: Props) {
   return (
     <View
       role="dialog"
-      aria-modal
+      aria-modal={isModal}
+      accessibilityViewIsModal={isModal}
       aria-label={title}
       aria-hidden={!isOpen}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
@@ -121,7 +150,9 @@ function SheetPanel({isOpen, onClose, title, onBack, children}: Props) {
               </AppText>
               <IconButton variant="accent" icon="x" label={t('common.close')} onPress={onClose} />
             </Row>
-            {children}
+            <SheetIdContext value={sheetId}>
+              <ScrollViewContext value={getScrollView}>{children}</ScrollViewContext>
+            </SheetIdContext>
           </Column>
         </BottomSheetScrollView>
       </BottomSheet>

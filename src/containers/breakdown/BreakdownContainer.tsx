@@ -4,6 +4,7 @@ import {useEffect, useEffectEvent} from 'react';
 import type {Calculation, Step} from '../../../domain/tax/calculation/calculation';
 import type {YearRules} from '../../../domain/tax/estimate/yearRules';
 import {BreakdownSheet} from '../../components/breakdown/BreakdownSheet';
+import {useReportGuideAction} from '../../contexts/GuideContext';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
 import type {RootParams} from '../../navigation/types';
 
@@ -21,6 +22,13 @@ export function BreakdownContainer({calculation, simulatedRules, onClose}: Props
   const isFocused = useIsFocused();
   const position = useTaxPosition();
   const {estimates} = position.schedule;
+
+  const reportGuideAction = useReportGuideAction();
+  useEffect(() => {
+    if (calculation?.label === 'taxAndInps' || calculation?.label === 'accruedTaxAndInps') {
+      reportGuideAction('openBreakdown');
+    }
+  }, [calculation, reportGuideAction]);
 
   // An edit on the screen above makes `calculation` stale.
   const closeIfHidden = useEffectEvent(() => {

@@ -1,10 +1,11 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {findEntry} from '../../../domain/calendar/calendarEntry';
 import {getDeadlineDetails} from '../../../domain/calendar/deadlineDetails';
 import type {Calculation} from '../../../domain/tax/calculation/calculation';
 import {showErrorToast} from '../../components/feedback/toasts';
+import {useReportGuideAction} from '../../contexts/GuideContext';
 import {useServices} from '../../contexts/ServicesContext';
 import {useReminderPermission} from '../../hooks/useDeadlineReminders';
 import {useSingleton} from '../../hooks/useRecords';
@@ -31,6 +32,9 @@ export function DeadlineContainer({navigation, route}: RootScreenProps<'Deadline
   const [calculation, setCalculation] = useState<Calculation | null>(null);
   const entry = findEntry(position.calendar, entryId);
   const details = useMemo(() => entry && getDeadlineDetails(position, entry), [position, entry]);
+
+  const reportGuideAction = useReportGuideAction();
+  useEffect(() => reportGuideAction('openDeadline'), [reportGuideAction]);
 
   if (!details) {
     // A screen without focus is sliding out after the user deleted its deadline.

@@ -9,6 +9,7 @@ import {useTaxInput, useTaxPosition} from '../../hooks/useTaxPosition';
 import type {TabScreenProps} from '../../navigation/types';
 import {HomeScreen} from '../../screens/home/HomeScreen';
 import {BreakdownContainer} from '../breakdown/BreakdownContainer';
+import {useGuideEntry} from '../guide/useGuideProgress';
 import {useUndoableSave} from '../setAside/useUndoableSave';
 
 export function HomeContainer({navigation}: TabScreenProps<'Home'>) {
@@ -16,6 +17,7 @@ export function HomeContainer({navigation}: TabScreenProps<'Home'>) {
   const position = useTaxPosition();
   const {profile, transactions, invoices} = useTaxInput();
   const refresh = usePullToRefresh();
+  const guide = useGuideEntry();
   const saveProfile = useUndoableSave('taxProfile');
   const [breakdown, setBreakdown] = useState<Calculation | null>(null);
 
@@ -40,6 +42,7 @@ export function HomeContainer({navigation}: TabScreenProps<'Home'>) {
         position={position}
         hasRecords={transactions.length > 0 || invoices.length > 0}
         refresh={refresh}
+        guide={guide}
         onShowBreakdown={setBreakdown}
         onAdd={openNewRecord}
         onImport={() => navigation.navigate('Import')}

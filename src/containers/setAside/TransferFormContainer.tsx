@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {SetAside} from '../../../domain/setAside/setAside';
 import {isEditableSetAside, type TransferFields} from '../../../domain/setAside/transferForm';
+import {useReportGuideAction} from '../../contexts/GuideContext';
 import {useRecord} from '../../hooks/useRecords';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
 import {useUndoableDelete} from '../../hooks/useUndoableDelete';
@@ -18,6 +19,7 @@ export function TransferFormContainer({navigation, route}: RootScreenProps<'Tran
   const [record] = useState(storedRecord && isEditableSetAside(storedRecord) ? storedRecord : null);
   const saveRecord = useUndoableSave('setAsides');
   const deleteRecord = useUndoableDelete('setAsides', t('setAside.form.deleted'));
+  const reportGuideAction = useReportGuideAction();
 
   async function saveTransfer(fields: TransferFields) {
     await saveRecord(
@@ -26,6 +28,9 @@ export function TransferFormContainer({navigation, route}: RootScreenProps<'Tran
       t(`setAside.form.saved.${fields.kind}`),
     );
     navigation.goBack();
+    if (fields.kind === 'transfer') {
+      reportGuideAction('saveTransfer');
+    }
   }
 
   function deleteTransfer(transfer: SetAside) {

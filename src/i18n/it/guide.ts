@@ -1,3 +1,46 @@
 import type {guide as english} from '../en/guide';
 
-export const guide: typeof english = {};
+export const guide: typeof english = {
+  title: 'Guida',
+  resume: 'Guida {{stepNumber}}/{{stepCount}}',
+  resumeLabel: 'Guida, riprendi dal passo {{stepNumber}} di {{stepCount}}',
+  position: 'Passo {{stepNumber}} di {{stepCount}}',
+  skipLabel: 'Salta questo passo',
+  exit: 'Esci',
+  exitLabel: 'Esci dalla guida',
+  returnToStep: 'Continua',
+  returnToStepLabel: 'Continua la guida',
+  awayHint: 'Quando vuoi, tocca Continua in cima allo schermo.',
+  steps: {
+    openForm: 'Parti da un incasso',
+    saveIncome: 'Salva il tuo incasso',
+    openBreakdown: 'Guarda il calcolo delle imposte',
+    openTerm: 'Scopri un termine fiscale',
+    saveTransfer: 'Metti qualcosa da parte',
+    openDeadline: 'Controlla le scadenze',
+  },
+  instructions: {
+    addButton: 'Tocca + per registrare un pagamento ricevuto. Non ne hai? Salta il passo.',
+    incomeChoice: 'Scegli Incasso. Finirà nei tuoi conti, quindi usa un pagamento vero.',
+    incomeType: 'Per questo passo scegli Entrata.',
+    incomeAmount: 'Scrivi un importo che hai incassato davvero.',
+    incomeSaveButton: 'Controlla i dati, poi tocca Salva.',
+    yearButton: 'Per questo anno non c’è una stima. Toccalo e scegli quello in corso.',
+    taxFigure: 'Tocca Imposte e INPS per vedere da dove viene la cifra.',
+    taxTerms: 'Tocca uno dei termini sottolineati.',
+    taxesTab: 'Apri Tasse: lì trovi i soldi da parte e le scadenze.',
+    setAsideSection: 'Tocca Da parte per vedere quanto accantonare.',
+    logTransferButton: 'Tocca Registra e scrivi quanto hai spostato sul conto per le tasse.',
+    transferType: 'Scegli Metti da parte.',
+    transferAmount: 'Scrivi quanto hai messo da parte.',
+    transferSaveButton: 'Controlla l’importo, poi tocca Salva.',
+    calendarSection: 'Tocca Calendario per vedere cosa pagare, e quando.',
+    deadlineListButton: 'Qui non scade nulla. Apri l’elenco di tutte le scadenze.',
+    deadlineRow: 'Tocca questa scadenza per vedere a cosa serve e cosa fare.',
+  },
+  completion: {
+    title: 'Tutto pronto',
+    message: 'Registra ogni incasso e Daparte ti dice quanto mettere da parte.',
+    restart: 'Ricomincia',
+  },
+};

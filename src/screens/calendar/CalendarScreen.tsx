@@ -1,10 +1,12 @@
-import {useState, type ReactNode} from 'react';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
   getInitialMonth,
   groupAllEntries,
   groupSelectedEntries,
+  type EntryGroup,
   type MonthSelection,
 } from '../../../domain/calendar/entryGroups';
 import {getIsoMonth, type IsoDate} from '../../../domain/dates/isoDate';
@@ -20,6 +22,7 @@ import {ListRow} from '../../components/common/ListRow';
 import {Column} from '../../components/common/Stack';
 import {RecordList} from '../../components/layout/RecordList';
 import {ListTabScreen} from '../../components/layout/TabScreen';
+import {ScrollViewContext} from '../../contexts/GuideContext';
 import {useToday} from '../../contexts/TodayContext';
 import type {ReminderPermission} from '../../hooks/useDeadlineReminders';
 import type {PullToRefresh} from '../../hooks/usePullToRefresh';
@@ -54,6 +57,12 @@ export function CalendarScreen({
     month: getInitialMonth(calendar, today),
     date: null,
   }));
+  const list = useRef<FlashListRef<EntryGroup>>(null);
+  const getScrollView = useCallback(() => list.current?.getNativeScrollRef() ?? null, []);
+  const groups = isList
+    ? groupAllEntries(calendar, today)
+    : groupSelectedEntries(calendar, today, selection);
+  const [firstEntry] = groups.flatMap(group => group.entries);
 
   function getFirstGroupAction(): ButtonAction | undefined {
     if (isList) {
@@ -95,26 +104,26 @@ export function CalendarScreen({
 
   return (
     <ListTabScreen header={sectionTabs}>
-      <RecordList
-        {...refresh}
-        data={
-          isList
-            ? groupAllEntries(calendar, today)
-            : groupSelectedEntries(calendar, today, selection)
-        }
-        keyExtractor={({kind, period}) => `${kind}-${period}`}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-        renderItem={({item, index}) => (
-          <EntryGroupCard
-            group={item}
-            sync={sync}
-            action={index === 0 ? getFirstGroupAction() : undefined}
-            onOpenEntry={onOpenEntry}
-            onAddDeadline={onAddDeadline}
-          />
-        )}
-      />
+      <ScrollViewContext value={getScrollView}>
+        <RecordList
+          {...refresh}
+          ref={list}
+          data={groups}
+          keyExtractor={({kind, period}) => `${kind}-${period}`}
+          ListHeaderComponent={header}
+          ListFooterComponent={footer}
+          renderItem={({item, index}) => (
+            <EntryGroupCard
+              group={item}
+              sync={sync}
+              guideEntryId={firstEntry?.id}
+              action={index === 0 ? getFirstGroupAction() : undefined}
+              onOpenEntry={onOpenEntry}
+              onAddDeadline={onAddDeadline}
+            />
+          )}
+        />
+      </ScrollViewContext>
     </ListTabScreen>
   );
 }

@@ -5,6 +5,8 @@ import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
 import type {ShowBreakdown} from '../../components/breakdown/FigureButton';
 import {IconButton} from '../../components/common/IconButton';
 import {Row} from '../../components/common/Stack';
+import {GuideButton, type GuideEntry} from '../../components/guide/GuideButton';
+import {GuideTarget} from '../../components/guide/GuideTarget';
 import {AddRecordSheet, type AddChoice} from '../../components/home/AddRecordSheet';
 import {EstimateNotices} from '../../components/home/EstimateNotices';
 import {NextDeadlines} from '../../components/home/NextDeadlines';
@@ -22,6 +24,7 @@ interface Props {
   position: TaxPosition;
   hasRecords: boolean;
   refresh: PullToRefresh;
+  guide: GuideEntry;
   onShowBreakdown: ShowBreakdown;
   onAdd: (choice: AddChoice) => void;
   onImport: () => void;
@@ -33,7 +36,14 @@ interface Props {
   onConfirmAssumptions: () => void;
 }
 
-export function HomeScreen({position, hasRecords, refresh, onShowBreakdown, ...actions}: Props) {
+export function HomeScreen({
+  position,
+  hasRecords,
+  refresh,
+  guide,
+  onShowBreakdown,
+  ...actions
+}: Props) {
   const {t} = useTranslation();
   const [chosenYear, setChosenYear] = useState<number | null>(null);
   const [openSheet, setOpenSheet] = useState<'year' | 'add' | null>(null);
@@ -46,17 +56,24 @@ export function HomeScreen({position, hasRecords, refresh, onShowBreakdown, ...a
   const header = (
     <>
       <Row>
-        <HeaderTitleButton
-          title={String(summary.year)}
-          label={t('home.chooseYear')}
-          onPress={() => setOpenSheet('year')}
-        />
-        <IconButton
-          variant="headerPrimary"
-          icon="plus"
-          label={t('home.add.action')}
-          onPress={() => setOpenSheet('add')}
-        />
+        <Row flex={1}>
+          <GuideTarget id="yearButton">
+            <HeaderTitleButton
+              title={String(summary.year)}
+              label={t('home.chooseYear')}
+              onPress={() => setOpenSheet('year')}
+            />
+          </GuideTarget>
+        </Row>
+        <GuideButton {...guide} />
+        <GuideTarget id="addButton">
+          <IconButton
+            variant="headerPrimary"
+            icon="plus"
+            label={t('home.add.action')}
+            onPress={() => setOpenSheet('add')}
+          />
+        </GuideTarget>
       </Row>
       <YearSummaryCard
         summary={summary}

@@ -10,6 +10,7 @@ import {ButtonRow} from '../../components/common/ButtonRow';
 import {ListCard} from '../../components/common/Card';
 import {ListRow} from '../../components/common/ListRow';
 import {EmptyState} from '../../components/feedback/EmptyState';
+import {GuideTarget} from '../../components/guide/GuideTarget';
 import {ProvisionalRatesNote} from '../../components/home/ProvisionalRatesNote';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {CreditsCard} from '../../components/setAside/CreditsCard';
@@ -60,11 +61,13 @@ export function SetAsideScreen({
         </>
       }>
       <ButtonRow>
-        <Button
-          icon="plus"
-          label={t('setAside.logTransfer')}
-          onPress={() => onOpen('TransferForm')}
-        />
+        <GuideTarget id="logTransferButton">
+          <Button
+            icon="plus"
+            label={t('setAside.logTransfer')}
+            onPress={() => onOpen('TransferForm')}
+          />
+        </GuideTarget>
         <Button
           variant="secondary"
           icon="repeat"

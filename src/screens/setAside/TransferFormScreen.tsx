@@ -9,12 +9,14 @@ import {
 } from '../../../domain/setAside/transferForm';
 import {IconButton} from '../../components/common/IconButton';
 import {SegmentedControl} from '../../components/common/SegmentedControl';
+import {Column} from '../../components/common/Stack';
 import {Notice} from '../../components/feedback/Notice';
 import {ChoiceChips} from '../../components/form/ChoiceChips';
 import {DateField} from '../../components/form/DateField';
 import {HeroAmountField} from '../../components/form/HeroAmountField';
 import {SubmitButton} from '../../components/form/SubmitButton';
 import {TextField} from '../../components/form/TextField';
+import {GuideTarget} from '../../components/guide/GuideTarget';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {useToday} from '../../contexts/TodayContext';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -67,6 +69,7 @@ export function TransferFormScreen({record, plan, onSave, onDelete, onClose}: Pr
   });
   const {control} = form;
   const [kind, amountText] = useWatch({control, name: ['kind', 'amountCents']});
+  const isNewTransfer = !record && kind === 'transfer';
   const editOptions = {shouldDirty: true, shouldValidate: form.formState.isSubmitted};
 
   function changeDirection(direction: (typeof DIRECTIONS)[number]) {
@@ -89,22 +92,34 @@ export function TransferFormScreen({record, plan, onSave, onDelete, onClose}: Pr
           />
         )
       }
-      footer={<SubmitButton form={form} label={t('common.save')} />}>
+      footer={
+        <GuideTarget id={isNewTransfer && amountText !== '' && 'transferSaveButton'}>
+          <Column gap={8}>
+            <SubmitButton form={form} label={t('common.save')} />
+          </Column>
+        </GuideTarget>
+      }>
       {kind !== 'opening' && (
         <SegmentedControl
-          options={DIRECTIONS.map(value => ({value, label: t(`setAside.form.kinds.${value}`)}))}
+          options={DIRECTIONS.map(value => ({
+            value,
+            label: t(`setAside.form.kinds.${value}`),
+            guideTargetId: !record && value === 'transfer' && 'transferType',
+          }))}
           value={kind}
           onChange={changeDirection}
         />
       )}
-      <HeroAmountField
-        control={control}
-        name="amountCents"
-        label={t('setAside.form.amount')}
-        hint={t('setAside.form.balance', {amount: formatAmount(plan.balance.amountCents)})}
-        autoFocus={!record}
-      />
-      {!record && kind === 'transfer' && suggestedAmounts.length > 0 && (
+      <GuideTarget id={isNewTransfer && 'transferAmount'}>
+        <HeroAmountField
+          control={control}
+          name="amountCents"
+          label={t('setAside.form.amount')}
+          hint={t('setAside.form.balance', {amount: formatAmount(plan.balance.amountCents)})}
+          autoFocus={!record}
+        />
+      </GuideTarget>
+      {isNewTransfer && suggestedAmounts.length > 0 && (
         <ChoiceChips
           label={t('setAside.form.suggestions')}
           options={suggestedAmounts}
