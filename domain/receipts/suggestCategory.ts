@@ -7,8 +7,11 @@ type CategorizedTransaction = Pick<Transaction, 'date' | 'category' | 'counterpa
 
 function indexLatestCategories(transactions: readonly CategorizedTransaction[]) {
   const latestByNameKey = new Map<string, {date: string; category: ExpenseCategory}>();
+  // Counterparties repeat, and normalizing a name is the slow step.
+  const nameKeys = new Map<string, string>();
   for (const transaction of transactions) {
-    const nameKey = getNameKey(transaction.counterparty);
+    const nameKey = nameKeys.get(transaction.counterparty) ?? getNameKey(transaction.counterparty);
+    nameKeys.set(transaction.counterparty, nameKey);
     const category = EXPENSE_CATEGORIES.find(candidate => candidate === transaction.category);
     const latestDate = latestByNameKey.get(nameKey)?.date ?? '';
     if (category && nameKey !== '' && transaction.date >= latestDate) {

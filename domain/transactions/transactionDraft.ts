@@ -7,7 +7,7 @@ import {getExpenseTreatment} from '../tax/expenseRules';
 import type {Regime} from '../taxProfile/taxProfile';
 import type {Transaction} from './transaction';
 import {computeStandardWithholding, extractVat} from './transactionAmounts';
-import type {TransactionFormValues} from './transactionFormValues';
+import {getVatRate, type TransactionFormValues} from './transactionFormValues';
 
 export interface TransactionFormContext {
   position: TaxPosition;
@@ -33,8 +33,9 @@ function readCents(text: string): number {
   return parsed.isValid ? parsed.amountCents : 0;
 }
 
-function readVat({vatRate, customVat}: TransactionFormValues, amountCents: number): number {
-  return vatRate === 'custom' ? readCents(customVat) : extractVat(amountCents, vatRate);
+function readVat(values: TransactionFormValues, amountCents: number): number {
+  const vatRate = getVatRate(values);
+  return vatRate === 'custom' ? readCents(values.customVat) : extractVat(amountCents, vatRate);
 }
 
 function readWithholding(values: TransactionFormValues, amountCents: number, vatCents: number) {

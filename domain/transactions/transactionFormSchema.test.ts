@@ -44,6 +44,11 @@ describe('a new transaction', () => {
     expect(submitForm('ordinario', {}).draft?.vatCents).toBe(220_00);
   });
 
+  test('includes no VAT by default in an exempt category', () => {
+    const {draft} = submitForm('ordinario', {type: 'expense', expenseCategory: 'insurance'});
+    expect(draft?.vatCents).toBe(0);
+  });
+
   test('takes the standard ritenuta on the amount without VAT', () => {
     expect(submitForm('ordinario', {withholding: 'standard'}).draft?.withholdingCents).toBe(200_00);
   });

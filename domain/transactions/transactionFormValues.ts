@@ -1,11 +1,24 @@
 import * as z from 'zod';
 import {createTextSchema, dateSchema} from '../records/fieldSchemas';
-import {DEFAULT_CATEGORIES, EXPENSE_CATEGORIES, INCOME_CATEGORIES} from './categories';
+import {
+  DEFAULT_CATEGORIES,
+  EXPENSE_CATEGORIES,
+  INCOME_CATEGORIES,
+  type ExpenseCategory,
+} from './categories';
 import {MAX_COUNTERPARTY_LENGTH, MAX_NOTE_LENGTH, type Transaction} from './transaction';
 import {computeStandardWithholding, extractVat} from './transactionAmounts';
 
-/** The rates that the form offers. The first is its default. */
+/** The rates that the form offers, with the standard one first. */
 export const COMMON_VAT_RATES = [0.22, 0.1, 0.04, 0] as const;
+
+/** Expenses that are usually reduced or exempt: D.P.R. 633/1972, art. 10 and tabella A. */
+const USUAL_VAT_RATES: Partial<Record<ExpenseCategory, number>> = {
+  meals: 0.1,
+  travel: 0.1,
+  insurance: 0,
+  bankFees: 0,
+};
 
 export const transactionFormValuesSchema = z.object({
   type: z.enum(['income', 'expense']),
@@ -15,7 +28,8 @@ export const transactionFormValuesSchema = z.object({
   // Each type has its own category, so that switching the type back and forth loses nothing.
   incomeCategory: z.enum(INCOME_CATEGORIES),
   expenseCategory: z.enum(EXPENSE_CATEGORIES),
-  vatRate: z.union([z.number(), z.literal('custom')]),
+  /** Null until the user chooses one. */
+  vatRate: z.union([z.number(), z.literal('custom')]).nullable(),
   customVat: z.string(),
   withholding: z.enum(['none', 'standard', 'custom']),
   customWithholding: z.string(),
@@ -32,6 +46,12 @@ export const transactionFormValuesSchema = z.object({
 
 export type TransactionFormValues = z.input<typeof transactionFormValuesSchema>;
 
+/** Returns the user's choice, or else the usual rate of the category. */
+export function getVatRate({vatRate, type, expenseCategory}: TransactionFormValues) {
+  const usualRate = type === 'expense' ? USUAL_VAT_RATES[expenseCategory] : undefined;
+  return vatRate ?? usualRate ?? COMMON_VAT_RATES[0];
+}
+
 export function buildBlankValues({
   type,
   date,
@@ -43,7 +63,7 @@ export function buildBlankValues({
     counterparty: '',
     incomeCategory: DEFAULT_CATEGORIES.income,
     expenseCategory: DEFAULT_CATEGORIES.expense,
-    vatRate: COMMON_VAT_RATES[0],
+    vatRate: null,
     customVat: '',
     withholding: 'none',
     customWithholding: '',

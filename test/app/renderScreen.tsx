@@ -8,7 +8,7 @@ import type {Services} from '../../src/services/Services';
 import {createSessionStore} from '../../src/stores/sessionStore';
 import {createFakeServices} from '../fakes/services';
 
-// A stack navigator updates its state on timers, outside `act`.
+// A stack navigator would start its opening animation outside `act`.
 const Tabs = createBottomTabNavigator();
 const renderNoTabBar = () => null;
 

@@ -1,10 +1,10 @@
-import {STORAGE_KEYS} from '../../dev/preview/device/storageKeys';
 import {expect, test} from './support/fixtures';
 import {
   chooseFile,
   createReceiptFile,
   getRow,
   RECOGNITION_TIMEOUT,
+  setCameraPermission,
 } from './support/transactionSteps';
 
 test('a receipt captured offline survives a restart and is then recognized', async ({
@@ -37,15 +37,13 @@ test('the camera opens when the user returns from granting access in the setting
   seedAccount,
 }) => {
   await app.signIn(await seedAccount('empty'));
-  await page.evaluate(key => localStorage.setItem(key, 'denied'), STORAGE_KEYS.cameraPermission);
+  await setCameraPermission(app, 'denied');
   await app.openTab('Transactions');
   await app.pressButton('Capture receipt');
   await app.pressButton('Open settings');
 
-  await page.evaluate(key => {
-    localStorage.setItem(key, 'granted');
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, STORAGE_KEYS.cameraPermission);
+  await setCameraPermission(app, 'granted');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
   await expect(app.getButton('Take photo')).toBeVisible();
 });

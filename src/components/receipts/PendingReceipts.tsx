@@ -5,10 +5,10 @@ import {getReceiptProgress} from '../../../domain/receipts/receiptProgress';
 import type {RecordSyncState} from '../../../domain/records/RecordSyncState';
 import {useFormatters} from '../../hooks/useFormatters';
 import {AppText} from '../common/AppText';
-import {ListRow} from '../common/ListRow';
 import {Column} from '../common/Stack';
 import {GroupHeading} from '../transactions/GroupHeading';
 import {SwipeableCard} from '../transactions/SwipeableCard';
+import {ValueRow} from '../transactions/ValueRow';
 import {ReceiptProgressLabel} from './ReceiptProgressLabel';
 
 export interface PendingReceiptsProps {
@@ -36,13 +36,13 @@ function ReceiptRow({receipt, syncStates, onOpen, onRetry, onDiscard}: RowProps)
       onPress={() => onOpen(receipt)}
       onDelete={actions.onDiscard}>
       {rowProps => (
-        <ListRow
+        <ValueRow
           {...rowProps}
           icon={progress === 'failed' ? 'edit-3' : 'camera'}
           tone={progress === 'failed' ? 'warning' : 'accent'}
           title={parsedSupplier ?? t('receipts.title')}
           subtitle={<ReceiptProgressLabel progress={progress} />}
-          trailing={
+          value={
             parsedTotalCents === null ? (
               <AppText variant="caption" color="secondary">
                 {formatTimestamp(capturedAt)}

@@ -18,6 +18,9 @@ export function CategoryField({form: {control, draft, regime}}: {form: Transacti
 
   function describeShares(category: ExpenseCategory) {
     const {deductibleShare, vatRecoverableShare} = getExpenseRule(category);
+    if (deductibleShare === 1 && vatRecoverableShare === 1) {
+      return t('transactions.form.fullyDeductible');
+    }
     return t('transactions.form.categoryShares', {
       deductible: formatPercent(deductibleShare),
       vat: formatPercent(vatRecoverableShare),

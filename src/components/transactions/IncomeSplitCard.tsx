@@ -1,9 +1,11 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {getYear} from '../../../domain/dates/isoDate';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
-import {splitIncome, type Income} from '../../../domain/tax/splitIncome';
+import {splitIncome, type Income, type IncomeSplit} from '../../../domain/tax/splitIncome';
 import {findAmountsError, getCashFlowCents} from '../../../domain/transactions/transactionAmounts';
 import {useFormatters} from '../../hooks/useFormatters';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {LegendDot, SplitBar} from '../charts/SplitBar';
 import {AmountRow} from '../common/AmountRow';
 import {AppText} from '../common/AppText';
@@ -12,21 +14,36 @@ import {Column, Row} from '../common/Stack';
 import {TermText} from '../common/TermText';
 import {Notice} from '../feedback/Notice';
 
+const PARTS = ['yours', 'tax', 'vat'] as const;
 const ZERO_AMOUNTS = {amountCents: 0, vatCents: 0, withholdingCents: 0};
 
-function SplitFigure({part, amountCents}: {part: 'yours' | 'tax' | 'vat'; amountCents: number}) {
+function SplitFigures({split}: {split: IncomeSplit}) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatters();
+  const hasVat = split.vatCents !== 0;
+  const isStacked = useIsNarrow() && hasVat;
+  const centsByPart = {
+    yours: split.netIncomeCents,
+    tax: split.taxAndInpsCents,
+    vat: split.vatCents,
+  };
   return (
-    <Column align={part === 'yours' ? 'flex-start' : 'flex-end'}>
-      <Row gap={6}>
-        <LegendDot color={part} />
-        <TermText variant="caption" color="secondary">
-          {t(`transactions.split.${part}`)}
-        </TermText>
-      </Row>
-      <AppText variant="bodyStrong">{formatAmount(amountCents)}</AppText>
-    </Column>
+    <>
+      <SplitBar centsByPart={centsByPart} />
+      <View style={isStacked ? styles.stack : styles.line}>
+        {PARTS.filter(part => part !== 'vat' || hasVat).map(part => (
+          <View key={part} style={isStacked ? styles.line : part !== 'yours' && styles.alignEnd}>
+            <Row gap={6}>
+              <LegendDot color={part} />
+              <TermText variant="caption" color="secondary">
+                {t(`transactions.split.${part}`)}
+              </TermText>
+            </Row>
+            <AppText variant="bodyStrong">{formatAmount(centsByPart[part])}</AppText>
+          </View>
+        ))}
+      </View>
+    </>
   );
 }
 
@@ -68,15 +85,9 @@ export function IncomeSplitCard({position, income, savedIncome}: Props) {
   }
   const validIncome = findAmountsError(income) ? {...income, ...ZERO_AMOUNTS} : income;
   const split = splitIncome(position, validIncome, savedIncome);
-  const {netIncomeCents, taxAndInpsCents, vatCents} = split;
   return (
     <Card gap={10}>
-      <SplitBar centsByPart={{yours: netIncomeCents, tax: taxAndInpsCents, vat: vatCents}} />
-      <Row justify="space-between" wrap>
-        <SplitFigure part="yours" amountCents={netIncomeCents} />
-        <SplitFigure part="tax" amountCents={taxAndInpsCents} />
-        {vatCents !== 0 && <SplitFigure part="vat" amountCents={vatCents} />}
-      </Row>
+      <SplitFigures split={split} />
       {split.withholdingCents !== 0 && <WithholdingRows income={income} />}
       {split.crossesExitLimit && (
         <Notice tone="warning" message={t('transactions.split.exitLimit')} />
@@ -84,3 +95,9 @@ export function IncomeSplitCard({position, income, savedIncome}: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 8},
+  stack: {gap: 6},
+  alignEnd: {alignItems: 'flex-end'},
+});

@@ -1,9 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import type {IsoMonth} from '../../../domain/dates/isoDate';
 import {useFormatters} from '../../hooks/useFormatters';
-import {NARROW_WIDTH} from '../../styles/metrics';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {capitalize} from '../../utils/capitalize';
 import {HeaderTitleButton} from '../layout/HeaderTitleButton';
 import {Sheet} from '../sheets/Sheet';
@@ -13,7 +12,7 @@ import {MonthGrid, type MonthGridProps} from './MonthGrid';
 export function MonthButton({onSelect, ...gridProps}: MonthGridProps) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('transactions.list.chooseMonth');
 

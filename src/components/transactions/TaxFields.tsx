@@ -2,9 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {getYear} from '../../../domain/dates/isoDate';
 import {getExpenseRule} from '../../../domain/tax/expenseRules';
 import {getTaxParameters} from '../../../domain/tax/parameters';
-import {COMMON_VAT_RATES} from '../../../domain/transactions/transactionFormValues';
+import {COMMON_VAT_RATES, getVatRate} from '../../../domain/transactions/transactionFormValues';
 import {useFormatters} from '../../hooks/useFormatters';
+import {ChoiceChips} from '../form/ChoiceChips';
 import {ChoiceField} from '../form/ChoiceField';
+import {FieldFrame} from '../form/FieldFrame';
 import {TextField} from '../form/TextField';
 import type {TransactionForm} from './useTransactionForm';
 
@@ -27,20 +29,23 @@ function DocumentField({form: {control}}: Props) {
   );
 }
 
-function VatFields({form: {control, values}}: Props) {
+function VatFields({form: {control, values, setValue}}: Props) {
   const {t} = useTranslation();
   const {formatPercent} = useFormatters();
+  const label = t('transactions.form.vat');
   return (
     <>
-      <ChoiceField
-        control={control}
-        name="vatRate"
-        label={t('transactions.form.vat')}
-        options={[
-          ...COMMON_VAT_RATES.map(rate => ({value: rate, label: formatPercent(rate)})),
-          {value: 'custom', label: t('transactions.form.custom')},
-        ]}
-      />
+      <FieldFrame label={label}>
+        <ChoiceChips<number | 'custom'>
+          label={label}
+          options={[
+            ...COMMON_VAT_RATES.map(rate => ({value: rate, label: formatPercent(rate)})),
+            {value: 'custom', label: t('transactions.form.custom')},
+          ]}
+          value={getVatRate(values)}
+          onChange={vatRate => setValue('vatRate', vatRate, {shouldDirty: true})}
+        />
+      </FieldFrame>
       {values.vatRate === 'custom' && (
         <TextField
           control={control}

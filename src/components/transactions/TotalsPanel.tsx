@@ -1,32 +1,42 @@
 import {useTranslation} from 'react-i18next';
+import {useFormatters} from '../../hooks/useFormatters';
 import {AmountText} from '../common/AmountText';
 import {AppText} from '../common/AppText';
 import {Column, Row} from '../common/Stack';
 import {HeaderPanel} from '../layout/HeaderPanel';
+
+const COMBINED_WIDTH_SHARE = 0.78;
 
 export interface Totals {
   incomeCents: number;
   expenseCents: number;
 }
 
-function Total({type, amountCents}: {type: 'income' | 'expense'; amountCents: number}) {
+export function TotalsPanel({incomeCents, expenseCents}: Totals) {
   const {t} = useTranslation();
-  return (
+  const {formatAmount} = useFormatters();
+  // Dividing the width by character count gives both amounts the same font size.
+  const characterCount = formatAmount(incomeCents).length + formatAmount(expenseCents).length;
+
+  const renderTotal = (type: 'income' | 'expense', amountCents: number) => (
     <Column accessible align={type === 'income' ? 'flex-start' : 'flex-end'}>
       <AppText variant="label" color="onHeaderSecondary">
         {t(`transactions.list.filters.${type}`)}
       </AppText>
-      <AmountText variant="amount" color="onHeader" widthShare={0.4} amountCents={amountCents} />
+      <AmountText
+        variant="amount"
+        color="onHeader"
+        amountCents={amountCents}
+        widthShare={(COMBINED_WIDTH_SHARE * formatAmount(amountCents).length) / characterCount}
+      />
     </Column>
   );
-}
 
-export function TotalsPanel({incomeCents, expenseCents}: Totals) {
   return (
     <HeaderPanel>
-      <Row justify="space-between" align="flex-start">
-        <Total type="income" amountCents={incomeCents} />
-        <Total type="expense" amountCents={expenseCents} />
+      <Row justify="space-between">
+        {renderTotal('income', incomeCents)}
+        {renderTotal('expense', expenseCents)}
       </Row>
     </HeaderPanel>
   );

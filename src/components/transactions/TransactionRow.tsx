@@ -1,15 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View, type AccessibilityProps} from 'react-native';
+import {View, type AccessibilityProps} from 'react-native';
 import type {Transaction} from '../../../domain/transactions/transaction';
 import {getListedAmountCents} from '../../../domain/transactions/transactionAmounts';
 import {useFormatters} from '../../hooks/useFormatters';
-import {NARROW_WIDTH} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
-import {ListRow} from '../common/ListRow';
 import {Row} from '../common/Stack';
 import {WaitingLabel} from '../feedback/SyncStatus';
 import {getCategoryOption} from './categoryOptions';
+import {ValueRow} from './ValueRow';
 
 interface DetailsProps {
   transaction: Transaction;
@@ -47,41 +46,26 @@ interface Props extends DetailsProps, AccessibilityProps {
 export function TransactionRow({transaction, invoiceNumber, isWaiting, ...rowProps}: Props) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatters();
-  const {width, fontScale} = useWindowDimensions();
-  const isNarrow = width / fontScale < NARROW_WIDTH;
   const {label, icon, tone} = getCategoryOption(transaction.category, t);
   const listedCents = getListedAmountCents(transaction);
-  const details = isWaiting ? (
-    <WaitingLabel />
-  ) : (
-    <TransactionDetails transaction={transaction} invoiceNumber={invoiceNumber} />
-  );
-  const amount = (
-    <AppText
-      variant="bodyStrong"
-      color={listedCents > 0 ? 'success' : 'text'}
-      style={styles.amount}>
-      {formatAmount(listedCents, {hasPlusSign: true})}
-    </AppText>
-  );
-  const detailsWithAmount = (
-    <Row gap={2} wrap>
-      {details}
-      {amount}
-    </Row>
-  );
   return (
-    <ListRow
+    <ValueRow
       {...rowProps}
       icon={icon}
       tone={tone}
       title={transaction.counterparty || label}
-      subtitle={isNarrow ? detailsWithAmount : details}
-      trailing={isNarrow ? null : amount}
+      subtitle={
+        isWaiting ? (
+          <WaitingLabel />
+        ) : (
+          <TransactionDetails transaction={transaction} invoiceNumber={invoiceNumber} />
+        )
+      }
+      value={
+        <AppText variant="bodyStrong" color={listedCents > 0 ? 'success' : 'text'}>
+          {formatAmount(listedCents, {hasPlusSign: true})}
+        </AppText>
+      }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  amount: {flexShrink: 0, marginLeft: 'auto'},
-});

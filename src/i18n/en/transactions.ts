@@ -70,6 +70,7 @@ export const transactions = {
     outgoing: {counterparty: 'To', date: 'Date paid'},
     counterpartyPlaceholders: {income: 'Client', expense: 'Shop or supplier'},
     category: 'Category',
+    fullyDeductible: 'Fully deductible',
     categoryShares: '{{deductible}} deductible · {{vat}} of VAT recovered',
     vat: 'VAT included',
     vatAmount: 'VAT amount',

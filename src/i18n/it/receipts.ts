@@ -25,7 +25,7 @@ export const receipts: typeof english = {
     denied: {
       title: 'L’accesso alla fotocamera è disattivato',
       message:
-        'Daparte usa la fotocamera solo per gli scontrini. Consentila nelle impostazioni del telefono, o scegli una foto che hai già.',
+        'Daparte usa la fotocamera solo per gli scontrini. Consentila nelle impostazioni, o scegli una foto che hai già.',
     },
     missing: {
       title: 'Nessuna fotocamera su questo dispositivo',

@@ -42,7 +42,7 @@ export const transactions: typeof english = {
     amount: 'Importo',
     refundAmount: 'Importo rimborsato',
     amountHints: {
-      invoiceTotal: 'Il totale della fattura: con IVA, prima della ritenuta.',
+      invoiceTotal: 'Totale fattura: con IVA, prima della ritenuta.',
       withVat: 'Il totale, IVA inclusa.',
       notDeducted: 'Nel forfettario le spese non riducono le tasse.',
     },
@@ -50,6 +50,7 @@ export const transactions: typeof english = {
     outgoing: {counterparty: 'Pagato a', date: 'Data di pagamento'},
     counterpartyPlaceholders: {income: 'Cliente', expense: 'Negozio o fornitore'},
     category: 'Categoria',
+    fullyDeductible: 'Interamente deducibile',
     categoryShares: 'Deducibile {{deductible}} · IVA detraibile {{vat}}',
     vat: 'IVA inclusa',
     vatAmount: 'Importo IVA',
@@ -83,8 +84,8 @@ export const transactions: typeof english = {
       'La data precede il tuo arrivo su Daparte: il movimento dettaglia il totale di {{amount}} indicato per il {{year}}, senza sommarsi. Conta il totale più alto.',
     paysInvoice: 'Collegata a questo pagamento',
     note: 'Nota',
-    addNote: 'Aggiungi nota',
-    moreOptions: 'Altro',
+    addNote: 'Nota',
+    moreOptions: 'Opzioni',
   },
   split: {
     yours: 'Resta a te',

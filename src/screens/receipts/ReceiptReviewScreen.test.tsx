@@ -5,6 +5,8 @@ import {buildReceipt} from '../../../test/factories/receipts';
 import {createPosition, createExpense} from '../../../test/factories/tax';
 import {ReceiptReviewScreen} from './ReceiptReviewScreen';
 
+jest.useFakeTimers();
+
 const PARSED_RECEIPT = buildReceipt({
   status: 'review',
   parsedTotalCents: 28_50,

@@ -1,13 +1,12 @@
-import {STORAGE_KEYS} from '../../../dev/preview/device/storageKeys';
 import {expect, test} from '../support/fixtures';
+import {setCameraPermission} from '../support/transactionSteps';
 
 test('acceptance 4: a denied camera shows an explanation and a gallery option', async ({
-  page,
   app,
   seedAccount,
 }) => {
   await app.signIn(await seedAccount('empty'));
-  await page.evaluate(key => localStorage.setItem(key, 'denied'), STORAGE_KEYS.cameraPermission);
+  await setCameraPermission(app, 'denied');
 
   await app.openTab('Transactions');
   await app.pressButton('Capture receipt');

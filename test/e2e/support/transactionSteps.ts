@@ -1,4 +1,5 @@
 import type {Locator} from '@playwright/test';
+import {STORAGE_KEYS} from '../../../dev/preview/device/storageKeys';
 import {renderReceiptPhoto} from '../../../dev/receipts/renderReceiptPhoto';
 import {RESTAURANT_RECEIPT} from '../../../dev/receipts/sampleReceipts';
 import type {SeededAccount} from '../../../dev/seed/createAccount';
@@ -33,6 +34,11 @@ export async function chooseFile(app: AppDriver, buttonName: string, file: Chose
     app.pressButton(buttonName),
   ]);
   await fileChooser.setFiles(file);
+}
+
+export async function setCameraPermission({page}: AppDriver, status: 'granted' | 'denied') {
+  const item = {key: STORAGE_KEYS.cameraPermission, value: status};
+  await page.evaluate(({key, value}) => localStorage.setItem(key, value), item);
 }
 
 export function getRow(app: AppDriver, title: string): Locator {
