@@ -12,7 +12,11 @@ export function recordEndedSession(storage: KeyValueStorage, userId: string): Pr
 }
 
 export async function removeUserData({storage, files}: Services, userId: string): Promise<void> {
-  await Promise.all([openUserStorage(storage, userId).removeAll(), files.removeDirectory(userId)]);
+  await Promise.all([
+    openUserStorage(storage, userId).removeAll(),
+    files.removeDirectory(userId),
+    files.removeTemporaryFiles(),
+  ]);
   await storage.removeItem(KEY_PREFIX + userId);
 }
 

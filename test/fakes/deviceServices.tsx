@@ -27,10 +27,6 @@ function createMemoryFiles(): Files {
     importFile: (sourceUri, path) => writeBytes(path, Buffer.from(sourceUri)),
     download: (url, path) => writeBytes(path, Buffer.from(url)),
     write: (path, content, encoding) => writeBytes(path, Buffer.from(content, encoding)),
-    append(path, content, encoding) {
-      const existingBytes = contents.get(path) ?? Buffer.alloc(0);
-      return writeBytes(path, Buffer.concat([existingBytes, Buffer.from(content, encoding)]));
-    },
     async readBase64(path) {
       const bytes = contents.get(path);
       if (!bytes) {
@@ -47,6 +43,7 @@ function createMemoryFiles(): Files {
       [...contents.keys()]
         .filter(path => path.startsWith(`${directory}/`))
         .forEach(path => contents.delete(path)),
+    removeTemporaryFiles: async () => {},
   };
 }
 

@@ -21,6 +21,13 @@ function listFilePaths(path: string): string[] {
   return [...nativeFiles.keys()].filter(key => key === path || key.startsWith(`${path}/`));
 }
 
+async function listEntries(directory: string) {
+  const names = listFilePaths(directory).map(path => path.slice(directory.length).split('/')[1]);
+  return [...new Set(names)]
+    .map(name => `${directory}/${name}`)
+    .map(path => ({path, type: nativeFiles.has(path) ? 'file' : 'directory'}));
+}
+
 async function copyFile(sourcePath: string, destinationPath: string): Promise<void> {
   if (nativeFiles.has(destinationPath)) {
     throw new Error(`EEXIST: ${destinationPath}`);
@@ -30,9 +37,14 @@ async function copyFile(sourcePath: string, destinationPath: string): Promise<vo
 
 /** The native half of react-native-fs, which fails wherever either platform does. */
 export const nativeFileSystem = {
-  getConstants: () => ({DocumentDirectoryPath: '/documents'}),
+  getConstants: () => ({
+    DocumentDirectoryPath: '/documents',
+    TemporaryDirectoryPath: '/tmp',
+    FileTypeRegular: 'file',
+  }),
   mkdir: jest.fn(async (path: string) => directories.add(path)),
   exists: async (path: string) => listFilePaths(path).length > 0,
+  readDir: listEntries,
   stat: async (path: string) => ({size: readBytes(path).length}),
   readFile: async (path: string) => readBytes(path).toString('base64'),
   read: async (path: string, length: number, position: number) =>
@@ -40,10 +52,6 @@ export const nativeFileSystem = {
   writeFile: jest.fn(async (path: string, base64: string) =>
     writeBytes(path, Buffer.from(base64, 'base64')),
   ),
-  async appendFile(path: string, base64: string) {
-    const existingBytes = nativeFiles.get(path) ?? Buffer.alloc(0);
-    writeBytes(path, Buffer.concat([existingBytes, Buffer.from(base64, 'base64')]));
-  },
   copyFile,
   async moveFile(sourcePath: string, destinationPath: string) {
     await copyFile(sourcePath, destinationPath);

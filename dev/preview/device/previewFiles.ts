@@ -45,8 +45,6 @@ async function storeResponse(url: string, path: string): Promise<void> {
 export const previewFiles: Files = {
   importFile: storeResponse,
   write: (path, content, encoding) => writeBlob(path, new Blob([decodeContent(content, encoding)])),
-  append: async (path, content, encoding) =>
-    writeBlob(path, new Blob([(await findBlob(path)) ?? '', decodeContent(content, encoding)])),
   readBase64: async path => readBlobAsBase64(await readBlob(path)),
   exists: async path => (await findBlob(path)) !== undefined,
   getUri: async path => URL.createObjectURL(await readBlob(path)),
@@ -68,4 +66,6 @@ export const previewFiles: Files = {
     );
     await Promise.all(requests.map(request => cache.delete(request)));
   },
+
+  removeTemporaryFiles: async () => {},
 };

@@ -8,8 +8,6 @@ export interface Files {
   /** Copies a picked, captured or compressed file to `path`. */
   importFile(sourceUri: string, path: string): Promise<void>;
   write(path: string, content: string, encoding: FileEncoding): Promise<void>;
-  /** Creates the file if it is missing. */
-  append(path: string, content: string, encoding: FileEncoding): Promise<void>;
   readBase64(path: string): Promise<string>;
   exists(path: string): Promise<boolean>;
   /** Returns a URI for `Image`. Never store it: iOS moves the app's container on each update. */
@@ -20,4 +18,6 @@ export interface Files {
   remove(path: string): Promise<void>;
   /** Recursive. Resolves when the directory is missing too. */
   removeDirectory(path: string): Promise<void>;
+  /** Removes the copies that the camera, the pickers and the compressor leave behind. */
+  removeTemporaryFiles(): Promise<void>;
 }

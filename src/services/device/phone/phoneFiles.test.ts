@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import {nativeFiles} from '../../../../test/jest/nativeFileSystemMock';
 import {nativeModules} from '../../../../test/jest/nativeModuleMocks';
 import {phoneFiles} from './phoneFiles';
@@ -33,9 +34,8 @@ describe('writing', () => {
     });
   });
 
-  it('appends base64 chunks as bytes', async () => {
-    await phoneFiles.append('export.zip', 'YQ==', 'base64');
-    await phoneFiles.append('export.zip', 'YmM=', 'base64');
+  it('reads back base64 content', async () => {
+    await phoneFiles.write('export.zip', 'YWJj', 'base64');
 
     expect(await phoneFiles.readBase64('export.zip')).toBe('YWJj');
   });
@@ -117,5 +117,27 @@ describe('removing', () => {
     await phoneFiles.removeDirectory('user-1');
 
     expect([...nativeFiles.keys()]).toEqual(['/documents/storage/user-10/receipt.jpg']);
+  });
+});
+
+describe('removeTemporaryFiles', () => {
+  beforeEach(() => {
+    nativeFiles.set('/tmp/photo.jpg', Buffer.from('photo'));
+    nativeFiles.set('/tmp/subdirectory/file', Buffer.from('content'));
+  });
+
+  it('empties the temporary directory on iOS', async () => {
+    await phoneFiles.removeTemporaryFiles();
+
+    expect(nativeFiles.size).toBe(0);
+  });
+
+  it('keeps the subdirectories on Android', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+    await phoneFiles.removeTemporaryFiles();
+    platform.restore();
+
+    expect([...nativeFiles.keys()]).toEqual(['/tmp/subdirectory/file']);
   });
 });

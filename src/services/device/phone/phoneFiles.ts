@@ -1,4 +1,5 @@
 import * as fileSystem from '@dr.pogodin/react-native-fs';
+import {Platform} from 'react-native';
 import type {Files} from '../Files';
 import {runWithErrorCode} from '../runWithErrorCode';
 import {toFileUri, toReadablePath} from './fileUri';
@@ -20,6 +21,14 @@ async function removeIfPresent(absolutePath: string): Promise<void> {
 
 function removePath(path: string): Promise<void> {
   return runWithErrorCode('storageFailed', () => removeIfPresent(toAbsolutePath(path)));
+}
+
+async function removeTemporaryFiles(): Promise<void> {
+  const entries = await fileSystem.readDir(fileSystem.TemporaryDirectoryPath);
+  // On Android this is the cache directory, whose subdirectories belong to running libraries.
+  const removableEntries = entries.filter(entry => Platform.OS === 'ios' || entry.isFile());
+  // The system can remove an entry first.
+  await Promise.allSettled(removableEntries.map(entry => fileSystem.unlink(entry.path)));
 }
 
 /** Creates the parent directory of `path`, then calls `write`. */
@@ -64,9 +73,6 @@ export const phoneFiles: Files = {
   write: (path, content, encoding) =>
     storeFile(path, absolutePath => fileSystem.writeFile(absolutePath, content, encoding)),
 
-  append: (path, content, encoding) =>
-    storeFile(path, absolutePath => fileSystem.appendFile(absolutePath, content, encoding)),
-
   readBase64: path =>
     runWithErrorCode('storageUnreadable', () =>
       fileSystem.readFile(toAbsolutePath(path), 'base64'),
@@ -91,4 +97,5 @@ export const phoneFiles: Files = {
 
   remove: removePath,
   removeDirectory: removePath,
+  removeTemporaryFiles: () => runWithErrorCode('storageFailed', removeTemporaryFiles),
 };
