@@ -130,6 +130,13 @@ describe('content', () => {
     expect(body).not.toContain('<script>');
   });
 
+  test('shows no total for receipts, which mix income and expenses', async () => {
+    const {sendShare, openLink} = await createSender();
+    const token = await sendShare({documentIds: ['receipt:expense-1']});
+
+    expect((await openLink(token)).body).not.toContain('Totale');
+  });
+
   test('serves a single receipt', async () => {
     const {token, openLink} = await createSentShare();
 

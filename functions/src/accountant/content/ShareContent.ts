@@ -24,10 +24,17 @@ export interface DocumentGroup {
   csvPath: string | null;
 }
 
+export interface SummaryRow {
+  label: string;
+  amountCents: number;
+  /** A `detail` row qualifies the row above it. */
+  emphasis?: 'total' | 'detail';
+}
+
 export interface SummarySection {
   heading: string;
   caption: string;
-  rows: {label: string; amountCents: number; isTotal?: boolean}[];
+  rows: SummaryRow[];
 }
 
 export interface TaxSummary {

@@ -1,65 +1,27 @@
 import type {Period} from '../../../../domain/accountant/period';
+import type {CalendarEntry} from '../../../../domain/calendar/calendarEntry';
+import type {Topic} from '../../../../domain/calendar/topics';
 import {formatDate} from '../../../../domain/dates/formatDate';
 import {getYear} from '../../../../domain/dates/isoDate';
-import {formatPercent} from '../../../../domain/money/formatAmount';
 import type {TaxPosition} from '../../../../domain/tax/computeTaxPosition';
-import type {YearEstimate} from '../../../../domain/tax/estimate/estimateYear';
-import type {YearSummary} from '../../../../domain/tax/yearSummary';
-import type {SummarySection, TaxSummary} from './ShareContent';
+import {buildYearSection} from './buildYearSection';
+import type {SummaryRow, SummarySection, TaxSummary} from './ShareContent';
 
-const DEADLINE_COUNT = 4;
+const UPCOMING_DEADLINE_COUNT = 4;
 
-const REGIME_NAMES = {
-  forfettario: 'Regime forfettario',
-  ordinario: 'Regime ordinario semplificato',
+/** Filings have no amount, and a deadline that the user added has its own title. */
+const TOPIC_NAMES: Partial<Record<Topic, string>> = {
+  instalment: 'rata',
+  saldoAndAcconto: 'saldo e primo acconto',
+  saldo: 'saldo',
+  firstAcconto: 'primo acconto',
+  secondAcconto: 'secondo acconto',
+  vat: 'IVA',
+  vatAcconto: 'acconto IVA',
+  inpsFixed: 'contributi fissi',
+  reverseChargeVat: 'IVA in inversione contabile',
+  bollo: 'bollo',
 };
-const INCOME_NAMES = {forfettario: 'Reddito lordo', ordinario: 'Ricavi meno costi deducibili'};
-const TAX_NAMES = {forfettario: 'Imposta sostitutiva', ordinario: 'IRPEF e addizionali'};
-const FUND_NAMES = {
-  separata: 'gestione separata',
-  artigiano: 'gestione artigiani',
-  commerciante: 'gestione commercianti',
-};
-
-function describeSettings({regime, settings}: YearEstimate): string {
-  const fund = settings.inpsFund === 'separata' ? 'separata' : settings.artcomCategory;
-  const coefficient = `coefficiente ${formatPercent(settings.coefficient, 'it')}`;
-  return [REGIME_NAMES[regime], regime === 'forfettario' && coefficient, FUND_NAMES[fund]]
-    .filter(Boolean)
-    .join(', ');
-}
-
-function listEstimateRows(estimate: YearEstimate): SummarySection['rows'] {
-  const withholdingRow = {label: 'Ritenute subite', amountCents: estimate.withholding.amountCents};
-  return [
-    {label: INCOME_NAMES[estimate.regime], amountCents: estimate.income.amountCents},
-    {label: 'Contributi deducibili', amountCents: estimate.inpsPaid.amountCents},
-    ...(withholdingRow.amountCents === 0 ? [] : [withholdingRow]),
-    {label: TAX_NAMES[estimate.regime], amountCents: estimate.taxCents},
-    {label: 'Contributi INPS', amountCents: estimate.inpsCents},
-    {
-      label: 'Imposte e contributi stimati',
-      amountCents: estimate.taxAndInps.amountCents,
-      isTotal: true,
-    },
-  ];
-}
-
-function buildYearSection(summary: YearSummary, currentYear: number): SummarySection {
-  const {year, regime, revenue, expenses, estimate} = summary;
-  return {
-    heading: year === currentYear ? `Anno ${year}, in corso` : `Anno ${year}`,
-    caption: estimate ? describeSettings(estimate) : REGIME_NAMES[regime],
-    rows: [
-      {label: 'Ricavi incassati', amountCents: revenue.amountCents},
-      {
-        label: regime === 'forfettario' ? 'Spese, non deducibili' : 'Spese',
-        amountCents: expenses.amountCents,
-      },
-      ...(estimate ? listEstimateRows(estimate) : []),
-    ],
-  };
-}
 
 function buildVatSection({schedule}: TaxPosition, year: number): SummarySection {
   const rows = schedule.vatQuarters
@@ -75,28 +37,45 @@ function buildVatSection({schedule}: TaxPosition, year: number): SummarySection 
   };
 }
 
-function buildDeadlineSection({calendar}: TaxPosition): SummarySection {
-  const rows = calendar
-    .filter(entry => entry.total.amountCents > 0)
-    .slice(0, DEADLINE_COUNT)
-    .map(({date, state, total}) => ({
-      label: formatDate(date, 'it') + (state === 'overdue' ? ', scaduta' : ''),
-      amountCents: total.amountCents,
-    }));
-  return {heading: 'Scadenze da pagare', caption: 'Importi stimati', rows};
+function buildDeadlineRow({date, topics, custom, total}: CalendarEntry): SummaryRow {
+  const subject = custom?.title ?? topics.flatMap(topic => TOPIC_NAMES[topic] ?? []).join(', ');
+  return {
+    label: `${formatDate(date, 'it', 'numeric')} · ${subject}`,
+    amountCents: total.amountCents,
+  };
+}
+
+function listDeadlineSections({calendar}: TaxPosition): SummarySection[] {
+  const unpaidEntries = calendar.filter(entry => entry.total.amountCents > 0);
+  const overdueEntries = unpaidEntries.filter(entry => entry.state === 'overdue');
+  const upcomingEntries = unpaidEntries.filter(entry => entry.state !== 'overdue');
+  return [
+    {
+      heading: 'Scadenze passate',
+      caption: 'Non segnate come pagate, senza sanzioni',
+      rows: overdueEntries.map(buildDeadlineRow),
+    },
+    {
+      heading: 'Prossime scadenze',
+      caption: 'Importi stimati',
+      rows: upcomingEntries.slice(0, UPCOMING_DEADLINE_COUNT).map(buildDeadlineRow),
+    },
+  ];
 }
 
 /** Summarizes each whole tax year that `period` touches, because tax is not computed for less. */
 export function buildTaxSummary(position: TaxPosition, period: Period): TaxSummary {
-  const {today, currentYear} = position.context;
+  const {today} = position.context;
   const yearSections = position.years
     .filter(({year}) => year >= getYear(period.periodFrom) && year <= getYear(period.periodTo))
     .flatMap(summary => [
-      buildYearSection(summary, currentYear),
+      buildYearSection(position.context, summary),
       buildVatSection(position, summary.year),
     ]);
   return {
-    sections: [...yearSections, buildDeadlineSection(position)].filter(({rows}) => rows.length > 0),
+    sections: [...yearSections, ...listDeadlineSections(position)].filter(
+      ({rows}) => rows.length > 0,
+    ),
     disclaimer:
       `Stime di Daparte al ${formatDate(today, 'it', 'numeric')}, per cassa, su tutti i dati registrati ` +
       'nell’anno. Non sostituiscono la dichiarazione dei redditi.',

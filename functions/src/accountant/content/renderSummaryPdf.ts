@@ -16,6 +16,7 @@ import type {Sender, SummarySection, TaxSummary} from './ShareContent';
 const TITLE = 'Posizione fiscale';
 const FULL_WIDTH = {x: 0, width: CONTENT_WIDTH};
 const ROW_HEIGHT = 26;
+const EMPHASIS_STYLES = {total: 'payableLabel', detail: 'detail'} as const;
 
 function drawParagraphs(pdf: Pdf, paragraphs: Paragraph[]): void {
   drawRow(pdf, [{...FULL_WIDTH, paragraphs}]);
@@ -27,9 +28,11 @@ function drawSection(pdf: Pdf, {heading, caption, rows}: SummarySection): void {
     {text: heading, style: 'heading', marginTop: 28},
     {text: caption, style: 'detail'},
   ]);
-  for (const {label, amountCents, isTotal} of rows) {
-    const style = isTotal ? 'payableLabel' : 'body';
-    drawRule(pdf, 7);
+  for (const {label, amountCents, emphasis} of rows) {
+    const style = emphasis ? EMPHASIS_STYLES[emphasis] : 'body';
+    if (emphasis !== 'detail') {
+      drawRule(pdf, 7);
+    }
     drawRow(pdf, [
       {...FULL_WIDTH, paragraphs: [{text: label, style}]},
       {...FULL_WIDTH, align: 'right', paragraphs: [{text: formatAmount(amountCents, 'it'), style}]},

@@ -70,6 +70,7 @@ time { color: var(--secondary); font-size: 14px; }
 }
 .file:hover { background: #4F46E5; color: #FFFFFF; }
 .figure { display: flex; justify-content: space-between; gap: 16px; padding: 6px 0; font-size: 14px; }
+.detail { margin-top: -10px; color: var(--secondary); font-size: 13px; }
 .total { margin-top: 4px; padding-top: 12px; border-top: 1px solid var(--border); font-weight: 600; }
 ul + .total { margin-top: 0; font-size: 15px; }
 footer { padding: 28px 0 40px; color: var(--secondary); font-size: 14px; text-align: center; }

@@ -1,9 +1,9 @@
 import {extname} from 'node:path';
+import {formatByteCount} from '../../../../domain/account/formatByteCount';
 import {formatPeriod} from '../../../../domain/accountant/formatPeriod';
 import {formatDate} from '../../../../domain/dates/formatDate';
 import {sumCents} from '../../../../domain/money/cents';
 import {formatAmount} from '../../../../domain/money/formatAmount';
-import {formatByteCount} from '../../../../domain/account/formatByteCount';
 import type {ZipPart} from '../../packages/zipParts';
 import type {
   DocumentGroup,
@@ -69,22 +69,31 @@ function renderRow({date, title, detail, amountCents, filePaths}: DocumentRow, u
   </li>`;
 }
 
-function renderGroup({kind, rows, csvPath}: DocumentGroup, url: string): Markup {
-  const {heading} = KIND_NAMES[kind];
-  const totalLabel = kind === 'transaction' ? 'Entrate meno uscite' : 'Totale';
+/** Receipts have no total, because they belong to income as well as to expenses. */
+function renderTotal({kind, rows}: DocumentGroup): Markup | null {
+  if (kind === 'receipt') {
+    return null;
+  }
+  const label = kind === 'transaction' ? 'Entrate meno uscite' : 'Totale';
   const totalCents = sumCents(rows, row => row.amountCents);
+  return markup`<p class="figure total">${label} <span>${formatAmount(totalCents, 'it')}</span></p>`;
+}
+
+function renderGroup(group: DocumentGroup, url: string): Markup {
+  const {kind, rows, csvPath} = group;
+  const {heading} = KIND_NAMES[kind];
   return markup`<section id="${kind}">
     <div class="heading"><h2>${heading}</h2>${csvPath && renderFileLink(url, csvPath, heading)}</div>
     <div class="card">
       <ul>${rows.map(row => renderRow(row, url))}</ul>
-      <p class="figure total">${totalLabel} <span>${formatAmount(totalCents, 'it')}</span></p>
+      ${renderTotal(group)}
     </div>
   </section>`;
 }
 
 function renderSummarySection({heading, caption, rows}: SummarySection): Markup {
   const figures = rows.map(
-    ({label, amountCents, isTotal}) => markup`<p class="${isTotal ? 'figure total' : 'figure'}">
+    ({label, amountCents, emphasis = ''}) => markup`<p class="figure ${emphasis}">
       ${label} <span>${formatAmount(amountCents, 'it')}</span>
     </p>`,
   );

@@ -33,6 +33,12 @@ const PAYMENT_KIND_NAMES: Record<PaymentKind, string> = {
   q4: '4° trimestre',
 };
 
+/** These levies have a single acconto, and the VAT return settles the fourth quarter. */
+const PAYMENT_KIND_NAMES_BY_LEVY: Partial<Record<Levy, Partial<Record<PaymentKind, string>>>> = {
+  vat: {acconto1: 'acconto', q4: 'saldo annuale'},
+  municipalTax: {acconto1: 'acconto'},
+};
+
 /** One row of a paid F24. */
 interface PaymentLine {
   payment: Deadline;
@@ -44,9 +50,11 @@ interface PaymentLine {
 
 function describeRow(row: RecordedRow, regime: Regime): string {
   const {levy, paymentKind, instalmentNumber, isInterest} = row;
+  const kindName =
+    PAYMENT_KIND_NAMES_BY_LEVY[levy]?.[paymentKind] ?? PAYMENT_KIND_NAMES[paymentKind];
   return [
     levy === 'incomeTax' ? INCOME_TAX_NAMES[regime] : LEVY_NAMES[levy],
-    levy !== 'custom' && PAYMENT_KIND_NAMES[paymentKind],
+    levy !== 'custom' && kindName,
     instalmentNumber !== null && `rata ${instalmentNumber}`,
     isInterest && 'interessi',
   ]

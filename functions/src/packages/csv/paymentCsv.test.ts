@@ -1,0 +1,20 @@
+import {createTaxContext} from '../../../../domain/tax/taxContext';
+import {createPayment, createTaxInput} from '../../../../test/factories/tax';
+import {createPaymentCsv} from './paymentCsv';
+
+test.each([
+  {paymentKind: 'q3', expectedCells: 'IVA, 3° trimestre;6033'},
+  {paymentKind: 'acconto1', expectedCells: 'IVA, acconto;6035'},
+  {paymentKind: 'q4', expectedCells: 'IVA, saldo annuale;6099'},
+] as const)('describes VAT $paymentKind as "$expectedCells"', ({paymentKind, expectedCells}) => {
+  const payment = createPayment('2027-03-16', {
+    taxYear: 2026,
+    levy: 'vat',
+    paymentKind,
+    amountCents: 100_00,
+  });
+
+  const {source} = createPaymentCsv(createTaxContext(createTaxInput()), [payment]);
+
+  expect(source).toMatchObject({content: expect.stringContaining(expectedCells)});
+});
