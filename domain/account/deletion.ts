@@ -28,6 +28,14 @@ export function countSentInvoices(invoices: readonly Invoice[]): number {
   return invoices.filter(isLocked).length;
 }
 
-export function isExportRequired(sentInvoiceCount: number, lastExport: User['lastExport']) {
-  return sentInvoiceCount > (lastExport?.invoiceCount ?? 0);
+/** The count alone misses an exported invoice that was rejected, corrected and sent again. */
+export function isExportRequired(invoices: readonly Invoice[], lastExport: User['lastExport']) {
+  if (lastExport === null) {
+    return countSentInvoices(invoices) > 0;
+  }
+  const statusChanges = invoices.filter(isLocked).flatMap(invoice => invoice.timeline);
+  return (
+    countSentInvoices(invoices) > lastExport.invoiceCount ||
+    statusChanges.some(({timestamp}) => timestamp > lastExport.createdAt)
+  );
 }

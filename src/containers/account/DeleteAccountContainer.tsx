@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {requestDeletionContract} from '../../../domain/account/contracts';
-import {countSentInvoices, getDeletionDate} from '../../../domain/account/deletion';
+import {getDeletionDate} from '../../../domain/account/deletion';
 import {showErrorToast, showToast} from '../../components/feedback/toasts';
 import {useOverlays} from '../../contexts/OverlayContext';
 import {useServices} from '../../contexts/ServicesContext';
@@ -30,9 +30,12 @@ export function DeleteAccountContainer({navigation}: RootScreenProps<'DeleteAcco
 
   async function confirmDeletion() {
     const date = formatDate(getDeletionDate(new Date().toISOString()));
+    const message = t('account.deletion.confirmMessage', {date});
+    const unsentCount = repository.store.getState().outbox.length;
+    const unsentWarning = t('account.deletion.unsent', {count: unsentCount});
     const isConfirmed = await requestConfirmation({
       title: t('account.deletion.confirmTitle'),
-      message: t('account.deletion.confirmMessage', {date}),
+      message: unsentCount > 0 ? `${message} ${unsentWarning}` : message,
       confirmLabel: t('account.deletion.action'),
       isDestructive: true,
     });
@@ -44,7 +47,7 @@ export function DeleteAccountContainer({navigation}: RootScreenProps<'DeleteAcco
   return (
     <DeleteAccountScreen
       user={user}
-      sentInvoiceCount={countSentInvoices(invoices)}
+      invoices={invoices}
       isDeleting={deletion.isRunning}
       error={deletion.error}
       onExport={() => navigation.navigate('ExportData')}

@@ -54,6 +54,8 @@ export const account = {
     action: 'Delete my account',
     confirmTitle: 'Delete your account?',
     confirmMessage: 'You will be signed out. From {{date}}, nothing can be recovered.',
+    unsent_one: '{{count}} change that is only on this phone is lost now.',
+    unsent_other: '{{count}} changes that are only on this phone are lost now.',
     requested: 'Your account will be deleted on {{date}}',
   },
   pending: {
@@ -76,7 +78,12 @@ export const account = {
       server: {
         title: 'On our servers',
         message:
-          'Your e-mail address, tax profile, records, invoices and receipts, in Google Firebase. They travel encrypted, and no other user can read them. A record that you delete stays, hidden, until you delete your account.',
+          'Your e-mail address, tax profile, records, clients, IBANs, invoices and receipts, in Google Firebase. They travel encrypted, and no other user can read them. Server logs record your IP address.',
+      },
+      retention: {
+        title: 'For how long',
+        message:
+          'Until you delete your account. A record that you delete stays until then, hidden. Issued invoices stay for ten years, as the law requires.',
       },
       phone: {
         title: 'On this phone',
@@ -86,20 +93,21 @@ export const account = {
       documents: {
         title: 'Receipts and imports',
         message:
-          'Our own server reads them, with no outside service. Bank statement files are not kept.',
+          'Our own server reads them, with no outside service. We keep what you import and the file’s name, not the bank statement itself.',
       },
       sdi: {
         title: 'Agenzia delle Entrate',
-        message: 'Each invoice that you send goes to SdI, through our PEC provider.',
+        message:
+          'Each invoice that you send goes to SdI through our PEC mailbox, which keeps the proof of delivery.',
       },
       accountant: {
         title: 'Your accountant',
         message:
-          'The documents that you select and a tax summary. Anyone with the link can open it for {{dayCount}} days.',
+          'The documents that you select, a tax summary, and your name, e-mail address and partita IVA. Anyone with the link can open it for {{dayCount}} days.',
       },
       mail: {
         title: 'Our e-mail provider',
-        message: 'Sign-in codes and links, with their recipient’s address.',
+        message: 'Sign-in codes and the e-mails to your accountant, with the recipient’s address.',
       },
       store: {
         title: 'Apple or Google',
@@ -108,7 +116,7 @@ export const account = {
       crashes: {
         title: 'Bugsnag',
         message:
-          'If the app fails: the error, the app version and your account’s random id. After a crash, also technical details of the phone.',
+          'If the app fails: the error, the app version and your account’s random id. After a crash, also technical details of the phone, such as its system version.',
       },
     },
   },

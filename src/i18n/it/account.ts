@@ -57,6 +57,8 @@ export const account: typeof english = {
     confirmTitle: 'Eliminare il tuo account?',
     confirmMessage:
       'La sessione si chiude subito. Dal giorno {{date}} non si potrà recuperare nulla.',
+    unsent_one: '{{count}} modifica, che è solo su questo telefono, va persa subito.',
+    unsent_other: '{{count}} modifiche, che sono solo su questo telefono, vanno perse subito.',
     requested: 'L’account sarà eliminato il giorno {{date}}',
   },
   pending: {
@@ -79,7 +81,12 @@ export const account: typeof english = {
       server: {
         title: 'Sui nostri server',
         message:
-          'Indirizzo e-mail, profilo fiscale, dati, fatture e ricevute, su Google Firebase. Viaggiano cifrati e nessun altro utente può leggerli. Un dato che elimini resta, nascosto, finché non elimini l’account.',
+          'Indirizzo e-mail, profilo fiscale, movimenti, clienti, IBAN, fatture e ricevute, su Google Firebase. Viaggiano cifrati e nessun altro utente può leggerli. I log del server registrano il tuo indirizzo IP.',
+      },
+      retention: {
+        title: 'Per quanto tempo',
+        message:
+          'Finché non elimini l’account. Un dato che elimini resta fino ad allora, nascosto. Le fatture emesse restano dieci anni, come chiede la legge.',
       },
       phone: {
         title: 'Su questo telefono',
@@ -88,20 +95,22 @@ export const account: typeof english = {
       documents: {
         title: 'Ricevute e importazioni',
         message:
-          'Le legge il nostro server, senza servizi esterni. I file degli estratti conto non vengono conservati.',
+          'Le legge il nostro server, senza servizi esterni. Conserviamo ciò che importi e il nome del file, non l’estratto conto.',
       },
       sdi: {
         title: 'Agenzia delle Entrate',
-        message: 'Ogni fattura che invii va allo SdI, tramite il nostro gestore PEC.',
+        message:
+          'Ogni fattura che invii va allo SdI dalla nostra casella PEC, che conserva le ricevute di consegna.',
       },
       accountant: {
         title: 'Il tuo commercialista',
         message:
-          'I documenti che selezioni e un riepilogo fiscale. Chiunque abbia il link può aprirlo per {{dayCount}} giorni.',
+          'I documenti che selezioni, un riepilogo fiscale, il tuo nome, l’e-mail e la partita IVA. Chiunque abbia il link può aprirlo per {{dayCount}} giorni.',
       },
       mail: {
         title: 'Il nostro gestore e-mail',
-        message: 'Codici di accesso e link, con l’indirizzo del destinatario.',
+        message:
+          'I codici di accesso e le e-mail al commercialista, con l’indirizzo del destinatario.',
       },
       store: {
         title: 'Apple o Google',
@@ -111,7 +120,7 @@ export const account: typeof english = {
       crashes: {
         title: 'Bugsnag',
         message:
-          'In caso di errore: l’errore, la versione dell’app e l’identificativo casuale del tuo account. Se l’app si chiude, anche i dati tecnici del telefono.',
+          'In caso di errore: l’errore, la versione dell’app e l’identificativo casuale del tuo account. Se l’app si chiude, anche dati tecnici del telefono, come la versione del sistema.',
       },
     },
   },

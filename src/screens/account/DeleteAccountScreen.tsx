@@ -1,9 +1,14 @@
 import {useTranslation} from 'react-i18next';
-import {DELETION_DELAY_DAYS, isExportRequired} from '../../../domain/account/deletion';
+import {
+  countSentInvoices,
+  DELETION_DELAY_DAYS,
+  isExportRequired,
+} from '../../../domain/account/deletion';
 import type {User} from '../../../domain/account/user';
 import type {StoreName} from '../../../domain/billing/subscription';
 import {getRomeDate} from '../../../domain/dates/romeTime';
 import type {ErrorDetails} from '../../../domain/errors/AppError';
+import type {Invoice} from '../../../domain/invoices/invoice';
 import {FactList} from '../../components/account/FactList';
 import {SubscriptionReminder} from '../../components/account/SubscriptionReminder';
 import {Button} from '../../components/common/Button';
@@ -17,7 +22,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 
 interface Props {
   user: User | null;
-  sentInvoiceCount: number;
+  invoices: readonly Invoice[];
   isDeleting: boolean;
   error: ErrorDetails | null;
   onExport: () => void;
@@ -28,7 +33,7 @@ interface Props {
 
 export function DeleteAccountScreen({
   user,
-  sentInvoiceCount,
+  invoices,
   isDeleting,
   error,
   onExport,
@@ -39,7 +44,7 @@ export function DeleteAccountScreen({
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const lastExport = user?.lastExport ?? null;
-  const needsExport = isExportRequired(sentInvoiceCount, lastExport);
+  const needsExport = isExportRequired(invoices, lastExport);
   const exportHint = lastExport
     ? t('account.export.lastExport', {
         date: formatDate(getRomeDate(Date.parse(lastExport.createdAt)), 'medium'),
@@ -74,7 +79,9 @@ export function DeleteAccountScreen({
       />
       <SubscriptionReminder user={user} onManage={onManageSubscription} />
       {needsExport ? (
-        <Notice message={t('account.deletion.exportMessage', {count: sentInvoiceCount})} />
+        <Notice
+          message={t('account.deletion.exportMessage', {count: countSentInvoices(invoices)})}
+        />
       ) : (
         <ListCard>
           <ListRow

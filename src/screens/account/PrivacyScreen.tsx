@@ -28,6 +28,7 @@ export function PrivacyScreen({appVersion, onExport, onDeleteAccount, onBack}: P
       <FactList
         facts={[
           {icon: 'server', ...facts.server},
+          {icon: 'clock', ...facts.retention},
           {icon: 'smartphone', ...facts.phone},
           {icon: 'camera', ...facts.documents},
         ]}

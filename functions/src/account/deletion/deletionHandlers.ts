@@ -1,8 +1,4 @@
-import {
-  countSentInvoices,
-  getDeletionDueMs,
-  isExportRequired,
-} from '../../../../domain/account/deletion';
+import {getDeletionDueMs, isExportRequired} from '../../../../domain/account/deletion';
 import {AppError} from '../../../../domain/errors/AppError';
 import {SINGLETON_ID} from '../../../../domain/records/defineRecord';
 import {hasAuthErrorCode} from '../../auth/hasAuthErrorCode';
@@ -14,15 +10,14 @@ import {getDeletionCollection} from './deletions';
 export async function requestDeletion({firestore, getNowMs}: CoreDependencies, userId: string) {
   const account = openCollection(firestore, userId, 'account');
   const invoices = await openCollection(firestore, userId, 'invoices').listRecords();
-  const sentInvoiceCount = countSentInvoices(invoices);
 
   return firestore.runTransaction(async transaction => {
     const user = await account.getRecord(SINGLETON_ID, transaction);
     if (user.deletionRequestedAt !== null) {
       return {deletionRequestedAt: user.deletionRequestedAt};
     }
-    if (isExportRequired(sentInvoiceCount, user.lastExport)) {
-      throw new AppError('exportRequired', `lastExport lacks some of ${sentInvoiceCount} invoices`);
+    if (isExportRequired(invoices, user.lastExport)) {
+      throw new AppError('exportRequired', 'lastExport does not contain every sent invoice');
     }
     const deletionRequestedAt = new Date(getNowMs()).toISOString();
     transaction.update(
