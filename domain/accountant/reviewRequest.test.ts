@@ -89,3 +89,9 @@ test('notices a receipt that was attached after sending', () => {
 
   expect(review.hasChangedSinceShare).toBe(true);
 });
+
+test('notices a recipient that was corrected after sending', () => {
+  const request = buildSentRequest({recipientEmail: 'corrected@example.com'});
+
+  expect(reviewRequest(request, buildReviewSources()).hasChangedSinceShare).toBe(true);
+});

@@ -26,7 +26,7 @@ export interface RequestReview {
   /** One entry for each needed kind. */
   checklist: {kind: DocumentKind; selectedCount: number; matchingCount: number}[];
   missingItems: {reason: MissingReason; count: number}[];
-  /** True when the selection differs from the one that the latest share fixed. */
+  /** True when the selection or the recipient differs from that of the latest share. */
   hasChangedSinceShare: boolean;
 }
 
@@ -81,6 +81,7 @@ export function reviewRequest(request: AccountantRequest, sources: ReviewSources
   const sharedIds = new Set(request.documentIds);
   const isSharedSelection =
     sharedIds.size === documentIds.length && documentIds.every(id => sharedIds.has(id));
+  const isSharedRecipient = request.recipientEmail === request.shareRecipientEmail;
   return {
     documentIds,
     checklist: DOCUMENT_KINDS.filter(kind => request.neededKinds.includes(kind)).map(kind => ({
@@ -89,6 +90,6 @@ export function reviewRequest(request: AccountantRequest, sources: ReviewSources
       matchingCount: matchingDocuments.filter(item => item.kind === kind).length,
     })),
     missingItems: listMissingItems(request, sources),
-    hasChangedSinceShare: request.shareId !== null && !isSharedSelection,
+    hasChangedSinceShare: request.shareId !== null && !(isSharedSelection && isSharedRecipient),
   };
 }

@@ -21,7 +21,12 @@ export interface RequestChecklistProps {
   onOpenMissing: (reason: MissingReason) => void;
 }
 
-export function RequestChecklist({review, onOpenKind, onOpenMissing}: RequestChecklistProps) {
+interface Props extends RequestChecklistProps {
+  /** A queued send has fixed its documents, so an exclusion would not reach it. */
+  isReadOnly: boolean;
+}
+
+export function RequestChecklist({review, isReadOnly, onOpenKind, onOpenMissing}: Props) {
   const {t} = useTranslation();
   return (
     <>
@@ -53,7 +58,7 @@ export function RequestChecklist({review, onOpenKind, onOpenMissing}: RequestChe
                 ? t('accountant.request.selectedCount', {selectedCount, matchingCount})
                 : t('accountant.request.noDocuments')
             }
-            onPress={matchingCount > 0 ? () => onOpenKind(kind) : undefined}
+            onPress={matchingCount > 0 && !isReadOnly ? () => onOpenKind(kind) : undefined}
           />
         ))}
       </ListCard>

@@ -20,7 +20,7 @@ export const accountant = {
     expired: 'Link expired',
     revoked: 'Link revoked',
   },
-  activeUntil: 'until {{date}}',
+  activeUntil: 'expires {{date}}',
   kinds: {
     invoice: {name: 'Invoices', hint: 'Issued, as XML and PDF', untitled: 'Invoice'},
     receipt: {name: 'Receipts', hint: 'Photos and attachments', untitled: 'Expense'},
@@ -50,8 +50,9 @@ export const accountant = {
     documents: 'Documents',
     selectedCount: '{{selectedCount}} of {{matchingCount}} selected',
     noDocuments: 'None in this period',
-    summaryNote: 'The link also shows a summary of your tax position for the whole year.',
-    changed: 'The documents have changed since you sent them. Renew the link to send these.',
+    summaryNote:
+      'The link also shows a summary of your tax position for the whole year, with your unpaid deadlines.',
+    changed: 'This request has changed since you sent it. Renew the link to send the changes.',
     send: 'Send link',
     close: 'Close request',
     closeHint: 'Your accountant has everything',

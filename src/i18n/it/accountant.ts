@@ -52,8 +52,9 @@ export const accountant: typeof english = {
     documents: 'Documenti',
     selectedCount: 'Selezione: {{selectedCount}} su {{matchingCount}}',
     noDocuments: 'Niente in questo periodo',
-    summaryNote: 'Il link mostra anche un riepilogo della tua posizione fiscale dell’intero anno.',
-    changed: 'I documenti sono cambiati dopo l’invio. Rinnova il link per inviare questi.',
+    summaryNote:
+      'Il link mostra anche un riepilogo della tua posizione fiscale dell’intero anno, con le scadenze da pagare.',
+    changed: 'La richiesta è cambiata dopo l’invio. Rinnova il link per inviare le modifiche.',
     send: 'Invia il link',
     close: 'Chiudi la richiesta',
     closeHint: 'Il commercialista ha tutto',

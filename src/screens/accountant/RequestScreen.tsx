@@ -136,6 +136,7 @@ export function RequestScreen(props: Props) {
       )}
       <RequestChecklist
         review={review}
+        isReadOnly={isQueued}
         onOpenKind={props.onOpenKind}
         onOpenMissing={props.onOpenMissing}
       />
