@@ -1,4 +1,4 @@
-export interface Size {
+interface Size {
   width: number;
   height: number;
 }
@@ -8,7 +8,7 @@ export interface Rect extends Size {
   y: number;
 }
 
-export interface CardPlacement {
+interface CardPlacement {
   x: number;
   y: number;
   side: 'above' | 'below';
@@ -28,8 +28,13 @@ const getBottom = ({y, height}: Rect) => y + height;
 
 const clampValue = (value: number, min: number, max: number) => Math.max(min, Math.min(value, max));
 
-export function expandRect({x, y, width, height}: Rect, padding: number): Rect {
-  return {x: x - padding, y: y - padding, width: width + 2 * padding, height: height + 2 * padding};
+export function expandRect(rect: Rect, paddingX: number, paddingY = paddingX): Rect {
+  return {
+    x: rect.x - paddingX,
+    y: rect.y - paddingY,
+    width: rect.width + 2 * paddingX,
+    height: rect.height + 2 * paddingY,
+  };
 }
 
 /** Returns how far down to scroll `viewport` to show all of `target`: 0 if it already does. */

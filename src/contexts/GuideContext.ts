@@ -47,6 +47,11 @@ export function useIsGuideOpen(): boolean {
   return useStore(useGuideRegistry().store, state => state.isOpen);
 }
 
+/** True while the guide shows its card instead of its dock. */
+export function useIsGuideFloating(): boolean {
+  return useStore(useGuideRegistry().store, state => state.isOpen && state.dockHeight === 0);
+}
+
 /** Returns a stable function that tells the guide, if it is open, what the user has just done. */
 export function useReportGuideAction() {
   const {actionListeners} = useGuideRegistry();

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
+import {useIsGuideFloating} from '../../contexts/GuideContext';
 import {useErrorGloss} from '../../hooks/useErrorGloss';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {RADIUS, SIZE} from '../../styles/metrics';
@@ -12,6 +13,9 @@ import type {ToastContent} from './toasts';
 
 /** Clears the tab bar, the add button above it, and a screen's footer. */
 const BOTTOM_CLEARANCE = 140;
+
+/** Over the dimmed tab bar, where a toast cannot cover the guide's card. */
+const GUIDE_CARD_CLEARANCE = 6;
 
 function ToastView({message, action, icon, error}: ToastContent) {
   const styles = useStyles();
@@ -47,11 +51,18 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const {bottom} = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_CLEARANCE} />;
+  const styles = useStyles();
+  const clearance = useIsGuideFloating() ? GUIDE_CARD_CLEARANCE : BOTTOM_CLEARANCE;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.host, {bottom: bottom + clearance}]}>
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} />
+    </View>
+  );
 }
 
 const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
+    host: {pointerEvents: 'box-none'},
     toast: {
       flexDirection: 'row',
       alignItems: 'center',

@@ -2,17 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../common/Button';
 import {Row} from '../common/Stack';
 
-export function ExitButton({onPress}: {onPress: () => void}) {
+export function ExitButton(props: {variant: 'compact' | 'link'; onPress: () => void}) {
   const {t} = useTranslation();
-  return (
-    <Button
-      variant="compact"
-      icon="x"
-      label={t('guide.exit')}
-      aria-label={t('guide.exitLabel')}
-      onPress={onPress}
-    />
-  );
+  return <Button {...props} icon="x" label={t('guide.exit')} aria-label={t('guide.exitLabel')} />;
 }
 
 export interface StepActions {
@@ -30,7 +22,7 @@ export function GuideActions({onSkip, onExit}: StepActions) {
         aria-label={t('guide.skipLabel')}
         onPress={onSkip}
       />
-      <ExitButton onPress={onExit} />
+      <ExitButton variant="compact" onPress={onExit} />
     </Row>
   );
 }

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {GuidePosition} from '../../../domain/guide/guideState';
+import {useIsGuideOpen} from '../../contexts/GuideContext';
 import {Button} from '../common/Button';
 
 export interface GuideEntry {
@@ -10,12 +11,14 @@ export interface GuideEntry {
 
 export function GuideButton({savedPosition, onOpen}: GuideEntry) {
   const {t} = useTranslation();
+  const isOpen = useIsGuideOpen();
   return (
     <Button
       variant="header"
       icon="compass"
       label={savedPosition ? t('guide.resume', {...savedPosition}) : t('guide.title')}
       aria-label={savedPosition ? t('guide.resumeLabel', {...savedPosition}) : undefined}
+      disabled={isOpen}
       onPress={onOpen}
     />
   );

@@ -26,7 +26,11 @@ export function GuideOverlay(props: Props) {
   const overlay = useRef<View>(null);
   const reading = useTargetReading(props.position.step, overlay);
   return (
-    <View ref={overlay} collapsable={false} style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View
+      ref={overlay}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+      onAccessibilityEscape={props.onExit}>
       {reading && <StepContent {...props} {...reading} />}
     </View>
   );
@@ -66,12 +70,12 @@ function StepContent({
     return (
       <GuideBar position={position} message={title}>
         <Button
-          variant="link"
+          variant="compact"
           label={t('guide.returnToStep')}
           aria-label={t('guide.returnToStepLabel')}
           onPress={onReturnToStep}
         />
-        <ExitButton onPress={actions.onExit} />
+        <ExitButton variant="link" onPress={actions.onExit} />
       </GuideBar>
     );
   }
@@ -80,7 +84,7 @@ function StepContent({
     <>
       {rect && targetStyle && (
         <Spotlight
-          rect={expandRect(rect, targetStyle.padding)}
+          rect={expandRect(rect, targetStyle.paddingX, targetStyle.paddingY)}
           radius={targetStyle.radius}
           hasBackdrop={!isDocked}
         />

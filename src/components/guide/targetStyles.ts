@@ -2,33 +2,34 @@ import type {GuideTargetId} from '../../../domain/guide/guideSteps';
 
 interface TargetStyle {
   /** The space between the control and the ring. */
-  padding: number;
+  paddingX: number;
+  paddingY: number;
   radius: number;
   /** True where the user types or reads around the control, which a card would cover. */
   isDocked?: true;
 }
 
-const BUTTON = {padding: 4, radius: 16};
-const ICON_BUTTON = {padding: 4, radius: 26};
-const SEGMENT = {padding: 2, radius: 10};
-const TEXT = {padding: 6, radius: 12};
+const BUTTON = {paddingX: 4, paddingY: 4, radius: 16};
+const SEGMENT = {paddingX: 2, paddingY: 2, radius: 10};
+const TEXT = {paddingX: 7, paddingY: 4, radius: 12};
+const ROW = {paddingX: 12, paddingY: -2, radius: 12};
 
 export const TARGET_STYLES: Record<GuideTargetId, TargetStyle> = {
-  addButton: ICON_BUTTON,
-  incomeChoice: TEXT,
+  addButton: {...BUTTON, radius: 26},
+  incomeChoice: ROW,
   incomeType: {...SEGMENT, isDocked: true},
   incomeAmount: {...TEXT, isDocked: true},
   incomeSaveButton: {...BUTTON, isDocked: true},
   yearButton: TEXT,
   taxFigure: TEXT,
-  taxTerms: {padding: 3, radius: 6, isDocked: true},
-  taxesTab: {padding: -3, radius: 14},
+  taxTerms: {paddingX: 7, paddingY: 2, radius: 7, isDocked: true},
+  taxesTab: {paddingX: -5, paddingY: -5, radius: 14},
   setAsideSection: SEGMENT,
   logTransferButton: BUTTON,
   transferType: {...SEGMENT, isDocked: true},
   transferAmount: {...TEXT, isDocked: true},
   transferSaveButton: {...BUTTON, isDocked: true},
   calendarSection: SEGMENT,
-  deadlineListButton: {padding: 12, radius: 22},
-  deadlineRow: TEXT,
+  deadlineListButton: {paddingX: 12, paddingY: 12, radius: 22},
+  deadlineRow: ROW,
 };

@@ -9,6 +9,8 @@ import {measureTarget, scrollToTarget} from './measureTarget';
 const MOUNT_TIMEOUT_MS = 150;
 /** The time that a new target has to slide or scroll into view. */
 const REVEAL_TIMEOUT_MS = 700;
+/** A list or a tab that has just appeared may not have its final layout on the first attempt. */
+const SCROLL_RETRY_INTERVAL_MS = 300;
 
 export interface TargetReading {
   /** Null when no control of the step is on the active screen or sheet. */
@@ -22,7 +24,7 @@ interface Options {
   step: GuideStep;
   overlay: RefObject<View | null>;
   isScrollAnimated: boolean;
-  /** `isInTransition` is true for a short time after the target changes. */
+  /** `isInTransition` is true from a change of target until it is visible or times out. */
   onReading: (reading: TargetReading, isInTransition: boolean) => void;
 }
 
@@ -41,7 +43,7 @@ export function findActiveTarget({targets, openSheets}: GuideRegistry, step: Gui
 export function trackTarget({registry, step, overlay, isScrollAnimated, onReading}: Options) {
   let target: MountedTarget | null = null;
   let transitionEndMs = Date.now() + MOUNT_TIMEOUT_MS;
-  let hasBeenVisible = false;
+  let nextScrollMs = 0;
   let isStopped = false;
   let frameId = requestAnimationFrame(readFrame);
 
@@ -50,18 +52,22 @@ export function trackTarget({registry, step, overlay, isScrollAnimated, onReadin
     if (activeTarget !== target) {
       target = activeTarget;
       transitionEndMs = Date.now() + (target ? REVEAL_TIMEOUT_MS : MOUNT_TIMEOUT_MS);
-      hasBeenVisible = false;
-      if (target) {
-        await scrollToTarget(target, isScrollAnimated);
-      }
+      nextScrollMs = 0;
     }
     const rect = target && (await measureTarget(target, overlay.current));
-    hasBeenVisible ||= rect !== null;
-    if (!isStopped) {
-      const isInTransition = !hasBeenVisible && Date.now() < transitionEndMs;
-      onReading({targetId: target?.id ?? null, rect}, isInTransition);
-      frameId = requestAnimationFrame(readFrame);
+    if (isStopped) {
+      return;
     }
+    if (rect) {
+      transitionEndMs = 0;
+    }
+    const isInTransition = Date.now() < transitionEndMs;
+    if (target && isInTransition && Date.now() >= nextScrollMs) {
+      nextScrollMs = Date.now() + SCROLL_RETRY_INTERVAL_MS;
+      void scrollToTarget(target, isScrollAnimated);
+    }
+    onReading({targetId: target?.id ?? null, rect}, isInTransition);
+    frameId = requestAnimationFrame(readFrame);
   }
 
   return function stopTracking() {

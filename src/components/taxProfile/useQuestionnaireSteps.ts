@@ -1,10 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useEffectEvent, useState} from 'react';
-import {BackHandler} from 'react-native';
+import {useState} from 'react';
 import type {Answers} from '../../../domain/taxProfile/answers';
 import {asksPastDeadlines} from '../../../domain/taxProfile/profileChange';
 import type {Questionnaire} from '../../../domain/taxProfile/questionnaire';
 import {listSteps} from '../../../domain/taxProfile/steps';
+import {useBackPress} from '../../hooks/useBackPress';
 
 /** Tracks the current step. Android's back button returns to the previous one. */
 export function useQuestionnaireSteps(questionnaire: Questionnaire, answers: Answers) {
@@ -23,18 +23,7 @@ export function useQuestionnaireSteps(questionnaire: Questionnaire, answers: Ans
 
   const goBack = () => setStepIndex(stepIndex - 1);
 
-  const handleBackPress = useEffectEvent(() => {
-    const isHandled = isFocused && stepIndex > 0;
-    if (isHandled) {
-      goBack();
-    }
-    return isHandled;
-  });
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useBackPress(goBack, isFocused && stepIndex > 0);
 
   return {
     /** Null after the last question, where the result is shown. */

@@ -7,6 +7,7 @@ import {Notice} from '../feedback/Notice';
 import {DateField} from '../form/DateField';
 import {HeroAmountField} from '../form/HeroAmountField';
 import {TextField} from '../form/TextField';
+import {GuideTarget} from '../guide/GuideTarget';
 import type {Attachment} from '../receipts/Attachment';
 import {CategoryField} from './CategoryField';
 import {DeductionCard} from './DeductionCard';
@@ -46,13 +47,15 @@ export function TransactionFields({form, attachment, autoFocus}: Props) {
   const openingTotalCents = findOpeningTotal(profile.openingFigures, draft);
   return (
     <>
-      <HeroAmountField
-        control={control}
-        name="amount"
-        label={t(values.isRefund ? 'transactions.form.refundAmount' : 'transactions.form.amount')}
-        hint={amountHint ? t(`transactions.form.amountHints.${amountHint}`) : undefined}
-        autoFocus={autoFocus}
-      />
+      <GuideTarget id={isIncome && !savedTransaction && 'incomeAmount'}>
+        <HeroAmountField
+          control={control}
+          name="amount"
+          label={t(values.isRefund ? 'transactions.form.refundAmount' : 'transactions.form.amount')}
+          hint={amountHint ? t(`transactions.form.amountHints.${amountHint}`) : undefined}
+          autoFocus={autoFocus}
+        />
+      </GuideTarget>
       {isIncome && (
         <>
           <IncomeSplitCard

@@ -1,8 +1,9 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TransactionDraft} from '../../../domain/transactions/transactionDraft';
 import {buildBlankValues, toFormValues} from '../../../domain/transactions/transactionFormValues';
 import {showToast} from '../../components/feedback/toasts';
+import {useReportGuideAction} from '../../contexts/GuideContext';
 import {useSession} from '../../contexts/SessionContext';
 import {useToday} from '../../contexts/TodayContext';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -33,11 +34,22 @@ export function TransactionFormContainer({navigation, route}: RootScreenProps<'T
     mediaKey => navigation.setParams({attachmentKey: mediaKey}),
   );
 
+  const isNew = transactionId === undefined;
+  const reportGuideAction = useReportGuideAction();
+  useEffect(() => {
+    if (isNew) {
+      reportGuideAction('openForm');
+    }
+  }, [isNew, reportGuideAction]);
+
   async function saveDraft(draft: TransactionDraft) {
     await saveTransaction(session, {...savedTransaction, ...draft, id});
     revealInList(draft);
     navigation.goBack();
     showToast(t('transactions.saved'));
+    if (draft.type === 'income') {
+      reportGuideAction('saveIncome');
+    }
   }
 
   async function deleteTransaction() {
@@ -49,7 +61,7 @@ export function TransactionFormContainer({navigation, route}: RootScreenProps<'T
 
   return (
     <TransactionFormScreen
-      isNew={transactionId === undefined}
+      isNew={isNew}
       context={{position, savedTransaction}}
       defaultValues={
         savedTransaction

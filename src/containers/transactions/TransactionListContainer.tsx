@@ -1,10 +1,10 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useMemo} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BackHandler} from 'react-native';
 import {getIsoMonth} from '../../../domain/dates/isoDate';
 import type {TransactionActions} from '../../components/transactions/TransactionListItem';
 import {useToday} from '../../contexts/TodayContext';
+import {useBackPress} from '../../hooks/useBackPress';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useRecords, useSyncStates} from '../../hooks/useRecords';
 import {useRefusalActions} from '../../hooks/useRefusalActions';
@@ -39,15 +39,8 @@ export function TransactionListContainer({navigation, route}: TabScreenProps<'Tr
   );
 
   // Android's back button closes the search before it leaves the tab.
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        navigation.setParams({isSearching: false});
-        return isSearching;
-      });
-      return () => subscription.remove();
-    }, [isSearching, navigation]),
-  );
+  const isFocused = useIsFocused();
+  useBackPress(() => navigation.setParams({isSearching: false}), isFocused && isSearching);
 
   return (
     <TransactionListScreen

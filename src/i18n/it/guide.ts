@@ -14,7 +14,7 @@ export const guide: typeof english = {
   steps: {
     openForm: 'Parti da un incasso',
     saveIncome: 'Salva il tuo incasso',
-    openBreakdown: 'Guarda il calcolo delle imposte',
+    openBreakdown: 'Guarda il calcolo',
     openTerm: 'Scopri un termine fiscale',
     saveTransfer: 'Metti qualcosa da parte',
     openDeadline: 'Controlla le scadenze',

@@ -62,7 +62,8 @@ export function CalendarScreen({
   const groups = isList
     ? groupAllEntries(calendar, today)
     : groupSelectedEntries(calendar, today, selection);
-  const [firstEntry] = groups.flatMap(group => group.entries);
+  const firstEntries = groups.find(group => group.entries.length > 0)?.entries ?? [];
+  const guideEntry = firstEntries.find(entry => entry.rows.length > 0) ?? firstEntries[0];
 
   function getFirstGroupAction(): ButtonAction | undefined {
     if (isList) {
@@ -116,7 +117,7 @@ export function CalendarScreen({
             <EntryGroupCard
               group={item}
               sync={sync}
-              guideEntryId={firstEntry?.id}
+              guideEntryId={guideEntry?.id}
               action={index === 0 ? getFirstGroupAction() : undefined}
               onOpenEntry={onOpenEntry}
               onAddDeadline={onAddDeadline}

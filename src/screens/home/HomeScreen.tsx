@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {isPlanEmpty} from '../../../domain/setAside/setAsidePlan';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
 import type {ShowBreakdown} from '../../components/breakdown/FigureButton';
@@ -55,16 +56,14 @@ export function HomeScreen({
 
   const header = (
     <>
-      <Row>
-        <Row flex={1}>
-          <GuideTarget id="yearButton">
-            <HeaderTitleButton
-              title={String(summary.year)}
-              label={t('home.chooseYear')}
-              onPress={() => setOpenSheet('year')}
-            />
-          </GuideTarget>
-        </Row>
+      <Row justify="flex-end" wrap>
+        <GuideTarget id="yearButton" style={styles.year}>
+          <HeaderTitleButton
+            title={String(summary.year)}
+            label={t('home.chooseYear')}
+            onPress={() => setOpenSheet('year')}
+          />
+        </GuideTarget>
         <GuideButton {...guide} />
         <GuideTarget id="addButton">
           <IconButton
@@ -130,3 +129,7 @@ export function HomeScreen({
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  year: {marginRight: 'auto'},
+});

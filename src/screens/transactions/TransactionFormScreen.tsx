@@ -9,7 +9,9 @@ import {ListCard} from '../../components/common/Card';
 import {IconButton} from '../../components/common/IconButton';
 import {ListRow} from '../../components/common/ListRow';
 import {SegmentedControl} from '../../components/common/SegmentedControl';
+import {Column} from '../../components/common/Stack';
 import {SubmitButton} from '../../components/form/SubmitButton';
+import {GuideTarget} from '../../components/guide/GuideTarget';
 import {StackScreen} from '../../components/layout/StackScreen';
 import type {Attachment} from '../../components/receipts/Attachment';
 import {TransactionFields} from '../../components/transactions/TransactionFields';
@@ -40,6 +42,7 @@ export function TransactionFormScreen({
   const {t} = useTranslation();
   const form = useTransactionForm(formOptions);
   const {setValue} = form;
+  const hasIncomeAmount = isNew && form.values.type === 'income' && form.values.amount !== '';
 
   useEffect(() => {
     setValue('attachmentKey', attachment.mediaKey, {shouldDirty: true});
@@ -61,7 +64,13 @@ export function TransactionFormScreen({
           />
         )
       }
-      footer={<SubmitButton form={form} label={t('common.save')} />}>
+      footer={
+        <GuideTarget id={hasIncomeAmount && 'incomeSaveButton'}>
+          <Column gap={8}>
+            <SubmitButton form={form} label={t('common.save')} />
+          </Column>
+        </GuideTarget>
+      }>
       {paidInvoice ? (
         <ListCard>
           <ListRow
@@ -73,7 +82,11 @@ export function TransactionFormScreen({
         </ListCard>
       ) : (
         <SegmentedControl
-          options={TYPES.map(type => ({value: type, label: t(`transactions.types.${type}`)}))}
+          options={TYPES.map(type => ({
+            value: type,
+            label: t(`transactions.types.${type}`),
+            guideTargetId: isNew && type === 'income' && 'incomeType',
+          }))}
           value={form.values.type}
           onChange={type => setValue('type', type, {shouldDirty: !isNew})}
         />
