@@ -174,13 +174,15 @@ service cloud.firestore {
             && isDate(data.date)
             && isList(data.rows, 0, 60)
             && isOptionalDate(data.paidDate)
+            && isOptionalCents(data.lateChargesCents)
             && (data.instalmentCount == null || isInteger(data.instalmentCount, 2, 7))
             && isOptionalText(data.title, 80)
             && isOptionalCents(data.amountCents);
         }
 
         allow create, update: if isOwnerWrite(recordId, [
-          'kind', 'date', 'rows', 'paidDate', 'instalmentCount', 'title', 'amountCents'
+          'kind', 'date', 'rows', 'paidDate', 'lateChargesCents', 'instalmentCount', 'title',
+          'amountCents'
         ]) && isValidDeadline(request.resource.data);
       }
 
@@ -293,29 +295,33 @@ service cloud.firestore {
       match /taxProfile/main {
         function isValidOpeningYear(figures, additionalKeys) {
           return figures.keys().hasOnly(additionalKeys.concat([
-              'revenueCents', 'expenseCents', 'withholdingCents', 'unpaidVatCents'
+              'revenueCents', 'expenseCents', 'withholdingCents'
             ]))
             && isOptionalCents(figures.revenueCents)
             && isOptionalCents(figures.expenseCents)
-            && isOptionalCents(figures.withholdingCents)
-            && isOptionalCents(figures.unpaidVatCents);
+            && isOptionalCents(figures.withholdingCents);
         }
 
         function isValidPriorYear(figures) {
           return isValidOpeningYear(figures, [
-              'taxCents', 'inpsPaidCents', 'taxAccontiPaidCents', 'inpsAccontiPaidCents'
+              'taxCents', 'inpsPaidCents', 'taxAccontiPaidCents', 'inpsAccontiPaidCents',
+              'lastQuarterVatCents', 'vatAccontoPaidCents'
             ])
             && isOptionalCents(figures.taxCents)
             && isOptionalCents(figures.inpsPaidCents)
             && isOptionalCents(figures.taxAccontiPaidCents)
-            && isOptionalCents(figures.inpsAccontiPaidCents);
+            && isOptionalCents(figures.inpsAccontiPaidCents)
+            && isOptionalCents(figures.lastQuarterVatCents)
+            && isOptionalCents(figures.vatAccontoPaidCents);
         }
 
         function isValidOpeningFigures(figures) {
-          return figures.keys().hasOnly(['cutoffDate', 'priorYear', 'currentYear'])
+          return figures.keys().hasOnly(['cutoffDate', 'priorYear', 'currentYear', 'reviewedRowIds'])
             && isDate(figures.cutoffDate)
             && isValidPriorYear(figures.priorYear)
-            && isValidOpeningYear(figures.currentYear, []);
+            && isValidOpeningYear(figures.currentYear, ['unpaidVatCents'])
+            && isOptionalCents(figures.currentYear.unpaidVatCents)
+            && (figures.reviewedRowIds == null || isList(figures.reviewedRowIds, 0, 100));
         }
 
         function isValidTaxProfile(data) {

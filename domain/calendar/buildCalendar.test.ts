@@ -1,5 +1,6 @@
 import {
   createCustomDeadline,
+  createIncome,
   createPosition,
   createSecondYearInput,
   createSetAside,
@@ -91,8 +92,14 @@ test('leaves a paid deadline out of the pending ones', () => {
   expect(listPendingEntries(calendar, '2027-06-30')[0]?.date).toBe('2027-11-02');
 });
 
-test('gives no June extension to an ordinario without an ISA', () => {
-  expect(getSaldoDueDate(createTaxProfile({regime: 'ordinario', hasIsa: false}), 2026)).toBe(
-    '2026-06-30',
-  );
+test.each([
+  ['an ordinario', 'ordinario'],
+  ['a forfettario above the exit limit', 'forfettario'],
+] as const)('gives no June extension without an ISA to %s', (_title, regime) => {
+  const {context} = createPosition({
+    profile: createTaxProfile({regime, hasIsa: false, startDate: '2025-01-01'}),
+    transactions: [createIncome('2025-05-10', 110_000_00)],
+  });
+
+  expect(getSaldoDueDate(context, 2026)).toBe('2026-06-30');
 });

@@ -16,7 +16,7 @@ function describePayment(context: TaxContext, schedule: Schedule, record: Deadli
     rows: listPaidRows(record).map(row =>
       createF24Row(context, schedule, toRowKey(row), explainPayment(row)),
     ),
-    amountCents: sumCents(record.rows, row => row.amountCents),
+    amountCents: sumCents(record.rows, row => row.amountCents) + (record.lateChargesCents ?? 0),
   };
 }
 

@@ -11,6 +11,7 @@ export type EntryState =
 export interface EntryPayment {
   record: Deadline;
   rows: F24Row[];
+  /** Includes the late charges. */
   amountCents: number;
 }
 

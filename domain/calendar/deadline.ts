@@ -45,6 +45,8 @@ export const deadlineRecord = defineRecord(
     /** The amounts of a `payment`, or the accountant's amounts of an `override`. */
     rows: z.array(recordedRowSchema).max(60).default([]),
     paidDate: dateSchema.nullable().default(null),
+    /** The penalties and late interest of a `payment`, beyond its rows. */
+    lateChargesCents: centsSchema.nullable().default(null),
     instalmentCount: z.int().min(2).max(7).nullable().default(null),
     /** Only a `custom` deadline has a title and an amount of its own. */
     title: createTextSchema(80).nullable().default(null),

@@ -1,7 +1,7 @@
 import {buildDate, getMonthEnd, type IsoDate} from '../dates/isoDate';
+import {getYearRules} from '../tax/estimate/yearRules';
 import {getTaxParameters} from '../tax/parameters';
-import type {TaxProfile} from '../taxProfile/taxProfile';
-import {getYearSettings} from '../taxProfile/yearSettings';
+import type {TaxContext} from '../tax/taxContext';
 import {postponeDueDate} from './workingDays';
 
 export const QUARTERS = [1, 2, 3, 4] as const;
@@ -13,10 +13,10 @@ function buildDueDate(year: number, month: number, day: number): IsoDate {
 }
 
 /** Returns the date in `paymentYear` of last year's saldo and this year's first acconto. */
-export function getSaldoDueDate(profile: TaxProfile, paymentYear: number): IsoDate {
-  const {regime, hasIsa} = getYearSettings(profile, paymentYear - 1);
+export function getSaldoDueDate(context: TaxContext, paymentYear: number): IsoDate {
+  const {regime, settings} = getYearRules(context, paymentYear - 1);
   const {extendedSaldoDate} = getTaxParameters(paymentYear);
-  return extendedSaldoDate && (regime === 'forfettario' || hasIsa)
+  return extendedSaldoDate && (regime === 'forfettario' || settings.hasIsa)
     ? extendedSaldoDate
     : buildDueDate(paymentYear, 6, 30);
 }

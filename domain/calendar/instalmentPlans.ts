@@ -37,7 +37,7 @@ export function listInstalmentCounts(
       paidCents !== 0 ||
       (key.instalmentNumber !== null && context.deadlines.overrideCentsByRowId.has(id)),
   );
-  const isSaldoEntry = entry.id === getSaldoDueDate(context.profile, getYear(entry.date));
+  const isSaldoEntry = entry.id === getSaldoDueDate(context, getYear(entry.date));
   if (!isSaldoEntry || isLocked || !entry.rows.some(row => isSplittable(row.key))) {
     return [];
   }

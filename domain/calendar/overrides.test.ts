@@ -2,6 +2,7 @@ import {createCreditInput} from '../../test/factories/calendar';
 import {
   createPosition,
   createSecondYearInput,
+  createTaxProfile,
   getEntry,
   getOpenAmounts,
 } from '../../test/factories/tax';
@@ -56,4 +57,24 @@ test('restores the estimate of a row whose amount is null', () => {
   const entry = getEntry(overridden, '2027-06-30');
 
   expect(buildOverride(overridden, entry, {'2026-incomeTax-saldo': null}).rows).toEqual([]);
+});
+
+test('derives November’s acconti from the accountant’s first acconti', () => {
+  const overridden = applyOverride('2027-06-30', {
+    '2027-incomeTax-acconto1': 900_00,
+    '2027-inps-acconto1': 3_500_00,
+  });
+
+  expect(getEntry(overridden, '2027-11-30').total.amountCents).toBe(4_400_00);
+});
+
+test('derives a 60% second acconto from the accountant’s 40% first acconto', () => {
+  const amounts = {'2027-incomeTax-acconto1': 800_00};
+  const overridden = createPosition({
+    ...input,
+    profile: createTaxProfile({hasIsa: false}),
+    deadlines: [buildOverride(position, getEntry(position, '2027-06-30'), amounts)],
+  });
+
+  expect(getOpenAmounts(overridden, 'incomeTax')['2027-incomeTax-acconto2']).toBe(1_200_00);
 });

@@ -1,5 +1,7 @@
 import {computeTaxPosition, type TaxPosition} from '../tax/computeTaxPosition';
-import {isBeforeSetup, type TaxInput} from '../tax/taxContext';
+import type {TaxInput} from '../tax/taxContext';
+import type {TaxProfile} from '../taxProfile/taxProfile';
+import {listDebitRowIds, listOpenPastEntries} from './assumedPayments';
 import type {CalendarEntry} from './calendarEntry';
 import type {Deadline} from './deadline';
 import {buildPayment} from './payments';
@@ -17,12 +19,6 @@ export function isOpeningPayment({id}: Deadline): boolean {
   return id.startsWith(OPENING_PAYMENT_PREFIX);
 }
 
-function listOpenPastEntries({calendar, context}: TaxPosition): CalendarEntry[] {
-  return calendar.filter(
-    ({date, rows, custom}) => rows.length > 0 && !custom && isBeforeSetup(context, date),
-  );
-}
-
 function buildOpeningPayment(position: TaxPosition, entry: CalendarEntry): Deadline {
   const {payment} = buildPayment(position, entry, {paidDate: entry.date});
   return {...payment, id: OPENING_PAYMENT_PREFIX + entry.id};
@@ -33,6 +29,21 @@ export function listUnpaidEntryIds(position: TaxPosition): string[] {
   return listOpenPastEntries(position)
     .filter(entry => !entry.payments.some(({record}) => isOpeningPayment(record)))
     .map(entry => entry.id);
+}
+
+function setReviewedRowIds(profile: TaxProfile, reviewedRowIds: string[] | null): TaxProfile {
+  const {openingFigures} = profile;
+  return {...profile, openingFigures: openingFigures && {...openingFigures, reviewedRowIds}};
+}
+
+/** Records that the user answered for `pastDeadlines`, so that none of them is assumed paid. */
+export function markReviewed(
+  profile: TaxProfile,
+  pastDeadlines: readonly PastDeadline[],
+): TaxProfile {
+  const oldIds = profile.openingFigures?.reviewedRowIds ?? [];
+  const newIds = pastDeadlines.flatMap(({entry}) => listDebitRowIds(entry));
+  return setReviewedRowIds(profile, [...new Set([...oldIds, ...newIds])]);
 }
 
 /**
@@ -46,8 +57,9 @@ export function listPastDeadlines(
 ): PastDeadline[] {
   const pastDeadlines = new Map<string, PastDeadline>();
   const deadlines = input.deadlines.filter(record => !isOpeningPayment(record));
+  const profile = setReviewedRowIds(input.profile, null);
   while (true) {
-    const position = computeTaxPosition({...input, deadlines});
+    const position = computeTaxPosition({...input, profile, deadlines});
     const entry = listOpenPastEntries(position).find(({id}) => !pastDeadlines.has(id));
     if (!entry) {
       return [...pastDeadlines.values()];

@@ -14,14 +14,16 @@ const FULL_AMOUNTS = {
 const position = createPosition(createCreditInput());
 const entry = getEntry(position, JUNE);
 
+const FORM_VALUES = {
+  paidDate: JUNE,
+  amounts: FULL_AMOUNTS,
+  lateChargesCents: '',
+  isFinal: null,
+  isPaidFromElsewhere: false,
+};
+
 function parseForm(values: object = {}) {
-  return createPaymentFormSchema(position, entry).safeParse({
-    paidDate: JUNE,
-    amounts: FULL_AMOUNTS,
-    isFinal: null,
-    isPaidFromElsewhere: false,
-    ...values,
-  });
+  return createPaymentFormSchema(position, entry).safeParse({...FORM_VALUES, ...values});
 }
 
 test('makes the typed amount of a credit negative', () => {
@@ -48,13 +50,18 @@ test('rejects a payment date after today', () => {
 test('previews a blank amount as zero', () => {
   const amounts = {...FULL_AMOUNTS, '2026-inps-saldo': ''};
 
-  expect(previewPaymentForm(position, entry, amounts).totalCents).toBe(3_533_54);
+  expect(previewPaymentForm(position, entry, {...FORM_VALUES, amounts}).totalCents).toBe(3_533_54);
 });
 
 test('reports no shortfall on an estimate, which a payment cannot close', () => {
   const earlyPosition = createPosition(createSecondYearInput({today: '2026-10-15'}));
 
-  expect(previewPaymentForm(earlyPosition, getEntry(earlyPosition, JUNE), {}).shortfallCents).toBe(
-    0,
-  );
+  expect(
+    previewPaymentForm(earlyPosition, getEntry(earlyPosition, JUNE), {...FORM_VALUES, amounts: {}})
+      .shortfallCents,
+  ).toBe(0);
+});
+
+test('ignores the late charges of a payment dated on time', () => {
+  expect(parseForm({lateChargesCents: '30'}).data?.lateChargesCents).toBeNull();
 });

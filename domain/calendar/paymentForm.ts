@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import type {IsoDate} from '../dates/isoDate';
 import {withErrorCode} from '../errors/AppError';
 import {dateSchema} from '../records/fieldSchemas';
-import {amountInputSchema} from '../records/inputSchemas';
+import {amountInputSchema, optionalAmountInputSchema} from '../records/inputSchemas';
 import type {TaxPosition} from '../tax/computeTaxPosition';
 import type {CalendarEntry} from './calendarEntry';
 import {isCreditRow} from './f24Rows';
@@ -20,14 +21,21 @@ function applyRowSigns(
   );
 }
 
+export function isLatePayment(entry: CalendarEntry, paidDate: IsoDate): boolean {
+  return !entry.custom && paidDate > entry.date;
+}
+
 /** Previews the payment while the user types. An invalid amount counts as zero. */
 export function previewPaymentForm(
   position: TaxPosition,
   entry: CalendarEntry,
-  amountTexts: Readonly<Record<string, string>>,
+  values: {paidDate: IsoDate; amounts: Readonly<Record<string, string>>; lateChargesCents: string},
 ) {
-  const amounts = applyRowSigns(entry, id => amountInputSchema.safeParse(amountTexts[id]).data);
-  return previewPayment(position, entry, amounts);
+  const amounts = applyRowSigns(entry, id => amountInputSchema.safeParse(values.amounts[id]).data);
+  const lateChargesCents = isLatePayment(entry, values.paidDate)
+    ? amountInputSchema.safeParse(values.lateChargesCents).data
+    : null;
+  return previewPayment(position, entry, {amounts, lateChargesCents});
 }
 
 export function createPaymentFormSchema(position: TaxPosition, entry: CalendarEntry) {
@@ -38,14 +46,18 @@ export function createPaymentFormSchema(position: TaxPosition, entry: CalendarEn
         withErrorCode('dateInFuture'),
       ),
       amounts: z.record(z.string(), amountInputSchema),
+      lateChargesCents: optionalAmountInputSchema,
       isFinal: z.boolean().nullable(),
       isPaidFromElsewhere: z.boolean(),
     })
     .transform(({isFinal, ...values}, context): PaymentDetails => {
       const amounts = applyRowSigns(entry, id => values.amounts[id]);
-      if (isFinal === null && previewPayment(position, entry, amounts).shortfallCents > 0) {
+      if (isFinal === null && previewPayment(position, entry, {amounts}).shortfallCents > 0) {
         context.addIssue({code: 'custom', path: ['isFinal'], message: 'finalAnswerRequired'});
       }
-      return {...values, amounts, isFinal: isFinal ?? true};
+      const lateChargesCents = isLatePayment(entry, values.paidDate)
+        ? values.lateChargesCents
+        : null;
+      return {...values, amounts, lateChargesCents, isFinal: isFinal ?? true};
     });
 }

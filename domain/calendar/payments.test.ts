@@ -66,7 +66,9 @@ describe('a payment below the estimate', () => {
   test('has a shortfall to ask about', () => {
     const position = createPosition(createInput());
 
-    expect(previewPayment(position, getEntry(position, JUNE), amounts).shortfallCents).toBe(560_00);
+    expect(previewPayment(position, getEntry(position, JUNE), {amounts}).shortfallCents).toBe(
+      560_00,
+    );
   });
 
   test.each([
@@ -118,4 +120,17 @@ test('refuses to pay a deadline twice', () => {
   expect(() => payEntry(payEntry(createInput(), JUNE), JUNE)).toThrow(
     expect.objectContaining({code: 'deadlineAlreadyPaid'}),
   );
+});
+
+describe('late charges', () => {
+  const details = {paidDate: '2027-07-20', lateChargesCents: 33_61};
+  const position = createPosition(payEntry({...createInput(), today: '2027-07-20'}, JUNE, details));
+
+  test('come out of the balance', () => {
+    expect(position.setAside.balance.amountCents).toBe(1_238_85);
+  });
+
+  test('count in the amount paid', () => {
+    expect(getEntry(position, JUNE).paidCents).toBe(13_761_15);
+  });
 });

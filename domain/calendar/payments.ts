@@ -14,6 +14,8 @@ export type RowAmounts = Readonly<Record<string, number>>;
 export interface PaymentDetails {
   paidDate: IsoDate;
   amounts?: RowAmounts;
+  /** Penalties and late interest paid with the rows. */
+  lateChargesCents?: number | null;
   /** False leaves the remainder of an underpaid row open. Default: true. */
   isFinal?: boolean;
   /** True leaves the set-aside balance alone. Default: false. */
@@ -40,9 +42,10 @@ function canCloseRow({schedule}: TaxPosition, row: F24Row): boolean {
 export function previewPayment(
   position: TaxPosition,
   entry: CalendarEntry,
-  amounts: RowAmounts = {},
+  {amounts = {}, lateChargesCents}: Pick<PaymentDetails, 'amounts' | 'lateChargesCents'>,
 ) {
-  const totalCents = sumCents(entry.rows, row => getPaidCents(row, amounts));
+  const totalCents =
+    sumCents(entry.rows, row => getPaidCents(row, amounts)) + (lateChargesCents ?? 0);
   const closableRows = entry.rows.filter(row => canCloseRow(position, row));
   return {
     totalCents,
@@ -87,8 +90,8 @@ export function buildPayment(
   details: PaymentDetails,
 ): PaymentRecords {
   const {context} = position;
-  const {paidDate, amounts, isPaidFromElsewhere} = details;
-  const {totalCents, withdrawalCents} = previewPayment(position, entry, amounts);
+  const {paidDate, lateChargesCents, isPaidFromElsewhere} = details;
+  const {totalCents, withdrawalCents} = previewPayment(position, entry, details);
   if (entry.rows.length === 0) {
     throw new AppError('deadlineAlreadyPaid', `entry ${entry.id} has no unpaid rows`);
   }
@@ -106,6 +109,7 @@ export function buildPayment(
     kind: 'payment',
     date: entry.date,
     paidDate,
+    lateChargesCents,
     rows: entry.rows.map(row => recordRow(position, row, details)),
   });
   if (isPaidFromElsewhere || withdrawalCents === 0) {

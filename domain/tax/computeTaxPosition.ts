@@ -1,10 +1,11 @@
+import {buildAssumedPayment} from '../calendar/assumedPayments';
 import {buildCalendar} from '../calendar/buildCalendar';
 import type {CalendarEntry} from '../calendar/calendarEntry';
 import {computeBalance, listHistory} from '../setAside/balance';
 import {computeSetAsidePlan, type SetAsidePlan} from '../setAside/setAsidePlan';
 import {collectNotices, type Notices} from './notices';
 import {computeSchedule, type Schedule} from './schedule/computeSchedule';
-import {createTaxContext, type TaxContext, type TaxInput} from './taxContext';
+import {addDeadlines, createTaxContext, type TaxContext, type TaxInput} from './taxContext';
 import {summarizeFinishedYears, summarizeYear, type YearSummary} from './yearSummary';
 
 export interface TaxPosition {
@@ -19,9 +20,7 @@ export interface TaxPosition {
   context: TaxContext;
 }
 
-/** Derives every figure of Home, Set-aside and Calendar. docs/tax-rules.md states the rules. */
-export function computeTaxPosition(input: TaxInput): TaxPosition {
-  const context = createTaxContext(input);
+function derivePosition(context: TaxContext): TaxPosition {
   const schedule = computeSchedule(context);
   const history = listHistory(context);
   const balance = computeBalance(history);
@@ -36,4 +35,16 @@ export function computeTaxPosition(input: TaxInput): TaxPosition {
     schedule,
     context,
   };
+}
+
+/** Derives every figure of Home, Set-aside and Calendar. docs/tax-rules.md states the rules. */
+export function computeTaxPosition(input: TaxInput): TaxPosition {
+  let position = derivePosition(createTaxContext(input));
+  // One at a time, because INPS paid at one deadline lowers the tax of a later one.
+  let payment = buildAssumedPayment(position, input.profile.startDate);
+  while (payment) {
+    position = derivePosition(addDeadlines(position.context, [payment]));
+    payment = buildAssumedPayment(position, payment.date);
+  }
+  return position;
 }

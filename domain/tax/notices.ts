@@ -1,3 +1,4 @@
+import {isAssumedPayment} from '../calendar/assumedPayments';
 import type {CalendarEntry} from '../calendar/calendarEntry';
 import {getMonth, getYear} from '../dates/isoDate';
 import type {TaxProfile} from '../taxProfile/taxProfile';
@@ -24,7 +25,8 @@ export interface Notices {
   /** Estimated years that reuse an earlier year's rates and limits. */
   provisionalYears: number[];
   creditsToClaim: CreditToClaim[];
-  /** True when a deadline from before setup is unpaid, which figures added later can cause. */
+  /** True when a deadline from before setup counts as paid without the user's answer. */
+  hasAssumedPayments: boolean;
   hasUnpaidDeadlinesBeforeSetup: boolean;
 }
 
@@ -99,6 +101,7 @@ export function collectNotices(
       .filter(estimate => estimate.parameters.isProvisional)
       .map(estimate => estimate.taxYear),
     creditsToClaim: listCreditsToClaim(context, schedule.rows, schedule.offsets),
+    hasAssumedPayments: context.deadlines.payments.some(isAssumedPayment),
     hasUnpaidDeadlinesBeforeSetup: calendar.some(
       entry => entry.state === 'overdue' && !entry.custom && isBeforeSetup(context, entry.date),
     ),

@@ -37,3 +37,41 @@ test.each([
     '2026-vat-q3': 2_020_00,
   });
 });
+
+describe('last year’s fourth-quarter VAT', () => {
+  function createJoiner(cutoffDate: string) {
+    const priorYear = {lastQuarterVatCents: 2_000_00, vatAccontoPaidCents: 1_500_00};
+    const openingFigures = {cutoffDate, priorYear};
+    return createPosition({
+      profile: createTaxProfile({regime: 'ordinario', startDate: '2020-01-01', openingFigures}),
+      today: cutoffDate,
+    });
+  }
+
+  test.each(['2026-01-15', '2026-10-15'])(
+    'sets the VAT acconto of a user who joins on %s',
+    date => {
+      expect(getOpenAmounts(createJoiner(date), 'vat')['2026-vat-acconto1']).toBe(1_760_00);
+    },
+  );
+
+  test('is due in March, less its acconto', () => {
+    expect(getOpenAmounts(createJoiner('2026-01-15'), 'vat')['2025-vat-q4']).toBe(505_00);
+  });
+
+  test('counts as paid for a user who joins after March', () => {
+    expect(getOpenAmounts(createJoiner('2026-10-15'), 'vat')['2025-vat-q4']).toBeUndefined();
+  });
+});
+
+test('keeps the addizionali of a year whose IRPEF the user entered', () => {
+  const priorYear = {revenueCents: 40_000_00, taxCents: 2_000_00};
+  const openingFigures = {cutoffDate: '2027-01-08', priorYear};
+
+  const position = createPosition({
+    profile: createTaxProfile({regime: 'ordinario', regionalRate: 0.0173, openingFigures}),
+    today: '2027-01-08',
+  });
+
+  expect(getOpenAmounts(position, 'regionalTax')).toEqual({'2026-regionalTax-saldo': 692_00});
+});

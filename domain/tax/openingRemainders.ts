@@ -10,26 +10,29 @@ export interface OpeningRemainder {
   revenueCents: number;
   expenseCents: number;
   withholdingCents: number;
-  /** The quarter that carries the unpaid VAT. Null when the user entered none. */
-  vatQuarter: Quarter | null;
+  /** The quarter that carries `vatCents`. */
+  vatQuarter: Quarter;
   vatCents: number;
 }
+
+type OpeningTotals = Record<Exclude<keyof OpeningRemainder, 'vatQuarter'>, number | null>;
 
 function subtractItemised(openingCents: number | null, itemisedCents: number): number {
   return openingCents ? Math.max(0, openingCents - itemisedCents) : 0;
 }
 
+/** `figures.vatCents` covers the quarters from `vatQuarter` on. */
 function computeRemainder(
-  figures: OpeningFigures['currentYear'],
+  figures: OpeningTotals,
   itemised: Ledger,
   year: number,
-  firstUnpaidQuarter: Quarter,
+  vatQuarter: Quarter,
 ): OpeningRemainder {
   const expenseCents =
     sumLedger(itemised, 'grossExpenseCents', {year}) -
     sumLedger(itemised, 'recoverableVatCents', {year});
   const vatCents = sumCents(
-    QUARTERS.filter(quarter => quarter >= firstUnpaidQuarter),
+    QUARTERS.filter(quarter => quarter >= vatQuarter),
     quarter =>
       sumLedger(itemised, 'invoiceVatCents', {year, quarter}) +
       sumLedger(itemised, 'incomeVatCents', {year, quarter}) +
@@ -42,8 +45,8 @@ function computeRemainder(
     revenueCents: subtractItemised(figures.revenueCents, revenueCents),
     expenseCents: subtractItemised(figures.expenseCents, expenseCents),
     withholdingCents: subtractItemised(figures.withholdingCents, withholdingCents),
-    vatQuarter: figures.unpaidVatCents ? firstUnpaidQuarter : null,
-    vatCents: subtractItemised(figures.unpaidVatCents, vatCents),
+    vatQuarter,
+    vatCents: subtractItemised(figures.vatCents, vatCents),
   };
 }
 
@@ -56,15 +59,17 @@ export function computeOpeningRemainders(
   if (!opening) {
     return new Map();
   }
-  const {cutoffDate} = opening;
+  const {cutoffDate, priorYear, currentYear} = opening;
   const year = getYear(cutoffDate);
   const firstDate = buildDate(year - 1, 1, 1);
   const isItemising = ({date}: {date: IsoDate}) => date >= firstDate && date < cutoffDate;
   const itemised = buildLedger(transactions.filter(isItemising), invoices.filter(isItemising));
   const firstUnpaidQuarter =
     QUARTERS.find(quarter => getVatDueDate(year, quarter) >= cutoffDate) ?? 4;
+  const priorTotals = {...priorYear, vatCents: priorYear.lastQuarterVatCents};
+  const currentTotals = {...currentYear, vatCents: currentYear.unpaidVatCents};
   return new Map([
-    [year - 1, computeRemainder(opening.priorYear, itemised, year - 1, 4)],
-    [year, computeRemainder(opening.currentYear, itemised, year, firstUnpaidQuarter)],
+    [year - 1, computeRemainder(priorTotals, itemised, year - 1, 4)],
+    [year, computeRemainder(currentTotals, itemised, year, firstUnpaidQuarter)],
   ]);
 }

@@ -41,3 +41,10 @@ test('sets aside no more than was received when the income crosses the exit limi
     setAsideCents: 1_000_00,
   });
 });
+
+test('does not add an income from before setup to the opening total that includes it', () => {
+  const openingFigures = {cutoffDate: '2026-10-15', currentYear: {revenueCents: 80_000_00}};
+  const position = createPosition({profile: createTaxProfile({openingFigures})});
+
+  expect(splitIncome(position, createIncome('2026-05-10', 25_000_00)).crossesExitLimit).toBe(false);
+});

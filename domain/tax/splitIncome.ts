@@ -2,6 +2,7 @@ import {getYear} from '../dates/isoDate';
 import type {Transaction} from '../transactions/transaction';
 import type {TaxPosition} from './computeTaxPosition';
 import {estimateYear} from './estimate/estimateYear';
+import {isBeforeSetup, type TaxContext} from './taxContext';
 
 export type Income = Pick<Transaction, 'date' | 'amountCents' | 'vatCents' | 'withholdingCents'>;
 
@@ -16,6 +17,27 @@ export interface IncomeSplit {
   setAsideCents: number;
   /** True when this income ends regime forfettario. It then bears the whole year's extra tax. */
   crossesExitLimit: boolean;
+}
+
+function getRevenueCents({amountCents, vatCents}: Income): number {
+  return amountCents - vatCents;
+}
+
+/** Returns the revenue of `income` that its saved version or an opening total already counts. */
+function getCountedCents(
+  context: TaxContext,
+  income: Income,
+  replacedIncome: Income | null,
+): number {
+  const year = getYear(income.date);
+  const replacedCents =
+    replacedIncome && getYear(replacedIncome.date) === year ? getRevenueCents(replacedIncome) : 0;
+  if (!isBeforeSetup(context, income.date)) {
+    return replacedCents;
+  }
+  const addedCents = Math.max(0, getRevenueCents(income) - replacedCents);
+  const openingCents = context.openingRemainders.get(year)?.revenueCents ?? 0;
+  return replacedCents + Math.min(addedCents, openingCents);
 }
 
 /**
@@ -34,12 +56,9 @@ export function splitIncome(
       {...context, hypotheticalIncome: {taxYear, revenueCents, withholdingCents: 0}},
       taxYear,
     );
-  const replacedCents =
-    replacedIncome && getYear(replacedIncome.date) === taxYear
-      ? replacedIncome.amountCents - replacedIncome.vatCents
-      : 0;
-  const before = estimateWith(-replacedCents);
-  const after = estimateWith(amountCents - vatCents - replacedCents);
+  const countedCents = getCountedCents(context, income, replacedIncome);
+  const before = estimateWith(-countedCents);
+  const after = estimateWith(getRevenueCents(income) - countedCents);
   const taxAndInpsCents = after.taxAndInps.amountCents - before.taxAndInps.amountCents;
   const owedCents = vatCents + Math.max(0, taxAndInpsCents - withholdingCents);
   return {

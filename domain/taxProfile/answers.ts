@@ -53,14 +53,17 @@ const settingsSchema = z.object({
   municipalRate: addizionaleRateInputSchema,
 });
 
-const currentYearSchema = z.object({
+const yearTotalsSchema = z.object({
   revenueCents: optionalAmountInputSchema,
   expenseCents: optionalAmountInputSchema,
   withholdingCents: optionalAmountInputSchema,
-  unpaidVatCents: optionalAmountInputSchema,
 });
 
-const priorYearSchema = currentYearSchema.extend({
+const currentYearSchema = yearTotalsSchema.extend({unpaidVatCents: optionalAmountInputSchema});
+
+const priorYearSchema = yearTotalsSchema.extend({
+  lastQuarterVatCents: optionalAmountInputSchema,
+  vatAccontoPaidCents: optionalAmountInputSchema,
   taxCents: optionalAmountInputSchema,
   inpsPaidCents: optionalAmountInputSchema,
   taxAccontiPaidCents: optionalAmountInputSchema,

@@ -6,7 +6,7 @@ import {OTHER_REGIMES} from './answeredYears';
 import type {ParsedAnswers} from './answers';
 import {toFundSettings} from './fund';
 import type {Questionnaire} from './questionnaire';
-import type {YearSettings} from './taxProfile';
+import type {OpeningFigures, TaxProfile, YearSettings} from './taxProfile';
 import {applyYearSettings, getYearSettings} from './yearSettings';
 
 /** Changes the answered fields from the chosen year on. Later periods keep their other fields. */
@@ -72,21 +72,50 @@ function buildSetAsides(
   return [...otherRecords, openingBalance];
 }
 
+const BLANK_COSTS = {expenseCents: null, withholdingCents: null};
+
+const BLANK_ORDINARIO_FIGURES = {
+  priorYear: {...BLANK_COSTS, lastQuarterVatCents: null, vatAccontoPaidCents: null},
+  currentYear: {...BLANK_COSTS, unpaidVatCents: null},
+};
+
+/** A year that is corrected to forfettario loses the figures that its form no longer shows. */
+function buildOpeningFigures(
+  oldProfile: TaxProfile,
+  answers: ParsedAnswers,
+  yearSettings: YearSettings[],
+): OpeningFigures | null {
+  const figures = oldProfile.openingFigures;
+  if (!figures) {
+    return null;
+  }
+  const cutoffYear = getYear(figures.cutoffDate);
+  const becomesForfettario = (year: number) =>
+    getYearSettings(oldProfile, year).regime === 'ordinario' &&
+    getYearSettings({yearSettings}, year).regime === 'forfettario';
+  return {
+    ...figures,
+    priorYear: {
+      ...figures.priorYear,
+      ...(becomesForfettario(cutoffYear - 1) && BLANK_ORDINARIO_FIGURES.priorYear),
+      ...answers.priorYear,
+    },
+    currentYear: {
+      ...figures.currentYear,
+      ...(becomesForfettario(cutoffYear) && BLANK_ORDINARIO_FIGURES.currentYear),
+      ...answers.currentYear,
+    },
+  };
+}
+
 /** Returns the questionnaire's records with the profile and the opening balance as answered. */
 export function applyAnswers(questionnaire: Questionnaire, answers: ParsedAnswers): TaxInput {
   const profile = {...questionnaire.input.profile, ...answers.profile};
-  const figures = profile.openingFigures;
+  const yearSettings = buildYearSettings(questionnaire, answers, getYear(profile.startDate));
+  const openingFigures = buildOpeningFigures(profile, answers, yearSettings);
   return {
     ...questionnaire.input,
-    profile: {
-      ...profile,
-      yearSettings: buildYearSettings(questionnaire, answers, getYear(profile.startDate)),
-      openingFigures: figures && {
-        ...figures,
-        priorYear: {...figures.priorYear, ...answers.priorYear},
-        currentYear: {...figures.currentYear, ...answers.currentYear},
-      },
-    },
+    profile: {...profile, yearSettings, openingFigures},
     setAsides: buildSetAsides(questionnaire, answers),
   };
 }

@@ -164,3 +164,18 @@ describe('a change of opening figures', () => {
     expect(setAsides).toMatchObject({saved: [], removed: [{id: 'opening'}]});
   });
 });
+
+test('drops the opening ritenute of a year that is corrected to forfettario', () => {
+  const input = completeSetup({
+    settings: {regime: 'ordinario'},
+    currentYear: {revenueCents: '36000', withholdingCents: '7200'},
+  });
+
+  const {position} = editProfile(
+    'regime',
+    {settings: {regime: 'forfettario', coefficient: 0.78}},
+    input,
+  );
+
+  expect(position.schedule.currentEstimate.withholding.amountCents).toBe(0);
+});

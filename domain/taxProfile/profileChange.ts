@@ -3,6 +3,7 @@ import {
   isOpeningPayment,
   listPastDeadlines,
   listUnpaidEntryIds,
+  markReviewed,
   type PastDeadline,
 } from '../calendar/pastDeadlines';
 import type {SetAside} from '../setAside/setAside';
@@ -51,12 +52,13 @@ export function buildProfileChange(questionnaire: Questionnaire, answers: Answer
     ...input.deadlines.filter(record => !isOpeningPayment(record)),
     ...pastDeadlines.flatMap(({payment}) => payment ?? []),
   ];
+  const profile = markReviewed(input.profile, pastDeadlines);
   return {
-    profile: input.profile,
+    profile,
     deadlines: diffRecords(questionnaire.input.deadlines, deadlines),
     setAsides: diffRecords(questionnaire.input.setAsides, input.setAsides),
     pastDeadlines,
-    position: computeTaxPosition({...input, deadlines}),
+    position: computeTaxPosition({...input, profile, deadlines}),
   };
 }
 

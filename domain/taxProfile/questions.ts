@@ -67,8 +67,13 @@ const QUESTIONS_BY_STEP = {
     return includeIf(
       hasStartedBefore(answers, year + 1),
       'priorYear.revenueCents',
-      ...includeIf(isOrdinario, 'priorYear.expenseCents', 'priorYear.withholdingCents'),
-      ...includeIf(isOrdinario && isVatPending, 'priorYear.unpaidVatCents'),
+      ...includeIf(
+        isOrdinario,
+        'priorYear.expenseCents',
+        'priorYear.withholdingCents',
+        'priorYear.lastQuarterVatCents',
+      ),
+      ...includeIf(isOrdinario && isVatPending, 'priorYear.vatAccontoPaidCents'),
       'priorYear.taxCents',
     );
   },

@@ -46,10 +46,10 @@ describe('which questions apply', () => {
   test.each([
     ['2026-03-16', true],
     ['2026-03-17', false],
-  ])('on %s, asking for last year’s unpaid VAT is %s', (today, expected) => {
+  ])('on %s, asking for last year’s VAT acconto is %s', (today, expected) => {
     const setup = createSetup({settings: {regime: 'ordinario'}}, today);
 
-    expect(listQuestions('priorYear', ...setup).includes('priorYear.unpaidVatCents')).toBe(
+    expect(listQuestions('priorYear', ...setup).includes('priorYear.vatAccontoPaidCents')).toBe(
       expected,
     );
   });

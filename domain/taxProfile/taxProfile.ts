@@ -1,7 +1,13 @@
 import * as z from 'zod';
 import {partitaIvaSchema} from '../identifiers/partitaIva';
 import {defineRecord} from '../records/defineRecord';
-import {centsSchema, createTextSchema, dateSchema, rateSchema} from '../records/fieldSchemas';
+import {
+  centsSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  rateSchema,
+} from '../records/fieldSchemas';
 
 export const yearSettingsSchema = z.object({
   /** The settings apply from this tax year until the `fromYear` of the next entry. */
@@ -35,8 +41,6 @@ const openingYearSchema = z.object({
   revenueCents: optionalCentsSchema,
   expenseCents: optionalCentsSchema,
   withholdingCents: optionalCentsSchema,
-  /** Output less input VAT of the quarters that were not yet due on the cutoff date. */
-  unpaidVatCents: optionalCentsSchema,
 });
 
 export const openingFiguresSchema = z.object({
@@ -44,14 +48,24 @@ export const openingFiguresSchema = z.object({
   cutoffDate: dateSchema,
   priorYear: openingYearSchema
     .extend({
-      /** The whole income tax of that year, net of ritenute. It replaces the estimate. */
+      /** Replaces the estimated income tax. It is net of ritenute and excludes the addizionali. */
       taxCents: optionalCentsSchema,
       inpsPaidCents: optionalCentsSchema,
       taxAccontiPaidCents: optionalCentsSchema,
       inpsAccontiPaidCents: optionalCentsSchema,
+      /** Output less input VAT, before the acconto. It is the base of the next VAT acconto. */
+      lastQuarterVatCents: optionalCentsSchema,
+      vatAccontoPaidCents: optionalCentsSchema,
     })
     .prefault({}),
-  currentYear: openingYearSchema.prefault({}),
+  currentYear: openingYearSchema
+    .extend({
+      /** Output less input VAT of the quarters that were not yet due on the cutoff date. */
+      unpaidVatCents: optionalCentsSchema,
+    })
+    .prefault({}),
+  /** The rows due before the cutoff that the user has ticked or unticked. Null before any review. */
+  reviewedRowIds: z.array(idSchema).max(100).nullable().default(null),
 });
 
 export const taxProfileRecord = defineRecord(

@@ -86,6 +86,8 @@ type RowLabel =
   | 'acconti' // levy
   | 'accontoShare'
   | 'firstAcconto'
+  | 'accountantFirstAcconto'
+  | 'secondAccontoRatio'
   | 'singleAcconto' // thresholdCents
   | 'likelyAmount'
   | 'unpaidSecondAcconto'

@@ -18,14 +18,29 @@ function applySubstituteRate(
     : builder.multiplyBy('standardRate', standardRate, 'substituteTax');
 }
 
-function omitAddizionali(incomeTax: Calculation, year: number): YearTaxes {
+function estimateTaxes(
+  context: TaxContext,
+  rules: YearRules,
+  income: Calculation,
+  inpsPaid: Calculation,
+): YearTaxes {
+  const year = rules.taxYear;
+  const base = new CalculationBuilder({year})
+    .startWith(income)
+    .subtractResult(inpsPaid)
+    .floorAtZero();
+  if (rules.regime === 'ordinario') {
+    return computeOrdinarioTaxes(rules, income, base.build('taxBase'));
+  }
+  applySubstituteRate(base.showSubtotal('taxBase'), context, rules);
   return {
-    incomeTax,
+    incomeTax: base.build('substituteTax', 'euro'),
     regionalTax: new CalculationBuilder({year}).build('regionalTax'),
     municipalTax: new CalculationBuilder({year}).build('municipalTax'),
   };
 }
 
+/** A declared prior-year tax replaces the income tax only. The addizionali remain estimates. */
 export function computeYearTaxes(
   context: TaxContext,
   rules: YearRules,
@@ -33,24 +48,14 @@ export function computeYearTaxes(
   inpsPaid: Calculation,
 ): YearTaxes & {withholding: Calculation} {
   const year = rules.taxYear;
+  const taxes = estimateTaxes(context, rules, income, inpsPaid);
   const declaredCents = getPriorYearFigures(context, year)?.taxCents ?? null;
-  if (declaredCents !== null) {
-    const declaredTax = new CalculationBuilder({year})
-      .addAmount('enteredAmount', declaredCents, {kind: 'openingFigures'})
-      .build('declaredTax', 'euro');
-    // The declared tax is already net of ritenute.
-    const noWithholding = new CalculationBuilder({year}).build('withholding');
-    return {...omitAddizionali(declaredTax, year), withholding: noWithholding};
+  if (declaredCents === null) {
+    return {...taxes, withholding: computeWithholding(context, year)};
   }
-
-  const withholding = computeWithholding(context, year);
-  const base = new CalculationBuilder({year})
-    .startWith(income)
-    .subtractResult(inpsPaid)
-    .floorAtZero();
-  if (rules.regime === 'ordinario') {
-    return {...computeOrdinarioTaxes(rules, income, base.build('taxBase')), withholding};
-  }
-  applySubstituteRate(base.showSubtotal('taxBase'), context, rules);
-  return {...omitAddizionali(base.build('substituteTax', 'euro'), year), withholding};
+  const incomeTax = new CalculationBuilder({year})
+    .addAmount('enteredAmount', declaredCents, {kind: 'openingFigures'})
+    .build('declaredTax', 'euro');
+  // The declared tax is already net of ritenute.
+  return {...taxes, incomeTax, withholding: new CalculationBuilder({year}).build('withholding')};
 }

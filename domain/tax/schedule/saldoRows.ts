@@ -94,6 +94,6 @@ export function buildSaldoRow(context: TaxContext, settlement: Settlement): Sche
     builder.dropUpTo('belowMinimum', getTaxParameters(taxYear).f24.maxDroppedSaldoCents, 'saldo');
   }
   const key = createRowKey(taxYear, levy, 'saldo');
-  const dueDate = getSaldoDueDate(context.profile, taxYear + 1);
+  const dueDate = getSaldoDueDate(context, taxYear + 1);
   return buildRow({key, dueDate, isEstimate: taxYear === context.currentYear}, builder);
 }

@@ -126,8 +126,7 @@ export function settleVatQuarter(context: TaxContext, period: VatPeriod): VatQua
   const balance = computeBalance(context, period);
   const row = buildRow({key, dueDate, isEstimate}, startPayable(period, balance));
 
-  const isDeclaredUnpaid = context.openingRemainders.get(taxYear)?.vatQuarter === quarter;
-  const isSettledBeforeSetup = isBeforeSetup(context, dueDate) && !isDeclaredUnpaid;
+  const isSettledBeforeSetup = isBeforeSetup(context, dueDate);
   const rows = isSettledBeforeSetup ? [] : resolveRow(context, row);
   const netCents = balance.amountCents - period.accontoCents;
   return {

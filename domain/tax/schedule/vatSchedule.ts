@@ -3,7 +3,7 @@ import {createRowKey} from '../../calendar/rowKey';
 import {sumCents} from '../../money/cents';
 import {CalculationBuilder} from '../calculation/CalculationBuilder';
 import type {YearRules} from '../estimate/yearRules';
-import type {TaxContext} from '../taxContext';
+import {getPriorYearFigures, type TaxContext} from '../taxContext';
 import {resolveRow} from './resolveRow';
 import {buildRow, type ScheduledRow, type TaxRow} from './taxRow';
 import {settleVatQuarter, type VatQuarter} from './vatQuarter';
@@ -35,15 +35,16 @@ export function computeVatSchedule(context: TaxContext, years: readonly YearRule
     const levy = rules.regime === 'ordinario' ? 'vat' : 'reverseChargeVat';
     const accontoRows = resolveRow(context, buildVatAccontoRow(rules, quarters));
     rows.push(...accontoRows);
+    const accontoCents =
+      getPriorYearFigures(context, rules.taxYear)?.vatAccontoPaidCents ??
+      sumCents(accontoRows, row => row.paidCents + row.openCents);
     for (const quarter of QUARTERS) {
-      const accontoCents =
-        quarter === 4 ? sumCents(accontoRows, row => row.paidCents + row.openCents) : 0;
       const settled = settleVatQuarter(context, {
         rules,
         quarter,
         levy,
         carriedInCents,
-        accontoCents,
+        accontoCents: quarter === 4 ? accontoCents : 0,
       });
       quarters.push(settled);
       rows.push(...settled.rows);

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {isAssumedPayment} from '../../../domain/calendar/assumedPayments';
 import type {EntryPayment} from '../../../domain/calendar/calendarEntry';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {ShowBreakdown} from '../breakdown/FigureButton';
@@ -21,16 +22,29 @@ export function PaymentCard({
   const {t} = useTranslation();
   const {formatAmount, formatDate} = useFormatters();
   const taxRows = rows.filter(row => row.key.levy !== 'custom');
+  const isAssumed = isAssumedPayment(record);
+  const date = formatDate(record.paidDate ?? record.date);
   return (
     <ListCard>
       <ListRow
         icon="check"
         tone="success"
-        title={t('calendar.payment.paidAmount', {amount: formatAmount(amountCents)})}
-        subtitle={formatDate(record.paidDate ?? record.date)}
+        title={t(`calendar.payment.${isAssumed ? 'assumedAmount' : 'paidAmount'}`, {
+          amount: formatAmount(amountCents),
+        })}
+        subtitle={
+          record.lateChargesCents
+            ? t('calendar.payment.paidLate', {date, amount: formatAmount(record.lateChargesCents)})
+            : date
+        }
       />
       {taxRows.length > 0 && <RowAmounts rows={taxRows} onShowBreakdown={onShowBreakdown} />}
-      <Button variant="link" icon="rotate-ccw" label={t('calendar.undo.action')} onPress={onUndo} />
+      <Button
+        variant="link"
+        icon={isAssumed ? 'edit-3' : 'rotate-ccw'}
+        label={t(isAssumed ? 'calendar.payment.review' : 'calendar.undo.action')}
+        onPress={onUndo}
+      />
     </ListCard>
   );
 }

@@ -13,6 +13,20 @@ interface Props {
   onOpenPastDeadlines: () => void;
 }
 
+function findTopic({
+  missingRevenueYears,
+  hasAssumedPayments,
+  hasUnpaidDeadlinesBeforeSetup,
+}: Notices) {
+  if (missingRevenueYears.length > 0) {
+    return 'missingRevenue';
+  }
+  if (hasAssumedPayments) {
+    return 'assumedPayments';
+  }
+  return hasUnpaidDeadlinesBeforeSetup ? 'unpaidBeforeSetup' : null;
+}
+
 /** Asks for the one thing that would most improve the estimate, so that notices never pile up. */
 export function EstimateNotices({
   notices,
@@ -22,10 +36,10 @@ export function EstimateNotices({
 }: Props) {
   const {t} = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {missingRevenueYears, hasUnpaidDeadlinesBeforeSetup, assumptions} = notices;
+  const {missingRevenueYears, assumptions} = notices;
+  const topic = findTopic(notices);
 
-  if (missingRevenueYears.length > 0 || hasUnpaidDeadlinesBeforeSetup) {
-    const topic = missingRevenueYears.length > 0 ? 'missingRevenue' : 'unpaidBeforeSetup';
+  if (topic) {
     const years = missingRevenueYears.join(t('home.notices.missingRevenue.yearSeparator'));
     return (
       <Notice

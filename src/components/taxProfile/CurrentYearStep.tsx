@@ -1,5 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {getYear} from '../../../domain/dates/isoDate';
+import {getUnpaidVatStartDate} from '../../../domain/taxProfile/settingsOptions';
+import {useFormatters} from '../../hooks/useFormatters';
 import {Notice} from '../feedback/Notice';
 import {AmountQuestion} from './AmountQuestion';
 import type {StepProps} from './StepProps';
@@ -7,10 +9,18 @@ import {YearTotalsFields} from './YearTotalsFields';
 
 export function CurrentYearStep(step: StepProps) {
   const {t} = useTranslation();
+  const {formatDate} = useFormatters();
   const year = getYear(step.questionnaire.cutoffDate);
+  const vatStartDate = getUnpaidVatStartDate(year, step.questionnaire.cutoffDate);
   return (
     <>
       <YearTotalsFields step={step} group="currentYear" year={year} />
+      <AmountQuestion
+        step={step}
+        name="currentYear.unpaidVatCents"
+        label={t('taxProfile.figures.vat')}
+        hint={t('taxProfile.figures.vatHint', {date: formatDate(vatStartDate, 'month')})}
+      />
       <AmountQuestion
         step={step}
         name="opening.balanceCents"

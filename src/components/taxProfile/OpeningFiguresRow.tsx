@@ -4,14 +4,19 @@ import type {Notices} from '../../../domain/tax/notices';
 import {AppText} from '../common/AppText';
 import {ListRow} from '../common/ListRow';
 
-function getStatus({missingRevenueYears, assumptions, hasUnpaidDeadlinesBeforeSetup}: Notices) {
+function getStatus({
+  missingRevenueYears,
+  assumptions,
+  hasAssumedPayments,
+  hasUnpaidDeadlinesBeforeSetup,
+}: Notices) {
   if (missingRevenueYears.length > 0) {
     return 'missingRevenue';
   }
   if (hasUnpaidDeadlinesBeforeSetup) {
     return 'unpaidDeadlines';
   }
-  return assumptions.length > 0 ? 'assumptions' : 'complete';
+  return assumptions.length > 0 || hasAssumedPayments ? 'assumptions' : 'complete';
 }
 
 export function OpeningFiguresRow({

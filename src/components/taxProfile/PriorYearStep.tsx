@@ -15,6 +15,18 @@ export function PriorYearStep(step: StepProps) {
       <YearTotalsFields step={step} group="priorYear" year={year} />
       <AmountQuestion
         step={step}
+        name="priorYear.lastQuarterVatCents"
+        label={t('taxProfile.figures.lastQuarterVat')}
+        hint={t('taxProfile.figures.lastQuarterVatHint')}
+      />
+      <AmountQuestion
+        step={step}
+        name="priorYear.vatAccontoPaidCents"
+        label={t('taxProfile.figures.vatAcconto')}
+        hint={t('taxProfile.figures.vatAccontoHint', {year})}
+      />
+      <AmountQuestion
+        step={step}
         name="priorYear.taxCents"
         label={t('taxProfile.figures.tax', {year})}
         hint={t(`taxProfile.figures.taxHint.${regime}`)}

@@ -1,7 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {getAnsweredRegime} from '../../../domain/taxProfile/answeredYears';
-import {getUnpaidVatStartDate} from '../../../domain/taxProfile/settingsOptions';
-import {useFormatters} from '../../hooks/useFormatters';
 import {AmountQuestion} from './AmountQuestion';
 import type {StepProps} from './StepProps';
 
@@ -13,9 +11,7 @@ interface Props {
 
 export function YearTotalsFields({step, group, year}: Props) {
   const {t} = useTranslation();
-  const {formatDate} = useFormatters();
   const regime = getAnsweredRegime(step.questionnaire, step.answers, year);
-  const vatStartDate = getUnpaidVatStartDate(year, step.questionnaire.cutoffDate);
   return (
     <>
       <AmountQuestion
@@ -35,12 +31,6 @@ export function YearTotalsFields({step, group, year}: Props) {
         name={`${group}.withholdingCents`}
         label={t('taxProfile.figures.withholding')}
         hint={t('taxProfile.figures.withholdingHint')}
-      />
-      <AmountQuestion
-        step={step}
-        name={`${group}.unpaidVatCents`}
-        label={t('taxProfile.figures.vat')}
-        hint={t(`taxProfile.figures.vatHint.${group}`, {date: formatDate(vatStartDate, 'month')})}
       />
     </>
   );

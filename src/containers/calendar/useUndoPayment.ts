@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {isAssumedPayment} from '../../../domain/calendar/assumedPayments';
 import type {Deadline} from '../../../domain/calendar/deadline';
 import {buildPaymentUndo} from '../../../domain/calendar/payments';
 import {showErrorToast, showToast} from '../../components/feedback/toasts';
@@ -14,7 +16,13 @@ export function useUndoPayment() {
   const {requestConfirmation} = useOverlays();
   const position = useTaxPosition();
   const savePayment = useSavePayment();
+  const navigation = useNavigation();
   return async (payment: Deadline) => {
+    if (isAssumedPayment(payment)) {
+      // It has no record to remove: the user ticks or unticks its deadline.
+      navigation.navigate('TaxProfileEdit', {part: 'pastDeadlines'});
+      return;
+    }
     const records = buildPaymentUndo(position, payment, new Date().toISOString());
     const {withdrawal} = records;
     const isConfirmed = await requestConfirmation({

@@ -61,6 +61,8 @@ export const labels: Record<Label, string> = {
   acconti: '{{year}} acconti, {{levy}}',
   accontoShare: 'Share due as acconto',
   firstAcconto: 'First acconto',
+  accountantFirstAcconto: 'Your accountant’s first acconto',
+  secondAccontoRatio: 'The second in proportion to the first',
   singleAcconto: '{{thresholdCents}} or less waits for November',
   likelyAmount: 'Likely for {{year}}, at this pace',
   unpaidSecondAcconto: 'Limited to the second acconto',

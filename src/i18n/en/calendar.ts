@@ -185,8 +185,9 @@ export const calendar = {
     creditUsed: 'Credit used: {{row}}',
     estimateNotice:
       'An estimate can still grow. Whatever you do not pay of it now stays on this deadline.',
-    overdueNotice:
-      'This was due on {{date}}. Choose the day you really paid, and leave out penalties and late interest.',
+    overdueNotice: 'This was due on {{date}}. Choose the day you really paid.',
+    lateCharges: 'Penalties and late interest',
+    lateChargesHint: 'Estimated for a payment today. Enter what you paid, or clear it.',
     shortfall: 'That is {{amount}} less than expected. Is it final?',
     final: {
       label: 'Yes, it is the final amount',
@@ -202,6 +203,9 @@ export const calendar = {
     save: 'Save payment',
     saved: 'Payment saved',
     paidAmount: 'You paid {{amount}}',
+    paidLate: '{{date}} · includes {{amount}} of penalties and interest',
+    assumedAmount: 'We assume you paid {{amount}}',
+    review: 'Confirm or correct',
   },
   undo: {
     action: 'Undo payment',

@@ -53,6 +53,12 @@ export const home = {
       yearSeparator: ' and ',
       action: 'Add opening figures',
     },
+    assumedPayments: {
+      title: 'We counted earlier deadlines as paid',
+      message:
+        'Your new figures show tax that fell due before you joined. Check that you paid it, or your target is too low.',
+      action: 'Review past deadlines',
+    },
     unpaidBeforeSetup: {
       title: 'Did you pay these already?',
       message:

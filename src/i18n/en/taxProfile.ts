@@ -182,17 +182,18 @@ export const taxProfile = {
     withholding: 'Ritenute d’acconto',
     withholdingHint: 'Tax that clients kept back from your invoices.',
     vat: 'VAT still to pay',
-    vatHint: {
-      priorYear:
-        'VAT on sales minus VAT on purchases from {{date}} to December, less the December acconto.',
-      currentYear: 'VAT on sales minus VAT on purchases since 1 {{date}}.',
-    },
+    vatHint: 'VAT on sales minus VAT on purchases since 1 {{date}}.',
+    lastQuarterVat: 'VAT for October to December',
+    lastQuarterVatHint:
+      'VAT on sales minus VAT on purchases, before the acconto. It sets the acconto IVA of the next December.',
+    vatAcconto: 'Acconto IVA paid',
+    vatAccontoHint: 'Code 6035 on your F24 of December {{year}}.',
     tax: 'Tax for {{year}}',
     taxHint: {
       forfettario:
-        'The whole year’s imposta sostitutiva on your tax return, without INPS. Leave it blank and we work it out.',
+        'The whole year’s imposta sostitutiva on your tax return, before acconti and without INPS. Leave it blank and we work it out.',
       ordinario:
-        'The whole year’s IRPEF after ritenute, without INPS. Leave it blank and we work it out.',
+        'The whole year’s IRPEF after ritenute and before acconti, without addizionali or INPS. Leave it blank and we work it out.',
     },
     balance: 'Already set aside',
     balanceHint: 'Money you have saved for tax and INPS, and not yet paid.',

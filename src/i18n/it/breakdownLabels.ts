@@ -61,6 +61,8 @@ export const labels: typeof english = {
   acconti: 'Acconti {{year}}, {{levy}}',
   accontoShare: 'Quota in acconto',
   firstAcconto: 'Primo acconto',
+  accountantFirstAcconto: 'Primo acconto del commercialista',
+  secondAccontoRatio: 'Il secondo in proporzione al primo',
   singleAcconto: 'Fino a {{thresholdCents}} si versa a novembre',
   likelyAmount: 'Previsto per il {{year}}, a questo ritmo',
   unpaidSecondAcconto: 'Entro il secondo acconto',

@@ -186,8 +186,9 @@ export const calendar: typeof english = {
     amount: 'Importo pagato',
     creditUsed: 'Credito usato: {{row}}',
     estimateNotice: 'È ancora una stima. Ciò che non paghi ora resta su questa scadenza.',
-    overdueNotice:
-      'Scadenza: {{date}}. Scegli il giorno in cui hai pagato davvero ed escludi sanzioni e interessi di ritardo.',
+    overdueNotice: 'Scadenza: {{date}}. Scegli il giorno in cui hai pagato davvero.',
+    lateCharges: 'Sanzioni e interessi di ritardo',
+    lateChargesHint: 'Stimati per un pagamento di oggi. Scrivi quanto hai pagato o lascia vuoto.',
     shortfall: 'Sono {{amount}} meno del previsto. È definitivo?',
     final: {label: 'Sì, è l’importo definitivo', description: 'Per queste righe non devi altro.'},
     partial: {label: 'No, pagherò il resto', description: 'La differenza resta nel calendario.'},
@@ -197,6 +198,9 @@ export const calendar: typeof english = {
     save: 'Salva il pagamento',
     saved: 'Pagamento salvato',
     paidAmount: 'Hai pagato {{amount}}',
+    paidLate: '{{date}} · inclusi {{amount}} di sanzioni e interessi',
+    assumedAmount: 'Consideriamo pagati {{amount}}',
+    review: 'Conferma o correggi',
   },
   undo: {
     action: 'Annulla il pagamento',

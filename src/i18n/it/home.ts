@@ -56,6 +56,12 @@ export const home: typeof english = {
       yearSeparator: ' e nel ',
       action: 'Aggiungi i dati iniziali',
     },
+    assumedPayments: {
+      title: 'Consideriamo pagate le scadenze passate',
+      message:
+        'Dai nuovi dati risultano imposte scadute prima della tua iscrizione. Controlla di averle pagate, altrimenti l’obiettivo è troppo basso.',
+      action: 'Controlla le scadenze passate',
+    },
     unpaidBeforeSetup: {
       title: 'Le hai già pagate?',
       message:

@@ -189,17 +189,18 @@ export const taxProfile: typeof english = {
     withholding: 'Ritenute d’acconto',
     withholdingHint: 'L’imposta che i clienti hanno trattenuto dalle fatture.',
     vat: 'IVA ancora da versare',
-    vatHint: {
-      priorYear:
-        'IVA sulle vendite meno IVA sugli acquisti da {{date}} a dicembre, tolto l’acconto di dicembre.',
-      currentYear: 'IVA sulle vendite meno IVA sugli acquisti dal 1° {{date}}.',
-    },
+    vatHint: 'IVA sulle vendite meno IVA sugli acquisti dal 1° {{date}}.',
+    lastQuarterVat: 'IVA da ottobre a dicembre',
+    lastQuarterVatHint:
+      'IVA sulle vendite meno IVA sugli acquisti, senza togliere l’acconto. Determina l’acconto IVA del dicembre successivo.',
+    vatAcconto: 'Acconto IVA versato',
+    vatAccontoHint: 'Codice 6035 nell’F24 di dicembre {{year}}.',
     tax: 'Imposta del {{year}}',
     taxHint: {
       forfettario:
-        'L’imposta sostitutiva di tutto l’anno in dichiarazione, senza INPS. Se lasci vuoto la calcoliamo noi.',
+        'L’imposta sostitutiva di tutto l’anno in dichiarazione, al lordo degli acconti e senza INPS. Se lasci vuoto la calcoliamo noi.',
       ordinario:
-        'L’IRPEF di tutto l’anno al netto delle ritenute, senza INPS. Se lasci vuoto la calcoliamo noi.',
+        'L’IRPEF di tutto l’anno al netto delle ritenute e al lordo degli acconti, senza addizionali né INPS. Se lasci vuoto la calcoliamo noi.',
     },
     balance: 'Già messo da parte',
     balanceHint: 'I soldi accantonati per imposte e INPS e non ancora versati.',

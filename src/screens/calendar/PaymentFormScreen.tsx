@@ -2,9 +2,14 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {CalendarEntry} from '../../../domain/calendar/calendarEntry';
 import {isCreditRow, type F24Row} from '../../../domain/calendar/f24Rows';
-import {createPaymentFormSchema, previewPaymentForm} from '../../../domain/calendar/paymentForm';
+import {
+  createPaymentFormSchema,
+  isLatePayment,
+  previewPaymentForm,
+} from '../../../domain/calendar/paymentForm';
 import type {PaymentDetails} from '../../../domain/calendar/payments';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
+import {computeRavvedimento} from '../../../domain/tax/ravvedimento';
 import {AmountText} from '../../components/common/AmountText';
 import {AppText} from '../../components/common/AppText';
 import {ListCard} from '../../components/common/Card';
@@ -40,21 +45,22 @@ export function PaymentFormScreen({position, entry, onSubmit, onBack}: Props) {
       amounts: Object.fromEntries(
         entry.rows.map(({id, amount}) => [id, formatAmountInput(Math.abs(amount.amountCents))]),
       ),
+      lateChargesCents: formatAmountInput(computeRavvedimento(position, entry)?.extraCents || null),
       isFinal: null,
       isPaidFromElsewhere: false,
     },
     onSubmit,
   });
   const {control} = form;
-  const [amounts, isPaidFromElsewhere] = useWatch({
+  const [paidDate, amounts, lateChargesCents, isPaidFromElsewhere] = useWatch({
     control,
-    name: ['amounts', 'isPaidFromElsewhere'],
+    name: ['paidDate', 'amounts', 'lateChargesCents', 'isPaidFromElsewhere'],
   });
-  const {totalCents, shortfallCents, withdrawalCents} = previewPaymentForm(
-    position,
-    entry,
+  const {totalCents, shortfallCents, withdrawalCents} = previewPaymentForm(position, entry, {
+    paidDate,
     amounts,
-  );
+    lateChargesCents,
+  });
 
   function getAmountLabel(row: F24Row): string {
     const name = entry.custom ? t('calendar.payment.amount') : getRowName(row.key);
@@ -94,6 +100,16 @@ export function PaymentFormScreen({position, entry, onSubmit, onBack}: Props) {
           selectTextOnFocus
         />
       ))}
+      {isLatePayment(entry, paidDate) && (
+        <TextField
+          control={control}
+          name="lateChargesCents"
+          kind="amount"
+          label={t('calendar.payment.lateCharges')}
+          hint={t('calendar.payment.lateChargesHint')}
+          selectTextOnFocus
+        />
+      )}
       {shortfallCents > 0 && (
         <ChoiceField
           control={control}

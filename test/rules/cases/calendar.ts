@@ -20,6 +20,7 @@ export const deadlineCase: RuleCase = {
       },
     ],
     paidDate: '2026-11-27',
+    lateChargesCents: 1250,
     instalmentCount: 3,
     title: 'Diritto camerale',
     amountCents: 5300,

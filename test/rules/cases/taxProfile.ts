@@ -5,7 +5,6 @@ const openingYear = {
   revenueCents: 4_000_000,
   expenseCents: 500_000,
   withholdingCents: 800_000,
-  unpaidVatCents: 120_000,
 };
 
 export const taxProfileCase: RuleCase = {
@@ -26,8 +25,11 @@ export const taxProfileCase: RuleCase = {
         inpsPaidCents: 700_000,
         taxAccontiPaidCents: 100_000,
         inpsAccontiPaidCents: 560_000,
+        lastQuarterVatCents: 200_000,
+        vatAccontoPaidCents: 150_000,
       },
-      currentYear: openingYear,
+      currentYear: {...openingYear, unpaidVatCents: 120_000},
+      reviewedRowIds: ['2025-incomeTax-saldo'],
     },
   },
 };
