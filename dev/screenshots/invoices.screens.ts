@@ -77,6 +77,12 @@ test('list, editor and clients', async ({page, app, t, seedAccount}) => {
   await app.pressButton(t('invoices.editor.addDiscount'));
   await app.getField(t('invoices.editor.price')).last().fill('-500');
   await page.getByRole('switch', {name: /Ritenuta/}).check();
+  await pressRow(app, `${t('invoices.editor.withholdingType')}: `);
+  await captureScreen(page, 'invoices-withholding-types');
+  await page
+    .getByRole('dialog')
+    .getByText(t('invoices.editor.withholdingTypes.commission.hint'))
+    .click();
   await page.getByRole('radio', {name: /^30/}).click();
   await captureScreen(page, 'invoices-editor', FULL_HEIGHT);
   await app.pressButton(t('invoices.editor.saveDraft'));
@@ -96,32 +102,32 @@ test('list, editor and clients', async ({page, app, t, seedAccount}) => {
 
 test('outcomes', async ({page, app, t, seedAccount}) => {
   const account = await seedAccount('empty', {plan: 'premium'});
-  const outcomes = [
-    ['rejected', 'REJECT1'],
-    ['undelivered', 'UNDELIV'],
-    ['failed', 'FAILURE'],
-  ] as const;
+  const {officina, nordlicht, aurora} = SAMPLE_CLIENTS;
+  const outcomes = {
+    rejected: {client: {...officina, sdiCode: 'REJECT1'}, hasRivalsa: true},
+    undelivered: {client: {...officina, name: 'Vivai Lario', sdiCode: 'UNDELIV'}},
+    failed: {client: {...officina, name: 'Forno Antico', sdiCode: 'FAILURE'}},
+    abroad: {client: {...nordlicht, name: 'Südwind AG'}},
+    'notice-overdue': {
+      client: {...officina, name: 'Hotel Miramonti', sdiCode: 'PENDING'},
+      date: addDays(account.today, -6),
+    },
+  };
   await seedIssuer(account);
-  for (const [, sdiCode] of outcomes) {
-    await seedSentInvoice(account, {
-      client: {...SAMPLE_CLIENTS.officina, sdiCode},
-      hasRivalsa: true,
-    });
+  for (const content of Object.values(outcomes)) {
+    await seedSentInvoice(account, content);
   }
-  const imported = await seedSentInvoice(account, {client: SAMPLE_CLIENTS.nordlicht});
+  const imported = await seedSentInvoice(account, {client: nordlicht});
   await account.saveRecords('invoices', [{...imported, importId: 'import-1'}]);
-  await seedDraft(account, {client: SAMPLE_CLIENTS.aurora, date: addDays(account.today, -10)});
+  await seedDraft(account, {client: aurora, date: addDays(account.today, -10)});
   await app.signIn(account);
   await app.openTab('Invoices');
 
-  for (const [status] of outcomes) {
-    await pressRow(app, t(`invoices.statuses.${status}`));
-    await captureScreen(page, `invoices-${status}`, FULL_HEIGHT);
+  for (const [state, {client}] of Object.entries({...outcomes, imported})) {
+    await pressRow(app, client.name);
+    await captureScreen(page, `invoices-${state}`, FULL_HEIGHT);
     await app.pressButton(t('common.back'));
   }
-  await pressRow(app, 'Nordlicht');
-  await captureScreen(page, 'invoices-imported');
-  await app.pressButton(t('common.back'));
 
   await app.goOffline();
   await pressRow(app, 'Studio Aurora');

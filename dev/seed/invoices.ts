@@ -1,5 +1,5 @@
 import {addDays, type IsoDate} from '../../domain/dates/isoDate';
-import {STANDARD_WITHHOLDING_RATE} from '../../domain/invoices/invoiceTerms';
+import {DEFAULT_WITHHOLDING_TYPE} from '../../domain/invoices/withholding';
 import type {Transaction} from '../../domain/transactions/transaction';
 import type {SeededAccount} from './createAccount';
 import {SAMPLE_CLIENTS} from './invoiceParties';
@@ -22,7 +22,7 @@ function buildContent(clientName: string, date: IsoDate, description: string, fe
     dueDate: addDays(date, PAYMENT_DAYS),
     lines: [buildFeeLine(description, feeCents)],
     // The calculation ignores it under regime forfettario.
-    withholdingRate: STANDARD_WITHHOLDING_RATE,
+    withholdingRate: DEFAULT_WITHHOLDING_TYPE.rate,
   };
 }
 

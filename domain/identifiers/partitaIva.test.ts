@@ -9,6 +9,7 @@ test.each([
   ['7654321001A', 'partitaIvaLength'],
   ['76543210018', 'partitaIvaCheckDigit'],
   ['00000000000', 'partitaIvaCheckDigit'],
+  ['00000000018', 'partitaIvaCheckDigit'],
 ])('rejects %j with %s', (text, errorCode) => {
   expect(partitaIvaSchema.safeParse(text).error?.issues).toMatchObject([{message: errorCode}]);
 });

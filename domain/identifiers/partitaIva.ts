@@ -11,7 +11,12 @@ function hasValidCheckDigit(partitaIva: string): boolean {
     const weighted = index % 2 === 0 ? digit : digit * 2;
     return sum + (weighted > 9 ? weighted - 9 : weighted);
   }, 0);
-  return checksum > 0 && checksum % 10 === 0;
+  return checksum % 10 === 0;
+}
+
+/** The first seven digits are a serial number, which is never zero. */
+function isAssignable(partitaIva: string): boolean {
+  return !partitaIva.startsWith('0000000') && hasValidCheckDigit(partitaIva);
 }
 
 /** Normalizes a partita IVA and verifies its length and Luhn check digit. */
@@ -19,4 +24,4 @@ export const partitaIvaSchema = z
   .string()
   .overwrite(normalizePartitaIva)
   .regex(/^\d{11}$/, {...withErrorCode('partitaIvaLength'), abort: true})
-  .refine(hasValidCheckDigit, withErrorCode('partitaIvaCheckDigit'));
+  .refine(isAssignable, withErrorCode('partitaIvaCheckDigit'));

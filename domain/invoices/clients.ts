@@ -3,7 +3,7 @@ import type {Locale} from '../locale';
 import {clientDetailsSchema, type Client, type ClientDetails} from './client';
 import {isEuCountry} from './countries';
 import type {Invoice} from './invoice';
-import {matchesQuery, sortByName} from './matchesQuery';
+import {filterByQuery, sortByName} from './search';
 
 /** Removes the spacing and punctuation of a typed code, and converts it to upper case. */
 export function normalizeCode(text: string): string {
@@ -23,12 +23,13 @@ export function isItalianBusiness(client: ClientDetails): boolean {
   return client.type === 'business' && client.country === 'IT';
 }
 
-/** Returns the client's main tax number, without the country prefix of an EU VAT number. */
+/** Returns the client's main tax number, without the country prefix of a VAT number. */
 export function getTaxNumber(client: ClientDetails): string {
   const code = normalizeCode(client.vatOrCf || client.codiceFiscale);
   const prefix = client.country === 'GR' ? 'EL' : client.country;
-  const isEuVatNumber = client.type === 'business' && isEuCountry(client.country);
-  return isEuVatNumber && code.startsWith(prefix) ? code.slice(prefix.length) : code;
+  const canHavePrefix =
+    client.type === 'business' && (isEuCountry(client.country) || client.country === 'SM');
+  return canHavePrefix && code.startsWith(prefix) ? code.slice(prefix.length) : code;
 }
 
 /** The country with the tax number, or with the name where there is no tax number. */
@@ -47,8 +48,10 @@ export function toClientDetails(client: Partial<ClientDetails> = {}): ClientDeta
 
 /** Matches name, tax numbers and city. Sorted by name. */
 export function searchClients(clients: readonly Client[], query: string): Client[] {
-  const matches = clients.filter(client =>
-    matchesQuery([getClientName(client), client.vatOrCf, client.codiceFiscale, client.city], query),
+  const matches = filterByQuery(
+    clients,
+    client => `${getClientName(client)} ${client.vatOrCf} ${client.codiceFiscale} ${client.city}`,
+    query,
   );
   return sortByName(matches, getClientName, query);
 }

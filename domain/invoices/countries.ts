@@ -1,7 +1,7 @@
 import englishNames from 'i18n-iso-countries/langs/en.json';
 import italianNames from 'i18n-iso-countries/langs/it.json';
 import type {Locale} from '../locale';
-import {matchesQuery, sortByName} from './matchesQuery';
+import {filterByQuery, sortByName} from './search';
 
 const COUNTRY_NAMES: Record<Locale, Record<string, string | string[]>> = {
   en: englishNames.countries,
@@ -26,8 +26,10 @@ export function getCountryName(code: string, locale: Locale): string {
 
 /** Matches the name in either language. Sorted by the name in `locale`. */
 export function searchCountries(locale: Locale, query: string): {code: string; name: string}[] {
-  const matches = Object.keys(COUNTRY_NAMES[locale])
-    .filter(code => matchesQuery([getCountryName(code, 'en'), getCountryName(code, 'it')], query))
-    .map(code => ({code, name: getCountryName(code, locale)}));
+  const matches = filterByQuery(
+    Object.keys(COUNTRY_NAMES[locale]),
+    code => `${getCountryName(code, 'en')} ${getCountryName(code, 'it')}`,
+    query,
+  ).map(code => ({code, name: getCountryName(code, locale)}));
   return sortByName(matches, country => country.name, query);
 }

@@ -13,8 +13,11 @@ export function findCreditedInvoice(
   content: InvoiceContent,
   invoices: readonly Invoice[],
 ): LockedInvoice | null {
+  if (content.type !== 'creditNote') {
+    return null;
+  }
   const invoice = invoices.find(({id}) => id === content.creditedInvoiceId);
-  return content.type === 'creditNote' && invoice && isLocked(invoice) ? invoice : null;
+  return invoice && isLocked(invoice) ? invoice : null;
 }
 
 function sumLinesAtRate(totals: InvoiceTotals, vatRate: number): number {

@@ -1,4 +1,5 @@
 import {
+  buildForeignDetails,
   buildInvoice,
   buildInvoiceItem,
   buildInvoicePayment,
@@ -37,6 +38,7 @@ describe('getTransmissionStatus', () => {
 describe('getDisplayStatus', () => {
   it.each([
     ['delivered', 'an unpaid invoice', {}],
+    ['undelivered', 'an unpaid invoice to a client abroad', {client: buildForeignDetails()}],
     ['overdue', 'an unpaid invoice past its due date', {dueDate: '2026-10-14'}],
     ['failed', 'a failed invoice past its due date', {status: 'failed', dueDate: '2026-10-14'}],
     ['unpaid', 'an unpaid imported invoice', {importId: 'import-1'}],

@@ -3,6 +3,7 @@ import type {PaymentState} from './balances';
 import type {Invoice, InvoiceStatus} from './invoice';
 import type {InvoiceListItem} from './invoiceList';
 import {isEditable, isIssued} from './invoiceStatus';
+import {isDeliverable} from './routing';
 
 /** `waiting` is a send or retry that is queued on a device without a connection. */
 export type TransmissionStatus = InvoiceStatus | 'waiting';
@@ -26,11 +27,14 @@ export function getDisplayStatus(
   {invoice, balance, isOverdue}: InvoiceListItem,
   syncState: RecordSyncState | undefined,
 ): DisplayStatus {
-  if (!isIssued(invoice) || !balance) {
+  if (!isIssued(invoice)) {
     return getTransmissionStatus(invoice, syncState);
   }
   if (isOverdue) {
     return 'overdue';
   }
-  return balance.state === 'unpaid' && invoice.importId === null ? invoice.status : balance.state;
+  if (balance && (balance.state !== 'unpaid' || invoice.importId !== null)) {
+    return balance.state;
+  }
+  return isDeliverable(invoice.client) ? invoice.status : 'undelivered';
 }

@@ -66,3 +66,9 @@ it('does not read the rounding of an imported invoice as a rivalsa', () => {
   const totals = {...invoice.totals, rivalsaCents: 1};
   expect(buildIssuedCreditNote({...invoice, totals}).totals.rivalsaCents).toBe(0);
 });
+
+it('credits the ritenuta of an imported invoice that withheld 23% of half the fee', () => {
+  const invoice = buildIssuedInvoice({importId: 'import-1', withholdingRate: 0.23}, ORDINARIO);
+  const totals = {...invoice.totals, withholdingCents: 11_500};
+  expect(buildIssuedCreditNote({...invoice, totals}).totals.withholdingCents).toBe(11_500);
+});

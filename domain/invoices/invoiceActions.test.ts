@@ -1,10 +1,11 @@
 import {
+  buildForeignDetails,
   buildInvoice,
   buildInvoiceItem,
   buildInvoicePayment,
   buildIssuedInvoice,
 } from '../../test/factories/invoices';
-import {findPrimaryAction, listMenuActions} from './invoiceActions';
+import {findCopyReason, findPrimaryAction, listMenuActions} from './invoiceActions';
 
 describe('findPrimaryAction', () => {
   it('offers no editing while a send is queued', () => {
@@ -50,5 +51,20 @@ describe('listMenuActions', () => {
       'duplicate',
       'credit',
     ]);
+  });
+});
+
+describe('findCopyReason', () => {
+  it.each([
+    [null, 'a delivered invoice', {}],
+    ['undelivered', 'mancata consegna', {status: 'undelivered'}],
+    ['foreignClient', 'a client abroad', {client: buildForeignDetails()}],
+  ] as const)('is %s for %s', (expected, _description, overrides) => {
+    expect(findCopyReason(buildInvoiceItem(buildIssuedInvoice(overrides)))).toBe(expected);
+  });
+
+  it('is null once the client has paid', () => {
+    const invoice = buildIssuedInvoice({status: 'undelivered'});
+    expect(findCopyReason(buildInvoiceItem(invoice, [buildInvoicePayment()]))).toBeNull();
   });
 });

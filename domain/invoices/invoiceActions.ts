@@ -2,8 +2,9 @@ import {canCreditInvoice} from './creditableAmounts';
 import type {TransmissionStatus} from './displayStatus';
 import type {Invoice} from './invoice';
 import type {InvoiceListItem} from './invoiceList';
-import {isDeletable, isEditable, isLocked} from './invoiceStatus';
+import {isDeletable, isEditable, isIssued, isLocked} from './invoiceStatus';
 import {getSettlementKind} from './payments';
+import {isDeliverable} from './routing';
 
 export type PrimaryAction = 'edit' | 'retry' | 'payment' | 'refund' | 'sharePdf';
 
@@ -40,4 +41,16 @@ export function listMenuActions(
     ['delete', isDeletable(invoice) && !isQueued],
   ];
   return availability.filter(([, isAvailable]) => isAvailable).map(([action]) => action);
+}
+
+/** Returns why the user must send the client a PDF copy. A client who has paid already has one. */
+export function findCopyReason({invoice, balance}: InvoiceListItem) {
+  const hasPayments = balance !== null && balance.payments.length > 0;
+  if (!isIssued(invoice) || invoice.importId !== null || hasPayments) {
+    return null;
+  }
+  if (!isDeliverable(invoice.client)) {
+    return 'foreignClient';
+  }
+  return invoice.status === 'undelivered' ? 'undelivered' : null;
 }

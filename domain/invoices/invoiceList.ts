@@ -6,7 +6,7 @@ import {getClientName} from './clients';
 import type {Invoice} from './invoice';
 import {applySign, isLocked} from './invoiceStatus';
 import {getInvoiceTotals, type InvoiceContext} from './invoiceTerms';
-import {matchesQuery} from './matchesQuery';
+import {filterByQuery} from './search';
 
 export const INVOICE_FILTERS = ['all', 'draft', 'unpaid', 'paid', 'needsAction'] as const;
 
@@ -98,9 +98,11 @@ export function filterInvoiceItems(
   filter: InvoiceFilter,
   query = '',
 ): InvoiceListItem[] {
-  return items
-    .filter(FILTER_PREDICATES[filter])
-    .filter(item => matchesQuery([item.clientName, item.invoice.number ?? ''], query));
+  return filterByQuery(
+    items.filter(FILTER_PREDICATES[filter]),
+    ({clientName, invoice}) => `${clientName} ${invoice.number ?? ''}`,
+    query,
+  );
 }
 
 export function summarizeOutstanding(items: readonly InvoiceListItem[]) {

@@ -93,6 +93,11 @@ describe('VAT', () => {
       {vatRate: 0, natura: 'N2.1'},
     ],
     ['an EU business without a VAT number', buildForeignDetails({vatOrCf: ''}), {vatRate: 0.22}],
+    [
+      'an EU business with a dash as VAT number',
+      buildForeignDetails({vatOrCf: '-'}),
+      {vatRate: 0.22},
+    ],
     ['an EU consumer', buildPersonDetails({country: 'FR'}), {vatRate: 0.22}],
   ])('follows the place of supply for %s', (_label, client, expectedTreatment) => {
     expect(getTotals({client}, ORDINARIO).lines).toMatchObject([expectedTreatment]);

@@ -9,8 +9,6 @@ import type {LockedInvoice} from './invoiceStatus';
 import type {Issuer} from './issuer';
 import {isSuppliedAbroad} from './vatTreatment';
 
-export const STANDARD_WITHHOLDING_RATE = 0.2;
-
 /** The user's records on which an invoice depends. */
 export interface InvoiceContext {
   taxProfile: Pick<TaxProfile, 'partitaIva' | 'yearSettings'>;
@@ -24,6 +22,7 @@ export interface InvoiceOptions {
   canChargeVat: boolean;
   canAddRivalsa: boolean;
   canWithhold: boolean;
+  canRechargeBollo: boolean;
 }
 
 function getRegime(content: InvoiceContent, context: InvoiceContext) {
@@ -41,10 +40,13 @@ export function getInvoiceOptions(
   const {inpsFund} = getYearSettings(context.taxProfile, getYear(content.date));
   const isInvoice = content.type === 'invoice';
   const isOrdinario = getRegime(content, context) === 'ordinario';
+  const credited = findCreditedInvoice(content, context.invoices);
   return {
     canChargeVat: isOrdinario && !isSuppliedAbroad(client),
     canAddRivalsa: isInvoice && inpsFund === 'separata',
     canWithhold: isInvoice && isOrdinario && isItalianBusiness(client),
+    canRechargeBollo:
+      !credited || getCreditableAmounts(credited, context.invoices).rechargedBolloCents > 0,
   };
 }
 
@@ -54,24 +56,34 @@ function hasInpsRivalsa({importId, totals}: LockedInvoice): boolean {
   return importId === null ? totals.rivalsaCents > 0 : roundedRate === RIVALSA_RATE;
 }
 
+/** An imported invoice can state a rate that applied to only part of its fee, such as 23% of half. */
+function getEffectiveWithholdingRate(invoice: LockedInvoice): number {
+  const {subtotalCents, rivalsaCents, withholdingCents} = invoice.totals;
+  const baseCents = subtotalCents + (hasInpsRivalsa(invoice) ? rivalsaCents : 0);
+  if (withholdingCents === 0 || baseCents === 0) {
+    return 0;
+  }
+  return invoice.importId === null ? (invoice.withholdingRate ?? 0) : withholdingCents / baseCents;
+}
+
 export function getInvoiceTerms(content: InvoiceContent, context: InvoiceContext): InvoiceTerms {
   const regime = getRegime(content, context);
   const credited = findCreditedInvoice(content, context.invoices);
+  const {canAddRivalsa, canWithhold, canRechargeBollo} = getInvoiceOptions(content, context);
+  const isBolloRecharged = canRechargeBollo && content.isBolloRecharged;
   if (credited) {
-    const {rechargedBolloCents} = getCreditableAmounts(credited, context.invoices);
     return {
       regime,
       hasRivalsa: hasInpsRivalsa(credited),
-      withholdingRate: credited.totals.withholdingCents > 0 ? (credited.withholdingRate ?? 0) : 0,
-      isBolloRecharged: content.isBolloRecharged && rechargedBolloCents > 0,
+      withholdingRate: getEffectiveWithholdingRate(credited),
+      isBolloRecharged,
     };
   }
-  const {canAddRivalsa, canWithhold} = getInvoiceOptions(content, context);
   return {
     regime,
     hasRivalsa: canAddRivalsa && content.hasRivalsa,
     withholdingRate: canWithhold ? (content.withholdingRate ?? 0) : 0,
-    isBolloRecharged: content.isBolloRecharged,
+    isBolloRecharged,
   };
 }
 

@@ -21,3 +21,8 @@ export function getRouting(client: ClientDetails): {sdiCode: string; pec: string
   const sdiCode = client.sdiCode || DEFAULT_SDI_CODE;
   return {sdiCode, pec: sdiCode === DEFAULT_SDI_CODE && client.pec ? client.pec : null};
 }
+
+/** SdI records an invoice to a foreign client, but does not deliver it, whatever its notice says. */
+export function isDeliverable(client: ClientDetails): boolean {
+  return getRouting(client).sdiCode !== FOREIGN_SDI_CODE;
+}

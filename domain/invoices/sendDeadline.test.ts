@@ -1,6 +1,6 @@
 import {buildInvoice, buildIssuedInvoice} from '../../test/factories/invoices';
 import type {InvoiceStatus} from './invoice';
-import {getSendDeadline, isNoticeOverdue} from './sendDeadline';
+import {describeResendDeadline, getSendDeadline, isNoticeOverdue} from './sendDeadline';
 
 function buildInvoiceInStatus(status: InvoiceStatus) {
   return buildInvoice({status, timeline: [{status, timestamp: '2026-10-15T06:31:00.000Z'}]});
@@ -22,6 +22,16 @@ it.each([
 
 it('ends 5 days after a rejection', () => {
   expect(getSendDeadline(buildInvoiceInStatus('rejected'), '2026-10-15')?.date).toBe('2026-10-20');
+});
+
+it.each([
+  ['2026-10-20', 'invoiceResendDue'],
+  ['2026-10-21', 'invoiceResendOverdue'],
+])('on %s describes the resend of a 15 October rejection as %s', (today, code) => {
+  expect(describeResendDeadline(buildInvoiceInStatus('rejected'), today)).toEqual({
+    code,
+    params: {italianDate: 'martedì 20 ottobre', englishDate: 'Tuesday 20 October'},
+  });
 });
 
 it('does not apply to an issued invoice', () => {

@@ -1,5 +1,7 @@
+import {formatDate} from '../dates/formatDate';
 import {addDays, countDaysBetween, type IsoDate} from '../dates/isoDate';
 import {getRomeDate} from '../dates/romeTime';
+import type {ErrorDetails} from '../errors/AppError';
 import type {Invoice} from './invoice';
 import {isIssued} from './invoiceStatus';
 
@@ -21,17 +23,31 @@ function getStatusDate(invoice: Invoice): IsoDate {
   return lastEvent ? getRomeDate(Date.parse(lastEvent.timestamp)) : invoice.date;
 }
 
+function getResendDate(invoice: Invoice): IsoDate {
+  return addDays(getStatusDate(invoice), RESEND_LIMIT_DAYS);
+}
+
 /** Returns the last day on which to transmit `invoice`, or null if SdI already has it. */
 export function getSendDeadline(invoice: Invoice, today: IsoDate): SendDeadline | null {
   if (isIssued(invoice) || invoice.status === 'submitted') {
     return null;
   }
   const date =
-    invoice.status === 'rejected'
-      ? addDays(getStatusDate(invoice), RESEND_LIMIT_DAYS)
-      : addDays(invoice.date, SEND_LIMIT_DAYS);
+    invoice.status === 'rejected' ? getResendDate(invoice) : addDays(invoice.date, SEND_LIMIT_DAYS);
   const remainingDayCount = countDaysBetween(today, date);
   return {date, remainingDayCount, needsWarning: remainingDayCount <= WARNING_DAYS};
+}
+
+/** Returns the error whose message and gloss say by when to resend a rejected `invoice`. */
+export function describeResendDeadline(invoice: Invoice, today: IsoDate): ErrorDetails {
+  const date = getResendDate(invoice);
+  return {
+    code: date < today ? 'invoiceResendOverdue' : 'invoiceResendDue',
+    params: {
+      italianDate: formatDate(date, 'it', 'weekdayDayMonth'),
+      englishDate: formatDate(date, 'en', 'weekdayDayMonth'),
+    },
+  };
 }
 
 /** SdI answers within five days. After that, only the Agenzia's portal shows the outcome. */

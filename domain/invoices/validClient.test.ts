@@ -52,6 +52,7 @@ it.each([
   [{name: ' '}, 'name', 'required'],
   [{postalCode: '2012'}, 'postalCode', 'postalCodeInvalid'],
   [{province: 'Milano'}, 'province', 'provinceInvalid'],
+  [{country: 'DE', vatOrCf: 'n/a'}, 'vatOrCf', 'foreignTaxNumberInvalid'],
   [{country: 'OO'}, 'country', 'countryInvalid'],
 ])('reports %j at %s as %s', (overrides, field, expectedCode) => {
   const {error} = validClientSchema.safeParse(buildClientDetails(overrides));

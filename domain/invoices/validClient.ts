@@ -21,10 +21,15 @@ const sdiCodeSchema = codeSchema
 
 const pecSchema = emailSchema.refine(pec => !isSdiAddress(pec), withErrorCode('pecBelongsToSdi'));
 
+/** Requires a digit, so that "n/a" is not read as a VAT number, which would remove the VAT. */
+const foreignTaxNumberSchema = codeSchema
+  .regex(/^[A-Z\d]{0,28}$/, withErrorCode('foreignTaxNumberInvalid'))
+  .refine(code => code === '' || /\d/.test(code), withErrorCode('foreignTaxNumberInvalid'));
+
 const foreignShape = {
   ...addressShape,
   postalCode: createLatinTextSchema(12),
-  vatOrCf: codeSchema.regex(/^[A-Z\d]{0,28}$/, withErrorCode('foreignTaxNumberInvalid')),
+  vatOrCf: foreignTaxNumberSchema,
   country: z.string().refine(isCountryCode, withErrorCode('countryInvalid')),
 };
 

@@ -1,5 +1,5 @@
-import {buildInvoiceContext, buildIssuer} from '../../test/factories/invoices';
-import {getIssuerFormValues, issuerFormSchema} from './validIssuer';
+import {buildInvoiceContext, buildIssuedInvoice, buildIssuer} from '../../test/factories/invoices';
+import {getIssuerFormValues, issuerFormSchema, needsIssuerForm} from './validIssuer';
 
 function parseForm(lastUsedNumber: string) {
   return issuerFormSchema.safeParse({...buildIssuer(), lastUsedNumberYear: 2026, lastUsedNumber});
@@ -23,4 +23,22 @@ it('does not carry the last number into a new year', () => {
   expect(getIssuerFormValues({...buildInvoiceContext(), issuer}, '2027-01-02').lastUsedNumber).toBe(
     '',
   );
+});
+
+describe('after declaring the last number of 2027', () => {
+  const context = {...buildInvoiceContext(), issuer: buildIssuer({lastUsedNumberYear: 2027})};
+
+  it('asks for that of 2026 before the first invoice dated in 2026', () => {
+    expect(needsIssuerForm(context, '2026-12-30')).toBe(true);
+  });
+
+  it('asks nothing if 2026 already has a numbered invoice', () => {
+    expect(needsIssuerForm({...context, invoices: [buildIssuedInvoice()]}, '2026-12-30')).toBe(
+      false,
+    );
+  });
+
+  it('asks nothing in 2028', () => {
+    expect(needsIssuerForm(context, '2028-01-03')).toBe(false);
+  });
 });

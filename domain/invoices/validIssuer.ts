@@ -46,6 +46,14 @@ export function getIssuerFormValues(
   };
 }
 
+/** True before the first send, and before the first one dated in a year before the declared one. */
+export function needsIssuerForm({issuer, invoices}: InvoiceContext, invoiceDate: IsoDate): boolean {
+  const year = getYear(invoiceDate);
+  const isEarlierYear = year < (issuer?.lastUsedNumberYear ?? year);
+  const isNumberingUnknown = isEarlierYear && !invoices.some(invoice => invoice.year === year);
+  return !isIssuerComplete(issuer) || isNumberingUnknown;
+}
+
 export function isIssuerComplete(issuer: Issuer | null): boolean {
   return validIssuerSchema.safeParse(issuer).success;
 }

@@ -50,6 +50,12 @@ it.each<[string, string, Partial<Invoice>]>([
   expect(getErrors(overrides)).toEqual({[path]: expectedCode});
 });
 
+it('refuses the 23% ritenuta that the copy of an imported commission invoice states', () => {
+  expect(getErrors({withholdingRate: 0.23}, buildInvoiceContext({regime: 'ordinario'}))).toEqual({
+    withholdingRate: 'invoiceWithholdingRateInvalid',
+  });
+});
+
 it('requires the issuer’s details', () => {
   expect(getErrors({}, {...buildInvoiceContext(), issuer: null})).toEqual({
     issuer: 'issuerIncomplete',

@@ -7,12 +7,13 @@ import {getTaxNumber, isSameClient, normalizeCode} from './clients';
 import {exceedsCreditable, findCreditedInvoice, getCreditableAmounts} from './creditableAmounts';
 import type {Invoice} from './invoice';
 import {isIssued} from './invoiceStatus';
-import {getInvoiceTotals, type InvoiceContext} from './invoiceTerms';
+import {getInvoiceTerms, getInvoiceTotals, type InvoiceContext} from './invoiceTerms';
 import {createLatinTextSchema} from './latinText';
 import {needsNewNumber} from './rejectReasons';
 import {validClientSchema} from './validClient';
 import {isIssuerComplete} from './validIssuer';
 import {validLineSchema} from './validLine';
+import {findWithholdingType} from './withholding';
 
 /**
  * Keyed by field path, such as `client.vatOrCf` or `lines.0.qty`. The keys `issuer` and `totals`
@@ -71,6 +72,13 @@ function validateTotals(invoice: Invoice, context: InvoiceContext): FieldErrors 
   return totalCents > MAX_AMOUNT_CENTS ? {totals: 'amountTooLarge'} : {};
 }
 
+/** The copy of an imported invoice can hold a rate that applied to only part of the fee. */
+function validateWithholding(invoice: Invoice, context: InvoiceContext): FieldErrors {
+  const {withholdingRate} = getInvoiceTerms(invoice, context);
+  const isSupported = withholdingRate === 0 || findWithholdingType(withholdingRate) !== null;
+  return isSupported ? {} : {withholdingRate: 'invoiceWithholdingRateInvalid'};
+}
+
 function validateCreditNote(creditNote: Invoice, context: InvoiceContext): FieldErrors {
   const credited = findCreditedInvoice(creditNote, context.invoices);
   if (credited?.type !== 'invoice' || !isIssued(credited)) {
@@ -102,6 +110,7 @@ export function validateInvoice(
     ...validateParties(invoice, context),
     ...validateDates(invoice, today),
     ...(hasValidLines && validateTotals(invoice, context)),
+    ...(invoice.type === 'invoice' && validateWithholding(invoice, context)),
     ...(invoice.type === 'creditNote' && validateCreditNote(invoice, context)),
     ...fieldErrors,
   };

@@ -1,5 +1,6 @@
 import type {Regime} from '../taxProfile/taxProfile';
 import type {ClientDetails} from './client';
+import {normalizeCode} from './clients';
 import {isEuCountry} from './countries';
 import type {VatTreatment} from './invoice';
 
@@ -16,7 +17,8 @@ export const NATURA = {
 /** An EU business that gives no VAT number is treated as a consumer. */
 export function isSuppliedAbroad(client: ClientDetails): boolean {
   const isForeignBusiness = client.type === 'business' && client.country !== 'IT';
-  return isForeignBusiness && (client.vatOrCf !== '' || !isEuCountry(client.country));
+  const hasVatNumber = normalizeCode(client.vatOrCf) !== '';
+  return isForeignBusiness && (hasVatNumber || !isEuCountry(client.country));
 }
 
 export function isReverseCharge(natura: string | null, client: ClientDetails): boolean {

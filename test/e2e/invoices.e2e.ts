@@ -41,6 +41,21 @@ test('an invoice sent offline waits with a warning, and goes out on reconnection
   await expectInvoiceStatus(app, t, 'delivered');
 });
 
+test('a send that is cancelled offline leaves a draft on the server', async ({app, t, account}) => {
+  await app.signIn(account);
+  await fillNewInvoice(app, t);
+  await app.goOffline();
+  await sendInvoice(app, t);
+
+  await app.pressButton('Cancel send');
+  await expectInvoiceStatus(app, t, 'draft');
+  await app.goOnline();
+
+  await expect
+    .poll(() => account.getCollection('invoices').listRecords())
+    .toMatchObject([{status: 'draft', number: null}]);
+});
+
 test('two part payments settle an invoice as linked income', async ({app, t, account}) => {
   const invoice = await seedSentInvoice(account);
   await app.signIn(account);

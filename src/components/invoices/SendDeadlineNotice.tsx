@@ -5,15 +5,16 @@ import {useToday} from '../../contexts/TodayContext';
 import {useFormatters} from '../../hooks/useFormatters';
 import {Notice} from '../feedback/Notice';
 
-/** Warns when the 12-day limit of an invoice that SdI has not seen is near or past. */
+/** Warns when the last day on which to send or resend `invoice` is near or past. */
 export function SendDeadlineNotice({invoice}: {invoice: Invoice}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const deadline = getSendDeadline(invoice, useToday());
-  if (!deadline?.needsWarning || invoice.status === 'rejected') {
+  if (!deadline?.needsWarning) {
     return null;
   }
-  const key = deadline.remainingDayCount < 0 ? 'sendLate' : 'sendBy';
+  const dueKey = invoice.status === 'rejected' ? 'resendBy' : 'sendBy';
+  const key = deadline.remainingDayCount < 0 ? 'sendLate' : dueKey;
   const date = formatDate(deadline.date, 'weekdayDayMonth');
   return <Notice tone="warning" icon="clock" message={t(`invoices.notices.${key}`, {date})} />;
 }

@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Invoice} from '../../../domain/invoices/invoice';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -6,6 +7,9 @@ import {Button} from '../common/Button';
 import {ErrorMessage} from '../feedback/ErrorMessage';
 import {Notice} from '../feedback/Notice';
 import {SendDeadlineNotice} from './SendDeadlineNotice';
+
+/** The button appears where the editor's Send was, so a double tap there would skip the preview. */
+const ENABLE_DELAY_MS = 600;
 
 /** What the user must provide before an invoice can be sent. */
 export type SendPrerequisite = 'content' | 'premium' | 'issuer';
@@ -21,6 +25,12 @@ interface Props {
 export function SendFooter({invoice, prerequisite, isOnline, onResolve, onSend}: Props) {
   const {t} = useTranslation();
   const send = useAsyncAction(onSend);
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(prerequisite === null), ENABLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [prerequisite]);
+
   if (prerequisite) {
     const {label, ...noticeProps} = {
       content: {message: t('invoices.preview.incomplete'), label: t('invoices.detail.editDraft')},
@@ -48,6 +58,7 @@ export function SendFooter({invoice, prerequisite, isOnline, onResolve, onSend}:
       <Button
         icon="send"
         label={t('invoices.preview.send')}
+        disabled={!isEnabled}
         isLoading={send.isRunning}
         onPress={send.run}
       />

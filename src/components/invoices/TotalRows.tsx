@@ -8,6 +8,7 @@ import {Divider} from '../common/Card';
 
 interface Props {
   invoice: Pick<ResolvedInvoice, 'totals' | 'withholdingRate' | 'importId'>;
+  /** False below the invoice's lines, which take the subtotal's place. */
   hasSubtotal?: boolean;
 }
 
@@ -17,14 +18,15 @@ export function TotalRows({invoice, hasSubtotal}: Props) {
   const {locale, formatAmount} = useFormatters();
   const {payableCents, withholdingCents} = invoice.totals;
   const rows = listTotalRows(invoice, locale);
+  const hasAdjustments = rows.some(({kind}) => kind !== 'subtotal');
   return (
     <>
       {rows
-        .filter(({kind}) => hasSubtotal || kind !== 'subtotal')
+        .filter(({kind}) => kind !== 'subtotal' || (hasSubtotal && hasAdjustments))
         .map(({label, amountCents}) => (
           <AmountRow key={label} label={label} value={formatAmount(amountCents)} />
         ))}
-      {rows.length > 0 && (
+      {(hasAdjustments || !hasSubtotal) && (
         <View style={styles.divider}>
           <Divider />
         </View>

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Client, ClientDetails} from '../../../domain/invoices/client';
 import {assertClientDeletable} from '../../../domain/invoices/clients';
@@ -12,7 +13,10 @@ import {createId} from '../../utils/createId';
 export function ClientFormContainer({navigation, route}: RootScreenProps<'ClientForm'>) {
   const {t} = useTranslation();
   const repository = useRepository();
-  const client = useRecord('clients', route.params?.clientId);
+  const storedClient = useRecord('clients', route.params?.clientId);
+  // Without it, a deletion would turn the open form into that of a new client.
+  const [initialClient] = useState(storedClient);
+  const client = storedClient ?? initialClient;
   const invoices = useRecords('invoices');
   const deleteWithUndo = useUndoableDelete('clients', t('invoices.clients.deleted'));
 

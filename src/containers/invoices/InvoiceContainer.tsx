@@ -1,8 +1,10 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getClientLocale, toClientDetails} from '../../../domain/invoices/clients';
 import {duplicateInvoice} from '../../../domain/invoices/drafts';
+import type {InvoiceListItem} from '../../../domain/invoices/invoiceList';
 import {isPending} from '../../../domain/invoices/invoiceStatus';
-import {showErrorToast} from '../../components/feedback/toasts';
+import {showErrorToast, showToast} from '../../components/feedback/toasts';
 import {useRepository} from '../../contexts/SessionContext';
 import {useToday} from '../../contexts/TodayContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -27,7 +29,9 @@ export function InvoiceContainer({navigation, route}: RootScreenProps<'Invoice'>
   const repository = useRepository();
   const today = useToday();
   const context = useInvoiceContext();
-  const item = useInvoiceItem(invoiceId);
+  // A draft that is deleted here stays on screen during the closing transition.
+  const [deletedItem, setDeletedItem] = useState<InvoiceListItem | null>(null);
+  const item = useInvoiceItem(invoiceId) ?? deletedItem;
   const savedClient = useRecord('clients', item?.invoice.clientId);
   const syncState = useSyncStates('invoices').get(invoiceId);
   const refusalActions = useRefusalActions('invoices');
@@ -44,10 +48,14 @@ export function InvoiceContainer({navigation, route}: RootScreenProps<'Invoice'>
   const actions: Record<InvoiceAction, () => void> = {
     preview: () => navigation.navigate('InvoicePreview', {invoiceId}),
     edit: () => navigation.navigate('InvoiceEditor', {invoiceId}),
-    editIssuer: () => navigation.navigate('Issuer'),
+    editIssuer: () => navigation.navigate('Issuer', {invoiceId}),
     payment: () => navigation.navigate('InvoicePayment', {invoiceId}),
     refund: () => navigation.navigate('InvoicePayment', {invoiceId}),
     credit: () => navigation.navigate('CreditNote', {invoiceId}),
+    cancelSend: () =>
+      repository
+        .cancelCalls({collection: 'invoices', id: invoiceId})
+        .then(() => showToast(t('invoices.detail.sendCancelled')), showErrorToast),
     retry: () => repository.commitRequests([buildRetryRequest(invoiceId)]).catch(showErrorToast),
     sharePdf: () => fileShare.run('pdf', clientLocale),
     shareXml: () => fileShare.run('xml', clientLocale),
@@ -58,6 +66,7 @@ export function InvoiceContainer({navigation, route}: RootScreenProps<'Invoice'>
       });
     },
     delete: () => {
+      setDeletedItem(item);
       navigation.goBack();
       void deleteWithUndo(invoice);
     },

@@ -5,7 +5,7 @@ import {createBlankInvoice} from '../../../domain/invoices/drafts';
 import type {Invoice} from '../../../domain/invoices/invoice';
 import {isEditable} from '../../../domain/invoices/invoiceStatus';
 import {linkClient} from '../../../domain/invoices/linkClient';
-import {isIssuerComplete} from '../../../domain/invoices/validIssuer';
+import {needsIssuerForm} from '../../../domain/invoices/validIssuer';
 import {parseRecord} from '../../../domain/records/collections';
 import {showToast} from '../../components/feedback/toasts';
 import {useSession} from '../../contexts/SessionContext';
@@ -59,7 +59,7 @@ export function InvoiceEditorContainer({navigation, route}: RootScreenProps<'Inv
 
   async function saveAndPreview(invoice: Invoice) {
     await saveInvoice(invoice);
-    const needsIssuer = isPremium && !isIssuerComplete(context.issuer);
+    const needsIssuer = isPremium && needsIssuerForm(context, invoice.date);
     navigation.push(needsIssuer ? 'Issuer' : 'InvoicePreview', {invoiceId: invoice.id});
   }
 

@@ -1,7 +1,7 @@
 import {getTransmissionStatus} from '../../../domain/invoices/displayStatus';
 import type {Invoice} from '../../../domain/invoices/invoice';
 import {validateContent} from '../../../domain/invoices/invoiceForm';
-import {isIssuerComplete} from '../../../domain/invoices/validIssuer';
+import {needsIssuerForm} from '../../../domain/invoices/validIssuer';
 import {SendFooter, type SendPrerequisite} from '../../components/invoices/SendFooter';
 import {useRepository} from '../../contexts/SessionContext';
 import {useToday} from '../../contexts/TodayContext';
@@ -36,7 +36,7 @@ export function SendFooterContainer({invoice, navigation}: Props) {
     if (!isPremium) {
       return 'premium';
     }
-    return isIssuerComplete(context.issuer) ? null : 'issuer';
+    return needsIssuerForm(context, invoice.date) ? 'issuer' : null;
   }
 
   async function sendInvoice() {

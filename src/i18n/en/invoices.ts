@@ -75,7 +75,7 @@ export const invoices = {
   issuer: {
     title: 'Your invoicing details',
     message: 'These appear on every invoice that you send from now on.',
-    firstMessage: 'Your draft is saved. Before the first send, SdI needs to know who it is from.',
+    firstMessage: 'Your draft is saved. Before it is sent, SdI needs to know who it is from.',
     ibanHint: 'Where your clients pay you.',
     lastUsedNumber: 'Last invoice number used in {{year}}',
     lastUsedNumberHint: 'Only if you have invoiced outside Daparte. Numbering continues after it.',
@@ -115,6 +115,13 @@ export const invoices = {
     rivalsaHint: 'Only if your client has agreed to it.',
     withholding: 'Ritenuta d’acconto {{rate}}',
     withholdingHint: 'Your client keeps it and pays it towards your tax.',
+    withholdingType: 'Type of ritenuta',
+    withholdingTypes: {
+      professionalFee: {label: 'Professional fees', hint: 'For freelance work'},
+      condominiumContract: {label: 'Condominium', hint: 'For contract work and services'},
+      commission: {label: 'Commissions', hint: '23% of half the amount'},
+      reducedCommission: {label: 'Commissions', hint: '23% of a fifth, if you have staff'},
+    },
     bollo: {
       invoice: 'Charge the bollo to the client',
       creditNote: 'Credit the invoice’s bollo too',
@@ -140,6 +147,8 @@ export const invoices = {
     actions: 'More actions',
     editDraft: 'Edit draft',
     retry: 'Retry',
+    cancelSend: 'Cancel send',
+    sendCancelled: 'Send cancelled',
     sharePdf: 'Share PDF',
     pdfLanguages: {
       en: 'A copy for your client, in English',
@@ -166,6 +175,7 @@ export const invoices = {
     submitted: 'Submitted to SdI',
     awaitingNotice: 'Waiting for the outcome',
     delivered: 'Delivered to the client',
+    issuedAbroad: 'Accepted by SdI',
     undelivered: 'Issued, with mancata consegna',
     rejected: 'Rejected by SdI',
     failed: 'Sending failed',
@@ -180,16 +190,15 @@ export const invoices = {
     },
   },
   notices: {
-    resendBy: 'Correct it and send it again by {{date}}.',
-    resendLate: 'It was due again by {{date}}. Correct it and send it now.',
-    failed: 'Retry is safe: it can never be issued twice.',
+    foreignClient: 'SdI does not deliver abroad, so your client needs the PDF from you.',
     undelivered:
       'It is legally issued, but did not reach your client. Send them the PDF; the original is in their Agenzia delle Entrate account.',
     noticeOverdue:
       'SdI has not answered in 5 days. Check the outcome in the Fatture e Corrispettivi portal of the Agenzia delle Entrate.',
     imported: 'Imported from other software, so it cannot be edited.',
     sendBy: 'It must reach SdI by {{date}}, 12 days after its date.',
-    sendLate: 'The 12-day limit ended on {{date}}. SdI still accepts it, but a penalty may apply.',
+    resendBy: 'It must reach SdI by {{date}}, 5 days after its rejection.',
+    sendLate: 'The time limit ended on {{date}}. SdI still accepts it, but a penalty may apply.',
   },
   payment: {
     title: 'Record payment',

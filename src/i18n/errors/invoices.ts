@@ -8,8 +8,9 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
       'This codice fiscale is not valid. A person’s has 16 letters and digits; check each one.',
   },
   foreignTaxNumberInvalid: {
-    message: 'Usa al massimo 28 lettere e cifre.',
-    gloss: 'A foreign tax number can have up to 28 Latin letters and digits.',
+    message: 'Inserisci un codice di massimo 28 lettere e cifre, oppure lascia vuoto.',
+    gloss:
+      'A foreign tax number has up to 28 letters and digits. Leave it empty if they have none.',
   },
   postalCodeInvalid: {
     message: 'Il CAP deve avere 5 cifre.',
@@ -72,7 +73,7 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
     message: 'Inserisci solo il numero, ad esempio 14, oppure 0.',
     gloss: 'Enter the number alone, such as 14, or 0 if you have issued no invoice this year.',
   },
-  invoiceLinesRequired: {message: 'Aggiungi almeno una riga.', gloss: 'Add at least one line.'},
+  invoiceLinesRequired: {message: 'Aggiungi almeno una voce.', gloss: 'Add at least one item.'},
   invoiceQuantityInvalid: {
     message: 'Inserisci una quantità maggiore di zero, fino a 100.000 e con al massimo 4 decimali.',
     gloss:
@@ -85,6 +86,10 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
   invoiceVatRateInvalid: {
     message: 'Scegli un’aliquota IVA tra 22%, 10%, 5%, 4% ed esente.',
     gloss: 'Choose a VAT rate of 22%, 10%, 5% or 4%, or exempt.',
+  },
+  invoiceWithholdingRateInvalid: {
+    message: 'Scegli il tipo di ritenuta.',
+    gloss: 'Choose which ritenuta d’acconto applies to this invoice.',
   },
   invoiceTotalNotPositive: {
     message: 'Il totale deve essere maggiore di zero.',
@@ -109,7 +114,19 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
   invoiceTransmissionFailed: {
     message: 'L’invio non è stato confermato.',
     gloss:
-      'The send was not confirmed, so SdI may or may not have the invoice. It stays locked until the outcome is known. Retry sends the same file, which SdI accepts only once.',
+      'The send was not confirmed, so SdI may or may not have the invoice. It stays locked until the outcome is known.',
+  },
+  invoiceRetryAvailable: {
+    message: 'Riprova pure: non può essere emessa due volte.',
+    gloss: 'Retry is safe: it sends the same file, which SdI accepts only once.',
+  },
+  invoiceResendDue: {
+    message: 'Correggila e inviala di nuovo entro {{italianDate}}.',
+    gloss: 'Correct the invoice and send it again by {{englishDate}}.',
+  },
+  invoiceResendOverdue: {
+    message: 'Andava reinviata entro {{italianDate}}. Correggila e inviala subito.',
+    gloss: 'It had to be sent again by {{englishDate}}. Correct it and send it now.',
   },
   invoiceNotIssued: {
     message: 'La fattura non è ancora stata emessa.',
@@ -168,7 +185,7 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
   sdiRecipientCodeUnknown: {
     message: 'Codice destinatario non valido ({{code}}).',
     gloss:
-      'The client’s codice destinatario does not exist or is no longer active. Ask them for the current code, or for their PEC address, and send again.',
+      'The client’s codice destinatario does not exist or is no longer active. Ask them for the current code, or for their PEC address.',
   },
   sdiClientIsPublicAdministration: {
     message: 'Il cliente è una pubblica amministrazione ({{code}}).',
@@ -187,7 +204,6 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
   },
   sdiRejected: {
     message: '{{description}} ({{code}}).',
-    gloss:
-      'SdI rejected the invoice with control {{code}}, so it counts as not issued. Correct it and send it again within 5 days; it keeps its number.',
+    gloss: 'SdI rejected the invoice with control {{code}}, so it counts as not issued.',
   },
 };

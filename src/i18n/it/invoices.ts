@@ -83,7 +83,7 @@ export const invoices: typeof english = {
   issuer: {
     title: 'Dati di fatturazione',
     message: 'Compaiono su ogni fattura che invii da ora in poi.',
-    firstMessage: 'La bozza è salvata. Prima del primo invio, allo SdI servono i tuoi dati.',
+    firstMessage: 'La bozza è salvata. Prima dell’invio, allo SdI servono i tuoi dati.',
     ibanHint: 'Il conto su cui ti pagano i clienti.',
     lastUsedNumber: 'Ultimo numero di fattura usato nel {{year}}',
     lastUsedNumberHint: 'Solo se hai fatturato fuori da Daparte. La numerazione prosegue da lì.',
@@ -123,6 +123,13 @@ export const invoices: typeof english = {
     rivalsaHint: 'Solo se concordata con il cliente.',
     withholding: 'Ritenuta d’acconto {{rate}}',
     withholdingHint: 'Il cliente la trattiene e la versa per le tue imposte.',
+    withholdingType: 'Tipo di ritenuta',
+    withholdingTypes: {
+      professionalFee: {label: 'Compensi', hint: 'Per il lavoro autonomo'},
+      condominiumContract: {label: 'Condominio', hint: 'Per appalti di opere e servizi'},
+      commission: {label: 'Provvigioni', hint: '23% sul 50%'},
+      reducedCommission: {label: 'Provvigioni', hint: '23% sul 20%, se hai collaboratori'},
+    },
     bollo: {
       invoice: 'Addebita il bollo al cliente',
       creditNote: 'Storna anche il bollo della fattura',
@@ -148,6 +155,8 @@ export const invoices: typeof english = {
     actions: 'Altre azioni',
     editDraft: 'Modifica bozza',
     retry: 'Riprova',
+    cancelSend: 'Annulla invio',
+    sendCancelled: 'Invio annullato',
     sharePdf: 'Condividi PDF',
     pdfLanguages: {en: 'Copia di cortesia, in inglese', it: 'Copia di cortesia, in italiano'},
     shareXml: 'Condividi XML',
@@ -171,6 +180,7 @@ export const invoices: typeof english = {
     submitted: 'Inviata allo SdI',
     awaitingNotice: 'In attesa dell’esito',
     delivered: 'Consegnata al cliente',
+    issuedAbroad: 'Accettata dallo SdI',
     undelivered: 'Emessa, con mancata consegna',
     rejected: 'Scartata dallo SdI',
     failed: 'Invio non riuscito',
@@ -185,17 +195,15 @@ export const invoices: typeof english = {
     },
   },
   notices: {
-    resendBy: 'Correggila e inviala di nuovo entro {{date}}.',
-    resendLate: 'Andava reinviata entro {{date}}. Correggila e inviala subito.',
-    failed: 'Riprova pure: non può essere emessa due volte.',
+    foreignClient: 'Lo SdI non consegna all’estero: manda tu il PDF al cliente.',
     undelivered:
       'È emessa a tutti gli effetti, ma non ha raggiunto il cliente. Mandagli il PDF: l’originale è nella sua area riservata dell’Agenzia delle Entrate.',
     noticeOverdue:
       'Lo SdI non ha risposto entro 5 giorni. Verifica l’esito nel portale Fatture e Corrispettivi dell’Agenzia delle Entrate.',
     imported: 'Importata da un altro programma: non si può modificare.',
     sendBy: 'Deve arrivare allo SdI entro {{date}}, 12 giorni dopo la sua data.',
-    sendLate:
-      'Il termine di 12 giorni è scaduto {{date}}. Lo SdI la accetta ancora, ma rischi una sanzione.',
+    resendBy: 'Deve arrivare allo SdI entro {{date}}, 5 giorni dopo lo scarto.',
+    sendLate: 'Il termine è scaduto {{date}}. Lo SdI la accetta ancora, ma rischi una sanzione.',
   },
   payment: {
     title: 'Registra incasso',

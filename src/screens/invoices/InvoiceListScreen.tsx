@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState, type ReactNode} from 'react';
+import {useMemo, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -78,10 +78,9 @@ function InvoiceList({
   const {t} = useTranslation();
   const [filter, setFilter] = useState<InvoiceFilter>('all');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const visibleItems = useMemo(
-    () => filterInvoiceItems(items, filter, deferredQuery),
-    [items, filter, deferredQuery],
+    () => filterInvoiceItems(items, filter, query),
+    [items, filter, query],
   );
 
   function clearFilters() {

@@ -31,7 +31,7 @@ import {StackScreen} from '../../components/layout/StackScreen';
 import type {PullToRefresh} from '../../hooks/usePullToRefresh';
 import type {RefusalActions} from '../../hooks/useRefusalActions';
 
-export type InvoiceAction = PrimaryAction | MenuAction | 'preview';
+export type InvoiceAction = PrimaryAction | MenuAction | 'preview' | 'cancelSend';
 
 const PRIMARY_ACTION_LABELS = {
   edit: 'invoices.detail.editDraft',
@@ -98,8 +98,16 @@ export function InvoiceScreen({
   return (
     <StackScreen title={title} onBack={onBack} actions={menu} footer={footer} refresh={refresh}>
       <InvoiceHeadline item={item} status={getDisplayStatus(item, syncState)} />
+      {status === 'waiting' && (
+        <Button
+          variant="link"
+          icon="x"
+          label={t('invoices.detail.cancelSend')}
+          onPress={actions.cancelSend}
+        />
+      )}
       <RefusalMessage recordId={invoice.id} syncState={syncState} actions={refusalActions} />
-      <InvoiceNotices invoice={invoice} status={status} onSharePdf={actions.sharePdf} />
+      <InvoiceNotices item={item} status={status} onSharePdf={actions.sharePdf} />
       {balance && (
         <PaymentSection
           balance={balance}

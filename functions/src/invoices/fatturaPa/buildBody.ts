@@ -9,11 +9,14 @@ import {
 } from '../../../../domain/invoices/resolveInvoice';
 import {QUANTITY_DECIMAL_COUNT} from '../../../../domain/invoices/validLine';
 import {getBolloTreatment, isReverseCharge, NATURA} from '../../../../domain/invoices/vatTreatment';
+import {
+  DEFAULT_WITHHOLDING_TYPE,
+  findWithholdingType,
+} from '../../../../domain/invoices/withholding';
 import {formatPlainAmount} from '../../../../domain/money/formatAmount';
 
 const DOCUMENT_TYPES = {invoice: 'TD01', creditNote: 'TD04'};
 const INDIVIDUAL_WITHHOLDING = 'RT01';
-const PROFESSIONAL_FEE = 'A';
 const INPS_FUND = 'TC22';
 const VAT_DUE_IMMEDIATELY = 'I';
 const PAYMENT_IN_FULL = 'TP02';
@@ -35,11 +38,12 @@ function getWithholdingFlag({totals}: ResolvedInvoice, natura: string | null) {
 }
 
 function buildWithholding({totals, withholdingRate}: ResolvedInvoice) {
+  const {paymentCode} = findWithholdingType(withholdingRate) ?? DEFAULT_WITHHOLDING_TYPE;
   return {
     TipoRitenuta: INDIVIDUAL_WITHHOLDING,
     ImportoRitenuta: formatCents(totals.withholdingCents),
     AliquotaRitenuta: formatRate(withholdingRate ?? 0),
-    CausalePagamento: PROFESSIONAL_FEE,
+    CausalePagamento: paymentCode,
   };
 }
 

@@ -90,6 +90,7 @@ describe('client', () => {
   it.each([
     ['DE', 'DE123456788', '123456788'],
     ['GR', 'EL123456783', '123456783'],
+    ['SM', 'SM12345', '12345'],
     ['FR', '', '99999999999'],
     ['SA', '', '99999999999'],
   ])('identifies a client in %s with the tax number %j as %s', (country, vatOrCf, expectedCode) => {
@@ -161,6 +162,18 @@ describe('amounts', () => {
     expect(
       listContents(xml, 'ImportoRitenuta', 'ImportoTotaleDocumento', 'ImportoPagamento'),
     ).toEqual(['400.00', '2440.00', '2040.00']);
+  });
+
+  it.each([
+    [0.2, ['200.00', '20.00', 'A']],
+    [0.04, ['40.00', '4.00', 'W']],
+    [0.115, ['115.00', '11.50', 'R']],
+    [0.046, ['46.00', '4.60', 'R']],
+  ])('writes a ritenuta of %s on €1,000 as %j', (withholdingRate, expectedValues) => {
+    const xml = buildXml({withholdingRate}, ORDINARIO);
+    expect(listContents(xml, 'ImportoRitenuta', 'AliquotaRitenuta', 'CausalePagamento')).toEqual(
+      expectedValues,
+    );
   });
 
   it('itemizes the rivalsa as TC22', () => {

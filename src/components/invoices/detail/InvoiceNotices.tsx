@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {TransmissionStatus} from '../../../../domain/invoices/displayStatus';
-import type {Invoice} from '../../../../domain/invoices/invoice';
+import {findCopyReason} from '../../../../domain/invoices/invoiceActions';
+import type {InvoiceListItem} from '../../../../domain/invoices/invoiceList';
 import {isNoticeOverdue} from '../../../../domain/invoices/sendDeadline';
 import {useToday} from '../../../contexts/TodayContext';
 import {Notice} from '../../feedback/Notice';
@@ -9,26 +10,28 @@ import {SendDeadlineNotice} from '../SendDeadlineNotice';
 import {TransmissionErrorNotice} from '../TransmissionErrorNotice';
 
 interface Props {
-  invoice: Invoice;
+  item: InvoiceListItem;
   status: TransmissionStatus;
   onSharePdf: () => void;
 }
 
-export function InvoiceNotices({invoice, status, onSharePdf}: Props) {
+export function InvoiceNotices({item, status, onSharePdf}: Props) {
   const {t} = useTranslation();
   const today = useToday();
+  const {invoice} = item;
+  const copyReason = findCopyReason(item);
   return (
     <>
       {status === 'rejected' && <RejectionNotice invoice={invoice} />}
       {status === 'failed' && (
         <TransmissionErrorNotice
           errors={[{code: 'invoiceTransmissionFailed'}]}
-          advice={t('invoices.notices.failed')}
+          advice={{code: 'invoiceRetryAvailable'}}
         />
       )}
-      {status === 'undelivered' && (
+      {copyReason && (
         <Notice
-          message={t('invoices.notices.undelivered')}
+          message={t(`invoices.notices.${copyReason}`)}
           action={{label: t('invoices.detail.sharePdf'), onPress: onSharePdf}}
         />
       )}
@@ -38,7 +41,7 @@ export function InvoiceNotices({invoice, status, onSharePdf}: Props) {
       {invoice.importId !== null && (
         <Notice tone="neutral" icon="download" message={t('invoices.notices.imported')} />
       )}
-      {status !== 'sending' && <SendDeadlineNotice invoice={invoice} />}
+      {status !== 'sending' && status !== 'rejected' && <SendDeadlineNotice invoice={invoice} />}
     </>
   );
 }

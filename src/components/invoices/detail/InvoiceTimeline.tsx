@@ -2,7 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {TransmissionStatus} from '../../../../domain/invoices/displayStatus';
 import type {Invoice} from '../../../../domain/invoices/invoice';
+import {isIssued} from '../../../../domain/invoices/invoiceStatus';
 import {needsNewNumber} from '../../../../domain/invoices/rejectReasons';
+import {isDeliverable} from '../../../../domain/invoices/routing';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {createThemedStyles} from '../../../styles/createThemedStyles';
 import {AppText} from '../../common/AppText';
@@ -18,6 +20,7 @@ const STEP_MARKS = {
   submitted: {icon: 'check', tone: 'success'},
   awaitingNotice: {icon: 'clock', tone: 'accent'},
   delivered: {icon: 'check', tone: 'success'},
+  issuedAbroad: {icon: 'check', tone: 'success'},
   undelivered: {icon: 'check', tone: 'warning'},
   rejected: {icon: 'x', tone: 'error'},
   failed: {icon: 'x', tone: 'error'},
@@ -58,12 +61,11 @@ export function InvoiceTimeline({invoice, status}: {invoice: Invoice; status: Tr
     `invoices.timeline.rejectedHints.${needsNewNumber(invoice) ? 'newNumber' : 'sameNumber'}`,
   );
   const events = [{status: 'draft' as const, timestamp: invoice.createdAt}, ...invoice.timeline];
-  const steps = events
-    .filter(event => event.status !== 'sending')
-    .map(({status: kind, timestamp}): {kind: StepKind; caption: string} => {
-      const time = formatTimestamp(timestamp);
-      return {kind, caption: kind === 'rejected' ? `${time} · ${rejectedHint}` : time};
-    });
+  const steps = events.map((event): {kind: StepKind; caption: string} => {
+    const kind = isIssued(event) && !isDeliverable(invoice.client) ? 'issuedAbroad' : event.status;
+    const time = formatTimestamp(event.timestamp);
+    return {kind, caption: kind === 'rejected' ? `${time} · ${rejectedHint}` : time};
+  });
   const stepInProgress = findStepInProgress(status);
   if (stepInProgress) {
     steps.push({kind: stepInProgress, caption: t(`invoices.timeline.hints.${stepInProgress}`)});

@@ -2,14 +2,12 @@ import {useFormContext, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {BOLLO_CENTS, RIVALSA_RATE} from '../../../../domain/invoices/calculateTotals';
 import type {InvoiceFormValues} from '../../../../domain/invoices/invoiceForm';
-import {
-  getInvoiceOptions,
-  getInvoiceTotals,
-  STANDARD_WITHHOLDING_RATE,
-} from '../../../../domain/invoices/invoiceTerms';
+import {getInvoiceOptions, getInvoiceTotals} from '../../../../domain/invoices/invoiceTerms';
+import {DEFAULT_WITHHOLDING_TYPE, WITHHOLDING_TYPES} from '../../../../domain/invoices/withholding';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {ListCard} from '../../common/Card';
 import {ErrorMessage} from '../../feedback/ErrorMessage';
+import {SelectField} from '../../form/SelectField';
 import {SwitchField, SwitchRow} from '../../form/SwitchRow';
 import {useField} from '../../form/useField';
 import {useEditedInvoice, type DraftProps} from './useEditedInvoice';
@@ -19,8 +17,8 @@ export function OptionSwitches(props: DraftProps) {
   const {t} = useTranslation();
   const {formatAmount, formatPercent} = useFormatters();
   const {control} = useFormContext<InvoiceFormValues>();
-  const {canAddRivalsa, canWithhold} = useEditedInvoice(props, getInvoiceOptions);
-  const {hasBollo} = useEditedInvoice(props, getInvoiceTotals);
+  const {canAddRivalsa, canWithhold, canRechargeBollo} = useEditedInvoice(props, getInvoiceOptions);
+  const hasBolloSwitch = useEditedInvoice(props, getInvoiceTotals).hasBollo && canRechargeBollo;
   const [clientType, withholdingRate, isHealthService] = useWatch({
     control,
     name: ['client.type', 'withholdingRate', 'isHealthService'],
@@ -29,7 +27,7 @@ export function OptionSwitches(props: DraftProps) {
   const withholding = useField({control, name: 'withholdingRate'});
   const healthService = useField({control, name: 'isHealthService'});
 
-  if (!canAddRivalsa && !canWithhold && !hasBollo && !isPerson) {
+  if (!canAddRivalsa && !canWithhold && !hasBolloSwitch && !isPerson) {
     return null;
   }
   return (
@@ -46,14 +44,14 @@ export function OptionSwitches(props: DraftProps) {
         {canWithhold && (
           <SwitchRow
             label={t('invoices.editor.withholding', {
-              rate: formatPercent(withholdingRate || STANDARD_WITHHOLDING_RATE),
+              rate: formatPercent(withholdingRate || DEFAULT_WITHHOLDING_TYPE.rate),
             })}
             hint={t('invoices.editor.withholdingHint')}
             value={Boolean(withholdingRate)}
-            onChange={isOn => withholding.onChange(isOn ? STANDARD_WITHHOLDING_RATE : null)}
+            onChange={isOn => withholding.onChange(isOn ? DEFAULT_WITHHOLDING_TYPE.rate : null)}
           />
         )}
-        {hasBollo && (
+        {hasBolloSwitch && (
           <SwitchField
             control={control}
             name="isBolloRecharged"
@@ -72,6 +70,18 @@ export function OptionSwitches(props: DraftProps) {
         )}
       </ListCard>
       <ErrorMessage error={healthService.error} />
+      {canWithhold && Boolean(withholdingRate) && (
+        <SelectField
+          control={control}
+          name="withholdingRate"
+          label={t('invoices.editor.withholdingType')}
+          options={WITHHOLDING_TYPES.map(({id, rate}) => ({
+            value: rate,
+            label: `${t(`invoices.editor.withholdingTypes.${id}.label`)} · ${formatPercent(rate)}`,
+            description: t(`invoices.editor.withholdingTypes.${id}.hint`),
+          }))}
+        />
+      )}
     </>
   );
 }

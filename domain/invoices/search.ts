@@ -1,14 +1,24 @@
+import {toSearchText} from '../text/toSearchText';
+
+/** Also drops apostrophes and full stops, so that "dangelo srl" finds "D’Angelo S.r.l.". */
 function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’.]/g, '')
-    .toLowerCase();
+  return toSearchText(text).replace(/['.]/g, '');
 }
 
-/** True if every word of `query` occurs in `fields`, ignoring case, accents and apostrophes. */
-export function matchesQuery(fields: readonly string[], query: string): boolean {
+/** Returns the items whose text contains every word of `query`. */
+export function filterByQuery<Item>(
+  items: readonly Item[],
+  getText: (item: Item) => string,
+  query: string,
+): Item[] {
   const words = foldText(query).split(/\s+/).filter(Boolean);
-  return words.every(word => fields.some(field => foldText(field).includes(word)));
+  if (words.length === 0) {
+    return [...items];
+  }
+  return items.filter(item => {
+    const text = foldText(getText(item));
+    return words.every(word => text.includes(word));
+  });
 }
 
 /** Sorts alphabetically, with the names that start with `query` first. */
@@ -17,7 +27,7 @@ export function sortByName<Item>(
   getName: (item: Item) => string,
   query: string,
 ): Item[] {
-  const prefix = foldText(query).trim();
+  const prefix = foldText(query);
   // Keys avoid localeCompare, which makes a native call for each comparison on Hermes.
   return items
     .map(item => {
