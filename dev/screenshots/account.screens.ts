@@ -1,5 +1,6 @@
 import {expect, test} from '../../test/e2e/support/fixtures';
 import {buildSubscription} from '../../test/factories/billing';
+import {createExpense} from '../../test/factories/tax';
 import {storeDocuments} from '../../test/server/storeDocuments';
 import {captureScreen} from './captureScreen';
 
@@ -8,6 +9,9 @@ const FUNCTION_TIMEOUT = {timeout: 60_000};
 test('privacy, export and deletion', async ({page, app, t, seedAccount}) => {
   const account = await seedAccount('empty', {plan: 'premium', subscription: buildSubscription()});
   await storeDocuments(account.dependencies, account.userId);
+  await account.saveRecords('transactions', [
+    createExpense('2026-08-03', 1200, {attachmentKey: 'never-uploaded-jpg'}),
+  ]);
   await app.signIn(account);
   await app.openTab('Account', 'settings');
   await page.getByRole('button', {name: t('settings.links.Privacy.title')}).click();

@@ -2,6 +2,7 @@ import {buildRequest, buildSentRequest, buildTaxPractice} from '../../test/facto
 import {buildInvoice} from '../../test/factories/invoices';
 import {createExpense} from '../../test/factories/tax';
 import {expect, test} from '../../test/e2e/support/fixtures';
+import {chooseFile, PDF_FILE} from '../../test/e2e/support/transactionSteps';
 import {STORED_DOCUMENT_IDS, storeDocuments} from '../../test/server/storeDocuments';
 import {captureScreen} from './captureScreen';
 
@@ -50,7 +51,10 @@ test('a first request', async ({page, app, t, seedAccount}) => {
   await expect(app.getText(t('common.copied', {name: t('accountant.link.name')}))).toBeVisible();
   await app.pressButton(t('accountant.link.revoke'));
   await captureScreen(page, 'accountant-revoke');
+  await app.goOffline();
   await app.pressButton(t('accountant.link.revoke'));
+  await captureScreen(page, 'accountant-revoke-waiting');
+  await app.goOnline();
   await expect(app.getText(t('accountant.states.revoked'))).toBeVisible({timeout: 60_000});
   await app.pressButton(t('accountant.request.actions'));
   await captureScreen(page, 'accountant-menu');
@@ -111,8 +115,27 @@ test('locked', async ({page, app, seedAccount}) => {
   await captureScreen(page, 'accountant-locked');
 
   await account.saveRecords('accountantRequests', [buildSentRequest()]);
+  await account.saveRecords('taxPractice', [buildTaxPractice()]);
   await page.reload();
   await app.openTab('Taxes', 'accountant');
   await expect(app.getButton(/^Terzo trimestre/)).toBeVisible();
   await captureScreen(page, 'accountant-lapsed');
+});
+
+test('attaching the last missing receipt', async ({page, app, t, seedAccount}) => {
+  const account = await seedAccount('empty', {plan: 'premium', today: TODAY});
+  await account.saveRecords('accountantRequests', [buildRequest()]);
+  await account.saveRecords('transactions', [
+    createExpense('2026-09-01', 25_000, {counterparty: 'Coworking Navigli'}),
+  ]);
+  await app.signIn(account);
+  await app.openTab('Taxes', 'accountant');
+  await app.pressButton(/^Terzo trimestre/);
+  await app.pressButton(t('accountant.missing.expenseWithoutReceipt', {count: 1}));
+  await app.pressButton(/^Coworking/);
+  await app.pressButton(t('receipts.attachment.attach'));
+  await chooseFile(app, t('receipts.attachment.choosePdf'), PDF_FILE);
+  await app.pressButton(t('common.save'));
+  await expect(app.getText(t('accountant.missingReceipts.doneTitle'))).toBeVisible();
+  await captureScreen(page, 'accountant-missing-receipts-empty');
 });

@@ -22,14 +22,18 @@ export function PracticeSection({
   practice,
   packages,
   error,
+  isPremium,
   onOpenPractice,
   ...actions
-}: PracticeSectionProps) {
+}: PracticeSectionProps & {isPremium: boolean}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const nextMonth = formatDate(getNextQuarterStart(useToday()), 'month');
+  const packageHint = isPremium
+    ? t('accountant.practice.nextPackage', {month: nextMonth})
+    : t('accountant.practice.lockedHint');
   const text = practice?.isEnabled
-    ? {title: practice.name, subtitle: t('accountant.practice.nextPackage', {month: nextMonth})}
+    ? {title: practice.name, subtitle: packageHint}
     : {title: t('accountant.practice.title'), subtitle: t('accountant.practice.rowHint')};
   return (
     <Column gap={8}>

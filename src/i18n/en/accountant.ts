@@ -103,6 +103,7 @@ export const accountant = {
     title: 'My tax practice handles it',
     rowHint: 'Each quarter’s documents, ready to send',
     nextPackage: 'Next package in {{month}}',
+    lockedHint: 'Quarterly packages need Premium',
     name: 'Name of the practice',
     email: 'E-mail of the practice',
     enable: 'Switch on',

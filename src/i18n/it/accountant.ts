@@ -103,7 +103,8 @@ export const accountant: typeof english = {
   practice: {
     title: 'Ci pensa il mio studio',
     rowHint: 'I documenti di ogni trimestre, pronti da inviare',
-    nextPackage: 'Nuovo pacchetto: {{month}}',
+    nextPackage: 'Prossimo pacchetto: {{month}}',
+    lockedHint: 'Per i pacchetti trimestrali serve Premium',
     name: 'Nome dello studio',
     email: 'E-mail dello studio',
     enable: 'Attiva',

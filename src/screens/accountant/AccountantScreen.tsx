@@ -91,7 +91,7 @@ export function AccountantScreen({
           action={{label: t('common.premium.action'), onPress: onUpgrade}}
         />
       )}
-      <PracticeSection {...practiceSection} />
+      <PracticeSection {...practiceSection} isPremium={isPremium} />
     </Column>
   );
   const emptyState = isPremium ? (
