@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {PlanItem} from '../../../domain/imports/plan/importPlan';
 import {createItemFilter, type ReviewFilter} from '../../../domain/imports/plan/reviewList';
 
@@ -7,10 +7,10 @@ export function useVisibleItems(items: readonly PlanItem[]) {
   const [filterItems] = useState(createItemFilter);
   const [filter, setFilter] = useState<ReviewFilter>('all');
   const [query, setQuery] = useState<string | null>(null);
-  const deferredQuery = useDeferredValue(query ?? '');
+  // Not deferred: FlashList renders undefined items if a render that changes `data` is interrupted.
   const visibleItems = useMemo(
-    () => filterItems(items, filter, deferredQuery),
-    [filterItems, items, filter, deferredQuery],
+    () => filterItems(items, filter, query ?? ''),
+    [filterItems, items, filter, query],
   );
   return {visibleItems, filter, setFilter, query, setQuery};
 }
