@@ -52,10 +52,10 @@ const TOAST_CONFIG = {
 export function ToastHost() {
   const {bottom} = useSafeAreaInsets();
   const styles = useStyles();
-  const clearance = useIsGuideFloating() ? GUIDE_CARD_CLEARANCE : BOTTOM_CLEARANCE;
+  const isGuideFloating = useIsGuideFloating();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.host, {bottom: bottom + clearance}]}>
-      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} />
+    <View style={[StyleSheet.absoluteFill, styles.host, isGuideFloating && styles.belowGuideCard]}>
+      <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_CLEARANCE} />
     </View>
   );
 }
@@ -63,6 +63,7 @@ export function ToastHost() {
 const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
     host: {pointerEvents: 'box-none'},
+    belowGuideCard: {bottom: GUIDE_CARD_CLEARANCE - BOTTOM_CLEARANCE},
     toast: {
       flexDirection: 'row',
       alignItems: 'center',
