@@ -2,7 +2,7 @@ import * as z from 'zod';
 import {withErrorCode} from '../errors/AppError';
 
 /** Removes the spacing, punctuation and `IT` prefix that people type or paste. */
-export function normalizePartitaIva(text: string): string {
+function normalizePartitaIva(text: string): string {
   return text.replace(/[\s.-]/g, '').replace(/^IT/i, '');
 }
 

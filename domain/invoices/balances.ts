@@ -20,6 +20,8 @@ export interface InvoiceBalance {
 }
 
 interface Ledger {
+  /** The id of the first of `documents`. */
+  id: string;
   documents: LockedInvoice[];
   payments: Transaction[];
 }
@@ -73,21 +75,23 @@ export function computeBalances(
   transactions: readonly Transaction[],
 ): Map<string, InvoiceBalance> {
   const documents = invoices.filter(isLocked).filter(invoice => invoice.deletedAt === null);
-  const documentIds = new Set(documents.map(({id}) => id));
   const ledgers = new Map<string, Ledger>();
-  const ledgersByDocumentId = new Map<string | null, Ledger>();
-  for (const entry of documents) {
-    const creditedId = entry.type === 'creditNote' ? entry.creditedInvoiceId : null;
-    const ledgerId = creditedId !== null && documentIds.has(creditedId) ? creditedId : entry.id;
-    const ledger = ledgers.get(ledgerId) ?? {documents: [], payments: []};
-    ledger.documents.push(entry);
-    ledgers.set(ledgerId, ledger);
-    ledgersByDocumentId.set(entry.id, ledger);
+  for (const invoice of documents.filter(({type}) => type === 'invoice')) {
+    ledgers.set(invoice.id, {id: invoice.id, documents: [invoice], payments: []});
+  }
+  // A credit note shares the ledger of its invoice, so that a payment can refer to either.
+  for (const note of documents.filter(({type}) => type === 'creditNote')) {
+    const creditedLedger = ledgers.get(note.creditedInvoiceId ?? note.id);
+    const ledger = creditedLedger ?? {id: note.id, documents: [], payments: []};
+    ledger.documents.push(note);
+    ledgers.set(note.id, ledger);
   }
   for (const transaction of transactions) {
-    if (transaction.type === 'income' && transaction.deletedAt === null) {
-      ledgersByDocumentId.get(transaction.invoiceId)?.payments.push(transaction);
+    if (transaction.invoiceId && transaction.type === 'income' && transaction.deletedAt === null) {
+      ledgers.get(transaction.invoiceId)?.payments.push(transaction);
     }
   }
-  return new Map([...ledgers].map(([id, ledger]) => [id, computeBalance(ledger)]));
+  const balances = new Map<string, InvoiceBalance>();
+  ledgers.forEach(ledger => balances.set(ledger.id, computeBalance(ledger)));
+  return balances;
 }
