@@ -1,5 +1,6 @@
 import type {CollectionName, RecordOf} from '../../domain/records/collections';
 import type {RecordSyncState} from '../../domain/records/RecordSyncState';
+import {isBlocking, listRecordEntries} from '../services/sync/outbox';
 import type {RecordsState} from './recordsStore';
 
 const liveRecordsByTable = new WeakMap<object, readonly unknown[]>();
@@ -29,11 +30,15 @@ export function selectRecord<Name extends CollectionName>(
   return record?.deletedAt === null ? record : null;
 }
 
-/** Returns the state of each record of `collection` that has outbox entries, by record id. */
+/**
+ * Returns the state of each record of `collection` that has outbox entries, by record id. An entry
+ * that waits for a refused one shows that refusal too.
+ */
 export function selectSyncStates(
   {outbox, isOnline}: Pick<RecordsState, 'outbox' | 'isOnline'>,
   collection: CollectionName,
 ): ReadonlyMap<string, RecordSyncState> {
+  const blockingRefusals = outbox.filter(entry => entry.refusal && isBlocking(entry));
   const states = new Map<string, RecordSyncState>();
   for (const entry of outbox.filter(({record}) => record.collection === collection)) {
     const state = states.get(entry.record.id) ?? {
@@ -43,10 +48,11 @@ export function selectSyncStates(
     if (entry.kind !== 'write') {
       state.functionNames.push(entry.call.name);
     }
-    states.set(
-      entry.record.id,
-      entry.refusal ? {...state, status: 'refused', error: entry.refusal} : state,
-    );
+    const refusedDependency = entry.dependencies
+      .flatMap(record => listRecordEntries(blockingRefusals, record))
+      .find(({sequence}) => sequence < entry.sequence);
+    const error = entry.refusal ?? refusedDependency?.refusal;
+    states.set(entry.record.id, error ? {...state, status: 'refused', error} : state);
   }
   return states;
 }

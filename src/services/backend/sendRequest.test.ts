@@ -2,8 +2,8 @@ import {FirebaseError} from 'firebase/app';
 import type {Auth} from 'firebase/auth';
 import {sendRequest} from './sendRequest';
 
-function createAuth() {
-  return {currentUser: {getIdToken: jest.fn().mockResolvedValue('token')}} as unknown as Auth;
+function createAuth(getIdToken = async () => 'token') {
+  return {currentUser: {getIdToken}} as unknown as Auth;
 }
 
 function sendFailingRequest(firebaseCode: string, auth = createAuth()) {
@@ -21,17 +21,21 @@ test('ends a stalled request after its timeout', async () => {
   expect(await result).toMatchObject({code: 'networkUnavailable'});
 });
 
-test.each(['unknown', 'auth/network-request-failed', 'functions/internal'])(
+test.each(['unknown', 'resource-exhausted', 'auth/network-request-failed', 'functions/internal'])(
   'reads %s as a network failure',
   async firebaseCode => {
     expect(await sendFailingRequest(firebaseCode)).toMatchObject({code: 'networkUnavailable'});
   },
 );
 
-test('refreshes the token after a denied request', async () => {
-  const auth = createAuth();
+test('reads a denial of a valid session as a refusal', async () => {
+  expect(await sendFailingRequest('permission-denied')).toMatchObject({code: 'permissionDenied'});
+});
 
-  await sendFailingRequest('permission-denied', auth);
+test('reads a denial of a revoked session as the end of the session', async () => {
+  const auth = createAuth(() => Promise.reject(new FirebaseError('auth/user-token-expired', '')));
 
-  expect(auth.currentUser?.getIdToken).toHaveBeenCalledWith(true);
+  expect(await sendFailingRequest('permission-denied', auth)).toMatchObject({
+    code: 'unauthenticated',
+  });
 });

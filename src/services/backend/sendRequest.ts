@@ -22,10 +22,14 @@ const ERROR_CODES: Record<string, ErrorCode> = {
   // The Functions SDK reports a failed fetch as `internal`, and Firestore Lite as `unknown`.
   'functions/deadline-exceeded': 'networkUnavailable',
   'functions/internal': 'networkUnavailable',
+  'functions/resource-exhausted': 'networkUnavailable',
   'functions/unauthenticated': 'unauthenticated',
   'functions/unavailable': 'networkUnavailable',
+  aborted: 'networkUnavailable',
   'deadline-exceeded': 'networkUnavailable',
+  internal: 'networkUnavailable',
   'permission-denied': 'permissionDenied',
+  'resource-exhausted': 'networkUnavailable',
   unauthenticated: 'unauthenticated',
   unavailable: 'networkUnavailable',
   unknown: 'networkUnavailable',
@@ -41,6 +45,19 @@ function toAppError(error: unknown): AppError {
   }
   const code = error instanceof FirebaseError ? ERROR_CODES[error.code] : undefined;
   return new AppError(code ?? 'unknown', String(error));
+}
+
+/**
+ * The rules also deny a revoked session, whose writes must stay queued instead of being refused.
+ * For such a session the forced refresh fails, and the SDK signs the user out.
+ */
+async function verifySession(auth: Auth): Promise<void> {
+  try {
+    await auth.currentUser?.getIdToken(true);
+  } catch (error) {
+    const {code, message} = toAppError(error);
+    throw new AppError(code === 'networkUnavailable' ? code : 'unauthenticated', message);
+  }
 }
 
 /** Runs a Firebase request with a timeout, which the SDK lacks, and rejects with an AppError. */
@@ -61,8 +78,7 @@ export async function sendRequest<Result>(
   } catch (error) {
     const appError = toAppError(error);
     if (appError.code === 'unauthenticated' || appError.code === 'permissionDenied') {
-      // If the session was revoked, the forced refresh fails and the SDK signs the user out.
-      auth.currentUser?.getIdToken(true).catch(() => {});
+      await verifySession(auth);
     }
     throw appError;
   } finally {

@@ -19,6 +19,18 @@ export function getRecordKey({collection, id}: RecordReference): string {
   return `${collection}/${id}`;
 }
 
+export function listRecordEntries(
+  entries: readonly OutboxEntry[],
+  {collection, id}: RecordReference,
+): OutboxEntry[] {
+  return entries.filter(({record}) => record.id === id && record.collection === collection);
+}
+
+/** A refused call carries no data that a later entry could need. */
+export function isBlocking({kind, refusal}: OutboxEntry): boolean {
+  return kind !== 'call' || refusal === null;
+}
+
 /**
  * Returns the entry of `kind` that may be sent now. The three kinds are sent concurrently, so a slow
  * or refused entry delays only its dependents. A call or upload also waits for earlier writes.
@@ -38,7 +50,9 @@ export function findNextEntry(
     if (isReady && entry.kind === 'write') {
       return undefined;
     }
-    earlierKeys.add(getRecordKey(entry.record));
+    if (isBlocking(entry)) {
+      earlierKeys.add(getRecordKey(entry.record));
+    }
   }
   return undefined;
 }

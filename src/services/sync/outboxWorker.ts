@@ -17,7 +17,7 @@ interface WorkerOptions {
 
 /** Sends entries one at a time, and retries a transient failure with exponential backoff. */
 export function createOutboxWorker({findNextEntry, sendEntry, settleEntry}: WorkerOptions) {
-  let activeRun: Promise<void> | null = null;
+  let activeRun: Promise<ErrorDetails | null> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let unknownFailureCount = 0;
@@ -50,11 +50,14 @@ export function createOutboxWorker({findNextEntry, sendEntry, settleEntry}: Work
         unknownFailureCount = 0;
         entry = findNextEntry();
       }
-    } catch {
+      return null;
+    } catch (error) {
       retryTimer = isStopped ? undefined : setTimeout(flush, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      return getErrorDetails(error);
+    } finally {
+      activeRun = null;
     }
-    activeRun = null;
   }
 
   function cancelRetry() {
@@ -62,14 +65,14 @@ export function createOutboxWorker({findNextEntry, sendEntry, settleEntry}: Work
     retryTimer = undefined;
   }
 
-  /** Sends now, even during a backoff. Resolves when nothing is ready or an attempt has failed. */
-  async function flush(): Promise<void> {
+  /** Sends now, even during a backoff. Resolves to a failed attempt's error, or null when done. */
+  async function flush(): Promise<ErrorDetails | null> {
     cancelRetry();
     const entry = findNextEntry();
     if (entry && !isStopped) {
       activeRun ??= sendEntries(entry);
     }
-    await activeRun;
+    return activeRun;
   }
 
   return {

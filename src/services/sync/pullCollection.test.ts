@@ -44,6 +44,16 @@ test('reads no document when nothing has changed since the overlap ended', async
   expect(pages.flat()).toEqual([]);
 });
 
+test('stops rereading after the device clock is set back', async () => {
+  const repository = await openWithServerRecords(1);
+  await repository.pullChanges();
+  jest.setSystemTime(Date.now() - 86_400_000);
+
+  await repository.pullChanges();
+
+  expect(repository.store.getState().cursors.transactions?.isSettled).toBe(true);
+});
+
 test('keeps the identity of a collection that a pull does not change', async () => {
   const repository = await openWithServerRecords(3);
   await repository.pullChanges();

@@ -29,8 +29,9 @@ function advanceCursor(
   const isUnchanged =
     cursor?.position.updatedAtMicros === position.updatedAtMicros &&
     cursor.position.id === position.id;
+  // The difference is negative after the device clock was set back.
   return isUnchanged
-    ? {...cursor, isSettled: pullStartMs - cursor.seenAtMs >= OVERLAP_MS}
+    ? {...cursor, isSettled: Math.abs(pullStartMs - cursor.seenAtMs) >= OVERLAP_MS}
     : {position, seenAtMs: Date.now(), isSettled: false};
 }
 

@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import type {CallableContract} from '../../../domain/callableContract';
+import {AppError} from '../../../domain/errors/AppError';
 import type {CollectionName, RecordInput} from '../../../domain/records/collections';
 import {createRecordsStore} from '../../stores/recordsStore';
 import {callContract} from '../backend/callContract';
@@ -30,7 +31,10 @@ export async function openRepository(userId: string, services: SyncServices) {
     contract: CallableContract<InputSchema, Output>,
     input: z.input<InputSchema>,
   ) {
-    await synchronizer.flushWrites();
+    const writeError = await synchronizer.flushWrites();
+    if (writeError) {
+      throw new AppError(writeError.code, `${contract.name} would run before the pending writes`);
+    }
     return callContract(synchronizer, contract, input);
   }
 
@@ -42,7 +46,8 @@ export async function openRepository(userId: string, services: SyncServices) {
     /** Stores several writes, calls and uploads atomically, and queues them in order. */
     commitRequests: replica.commitRequests,
     retryRefused: replica.clearRefusals,
-    discardChanges: synchronizer.restoreFromServer,
+    cancelCalls: replica.cancelCalls,
+    discardChanges: synchronizer.discardChanges,
     synchronize: synchronizer.synchronize,
     pullChanges: synchronizer.pullChanges,
     close() {

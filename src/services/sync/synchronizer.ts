@@ -1,4 +1,4 @@
-import {getErrorDetails} from '../../../domain/errors/AppError';
+import {AppError, getErrorDetails, type ErrorDetails} from '../../../domain/errors/AppError';
 import {
   COLLECTION_NAMES,
   parseRecord,
@@ -9,6 +9,7 @@ import {createSerialQueue} from '../../utils/createSerialQueue';
 import type {FunctionCall} from '../backend/FunctionsClient';
 import type {RecordReference} from '../backend/RemoteStore';
 import type {Services} from '../Services';
+import {listChangedCollections} from './changedCollections';
 import {findNextEntry, type OutboxEntry} from './outbox';
 import {createOutboxWorker} from './outboxWorker';
 import {pullCollection} from './pullCollection';
@@ -29,6 +30,14 @@ export function createSynchronizer(
   // Writes and pulls exclude each other. Otherwise a page that was read before a write could be
   // applied after it, and revert the record.
   const runExclusive = createSerialQueue();
+  let isStopped = false;
+
+  /** A late request could carry the next user's token, or overwrite the next session's write. */
+  function assertRunning() {
+    if (isStopped) {
+      throw new AppError('unauthenticated', `session of userId ${userId} has ended`);
+    }
+  }
 
   async function trackConnection<Result>(request: Promise<Result>): Promise<Result> {
     try {
@@ -59,32 +68,43 @@ export function createSynchronizer(
     }
   }
 
-  /** Never rejects: a failure is stored as `pullError`. */
+  /** Never rejects: a failure is stored as `pullError`, and the next pull reads every collection. */
   async function pullChanges(collections: readonly CollectionName[] = COLLECTION_NAMES) {
-    try {
-      await runExclusive(() => pullCollections(collections));
-      store.setState({pullError: null});
-    } catch (error) {
-      store.setState({pullError: getErrorDetails(error)});
+    if (isStopped || collections.length === 0) {
+      return;
     }
+    await runExclusive(async () => {
+      try {
+        await pullCollections(store.getState().pullError ? COLLECTION_NAMES : collections);
+        store.setState({pullError: null});
+      } catch (error) {
+        store.setState({pullError: getErrorDetails(error)});
+      }
+    });
   }
 
-  /** Pulls before it settles, even after a refusal, so that the function's changes are visible. */
+  /** Pulls before it settles, so that the function's changes are visible. */
   async function callFunction(call: FunctionCall) {
+    assertRunning();
     try {
-      return await trackConnection(functions.callFunction(call));
-    } finally {
+      const result = await trackConnection(functions.callFunction(call));
+      await pullChanges(listChangedCollections(call.name));
+      return result;
+    } catch (error) {
+      // A refusal suggests that some local record, such as the plan, is out of date.
       if (store.getState().isOnline) {
         await pullChanges();
       }
+      throw error;
     }
   }
 
   async function sendEntry(entry: OutboxEntry) {
     if (entry.kind === 'write') {
-      await runExclusive(() =>
-        trackConnection(remoteStore.writeFields(userId, entry.record, entry.fields)),
-      );
+      await runExclusive(() => {
+        assertRunning();
+        return trackConnection(remoteStore.writeFields(userId, entry.record, entry.fields));
+      });
     } else if (entry.kind === 'call') {
       await callFunction(entry.call);
     } else {
@@ -93,11 +113,40 @@ export function createSynchronizer(
     }
   }
 
+  function restoreFromServer(record: RecordReference) {
+    const entries = replica.listEntries(record);
+    return runExclusive(async () => {
+      const data = await trackConnection(remoteStore.readRecord(userId, record));
+      await replica.revertRecord(
+        record,
+        entries,
+        data ? parseRecord(record.collection, data) : null,
+      );
+    });
+  }
+
+  /** A refused call has changed nothing, so dropping it needs no network and keeps later edits. */
+  function discardChanges(record: RecordReference) {
+    const hasRefusedData = replica
+      .listEntries(record)
+      .some(({kind, refusal}) => kind !== 'call' && refusal);
+    return hasRefusedData ? restoreFromServer(record) : replica.cancelCalls(record);
+  }
+
+  /** A refused deletion is undone at once, because a deleted record has no row for a refusal. */
+  function settleEntry(entry: OutboxEntry, refusal: ErrorDetails | null) {
+    const isDeletion =
+      entry.kind === 'write' && 'deletedAt' in entry.fields && entry.fields.deletedAt;
+    return refusal && isDeletion && replica.isDeleted(entry.record)
+      ? restoreFromServer(entry.record)
+      : replica.settleEntry(entry, refusal);
+  }
+
   function createWorker(kind: OutboxEntry['kind']) {
     return createOutboxWorker({
       findNextEntry: () => findNextEntry(store.getState().outbox, kind),
       sendEntry,
-      settleEntry: replica.settleEntry,
+      settleEntry,
     });
   }
 
@@ -112,6 +161,7 @@ export function createSynchronizer(
   return {
     callFunction,
     pullChanges,
+    discardChanges,
     flushWrites: writeWorker.flush,
     /** Sends the pending writes and pulls. Calls and uploads continue in the background. */
     async synchronize() {
@@ -119,12 +169,8 @@ export function createSynchronizer(
       await writeWorker.flush();
       await pullChanges();
     },
-    restoreFromServer: (record: RecordReference) =>
-      runExclusive(async () => {
-        const data = await trackConnection(remoteStore.readRecord(userId, record));
-        await replica.revertRecord(record, data ? parseRecord(record.collection, data) : null);
-      }),
     stop() {
+      isStopped = true;
       unsubscribe();
       workers.forEach(worker => worker.stop());
     },
