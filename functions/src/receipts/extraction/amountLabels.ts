@@ -18,16 +18,18 @@ const LABELS: [LabelKind, string[]][] = [
   ['grandTotal', ['TOTALE RICEVUTA', 'IMPORTO TOTALE', 'GESAMTBETRAG', 'GESAMTSUMME']],
   ['total', ['TOTALE', 'TOTALE EURO', 'TOTALE CONTO', 'TOTALE CORSA', 'TOTALE SPESA']],
   ['total', ['TOTALE BIGLIETTO', 'TOTALE ORDINE', 'PREZZO TOTALE', 'NETTO A PAGARE', 'DA PAGARE']],
-  ['total', ['SUMME', 'GESAMT', 'ZU ZAHLEN', 'GRAND TOTAL']],
+  ['total', ['DOVUTO', 'IMPORTO DOVUTO', 'SUMME', 'GESAMT', 'ZU ZAHLEN', 'GRAND TOTAL']],
+  ['total', ['TOTALE EROGATO', 'TOTAL TTC']],
   ['paid', ['IMPORTO PAGATO', 'TOTALE PAGATO', 'PAGATO', 'BEZAHLTER BETRAG', 'AMOUNT PAID']],
-  ['price', ['TOT', 'IMPORTO', 'IMPORTO EURO', 'IMPORTO CORSA', 'IMPORTO EROGATO']],
+  ['price', ['TOT', 'IMPORTO', 'IMPORTO EURO', 'IMPORTO CORSA', 'IMPORTO EROGATO', 'EROGATO']],
   ['price', ['CORRISPETTIVO', 'PREZZO', 'PEDAGGIO', 'BETRAG', 'PREIS', 'AMOUNT']],
   ['subtotal', ['SUBTOTALE', 'SUBTOT', 'TOTALE PARZIALE', 'ZWISCHENSUMME']],
   ['cash', ['PAGAMENTO CONTANTE', 'PAG CONTANTE', 'CONTANTE', 'CONTANTI', 'BARZAHLUNG', 'CASH']],
+  ['cash', ['INSERITO', 'INTRODOTTO', 'VERSATO', 'GEGEBEN']],
   ['card', ['PAGAMENTO ELETTRONICO', 'PAG ELETTRONICO', 'CARTA DI CREDITO', 'CARTA', 'BANCOMAT']],
   ['card', ['POS', 'VISA', 'MASTERCARD', 'ELEKTRONISCHE ZAHLUNG', 'KARTENZAHLUNG']],
   ['uncollected', ['NON RISCOSSO', 'SCONTO A PAGARE', 'TICKET', 'BUONI PASTO']],
-  ['change', ['RESTO', 'RESTGELD', 'RUCKGELD', 'CHANGE']],
+  ['change', ['RESTO', 'RESTGELD', 'RUCKGELD', 'ZURUCK', 'CHANGE']],
   ['ignored', ['DI CUI IVA', 'IVA', 'TOTALE IVA', 'IMPORTO IVA', 'IMPOSTA', 'TOTALE IMPOSTA']],
   ['ignored', ['IMPONIBILE', 'TOTALE IMPONIBILE', 'TOTALE SCONTO', 'TOTALE SCONTI', 'TOTALE LIRE']],
   ['ignored', ['A TESTA', 'DESCRIZIONE', 'BESCHREIBUNG', 'DAVON MWST', 'MWST']],
@@ -36,6 +38,7 @@ const LABELS: [LabelKind, string[]][] = [
 const KIND_BY_KEYWORD = new Map(
   LABELS.flatMap(([kind, keywords]) => keywords.map(keyword => [keyword, kind] as const)),
 );
+const KEYWORDS = [...KIND_BY_KEYWORD.keys()];
 
 /** The model has no `€`, and reads it as a lone E or C. */
 const EURO_PATTERN = /\(?\b(?:IN )?(?:EURO?|[EC])\b\)?/gi;
@@ -45,7 +48,8 @@ const VAT_INCLUDED_PATTERN = /IVA ?(?:INCL|COMPR)\w*|INKL\W*MWST/gi;
 export function classifyLabel(segments: readonly string[]): LabelKind | null {
   for (const text of [segments.join(' '), ...segments]) {
     const bareText = text.replace(VAT_INCLUDED_PATTERN, '').replace(EURO_PATTERN, '');
-    const keyword = findKeyword(bareText, [...KIND_BY_KEYWORD.keys()]);
+    // With its `EURO`, a label is longer and therefore tolerates more misread letters.
+    const keyword = findKeyword(bareText, KEYWORDS) ?? findKeyword(text, KEYWORDS);
     if (keyword) {
       return KIND_BY_KEYWORD.get(keyword) ?? null;
     }

@@ -1,3 +1,4 @@
+import {sumCents} from '../../../../domain/money/cents';
 import {classifyLabel, type LabelKind} from './amountLabels';
 import type {Row} from './groupRows';
 
@@ -45,4 +46,12 @@ export function parseAmountRow(row: Row): AmountRow {
     amountCents: lastMatch ? Number(lastMatch[0].replace(/[^\d-]/g, '')) : null,
     hasLabel: /[A-Za-z]{3}/.test(label.replace(/EURO?/i, '')),
   };
+}
+
+export function listAmounts(rows: readonly (AmountRow | undefined)[]): number[] {
+  return rows.map(row => row?.amountCents ?? 0).filter(amountCents => amountCents !== 0);
+}
+
+export function sumAmounts(rows: readonly AmountRow[]): number {
+  return sumCents(rows, row => row.amountCents ?? 0);
 }

@@ -23,6 +23,7 @@ it.each([
   ['01/11/2115:35', '2021-11-01'],
   ['09/08/2000:05', '2020-08-09'],
   ['09/08/202210:05', '2022-08-09'],
+  ['0710-202512:30', '2025-10-07'],
   ['0041015/06/202218:13', '2022-06-15'],
 ])('separates the date from the adjoining digits in %s', (line, expectedDate) => {
   expect(extractDate(buildRows([line]), TODAY)).toBe(expectedDate);
@@ -36,6 +37,12 @@ it('prefers the date that has a time', () => {
 
 it('takes the date of issue of a ticket, not that of the journey', () => {
   const rows = buildRows(['Partenza 20/09/2026 08:35', 'Emesso il 12/09/2026']);
+
+  expect(extractDate(rows, TODAY)).toBe('2026-09-12');
+});
+
+it('takes the date of payment of an overnight parking receipt', () => {
+  const rows = buildRows(['Ingresso 11/09/26 22:10', 'Pagamento 12/09/26 01:05']);
 
   expect(extractDate(rows, TODAY)).toBe('2026-09-12');
 });

@@ -23,11 +23,12 @@ const DATE_PATTERNS = [
   new RegExp(String.raw`(?<![\d.,])${DAY} ?[.,] ?(?<month>\d\d?) ?[.,] ?${YEAR}`),
   new RegExp(`${DAY}[-/. ]*(?<month>${MONTH_PREFIXES.join('|')})[A-Z]*[-/. ]*${YEAR}`),
   // Faded print loses a separator, which is tolerable only directly before a time.
-  /(?<!\d)(?!\d{6})(?<day>\d\d)[-/. ]*(?<month>\d\d)[-/. ]*(?<year>20\d\d|\d\d) +\d\d:\d\d/,
+  /(?<!\d)(?!\d{6})(?<day>\d\d)[-/. ]*(?<month>\d\d)[-/. ]*(?<year>20\d\d|\d\d\b) *\d\d:\d\d/,
 ];
 
 const TIME_PATTERN = /\d ?: ?[0-5]\d/;
-const ISSUE_CONTEXT_PATTERN = /\bDATA|DATUM|\bDATE|\bDOC|EMESS|EMISS|SCONTR|\bS\.?F\b/;
+const ISSUE_CONTEXT_PATTERN =
+  /\bDATA|DATUM|\bDATE|\bDOC|EMESS|EMISS|SCONTR|PAGAMENTO|USCITA|\bS\.?F\b/;
 /** Expiry dates, promotions, journeys, cited laws and telephone numbers. */
 const OTHER_CONTEXT_PATTERN =
   /SCAD|VALID|\bENTRO|\bFINO|\bDAL\b|PARTENZA|\bARRIVO|LEGGE|\bD\.? ?(?:M|P\.?R|LGS)\b|\bTEL|LTIG/;

@@ -20,6 +20,22 @@ it('continues a first line that ends with the trade', () => {
   expect(extractFromHeader(['GRAND HOTEL', 'MIRAMARE'])).toBe('Grand Hotel Miramare');
 });
 
+it('continues a first line that ends with a preposition', () => {
+  expect(extractFromHeader(['LA CASA DEL', 'COLORE'])).toBe('La Casa del Colore');
+});
+
+it('skips a greeting above the name', () => {
+  expect(extractFromHeader(['Benvenuti da', 'OTTICA NERI'])).toBe('Ottica Neri');
+});
+
+it('skips the bank of a card slip', () => {
+  expect(extractFromHeader(['BANCA POPOLARE DI LODI', 'OTTICA NERI'])).toBe('Ottica Neri');
+});
+
+it('does not take a branch number for a postcode', () => {
+  expect(extractFromHeader(['ENI STATION 04512'])).toBe('Eni Station 04512');
+});
+
 it('omits the owner below a complete name', () => {
   expect(extractFromHeader(['SPORT BAR', 'DI BIANCHI LUCA'])).toBe('Sport Bar');
 });
@@ -57,6 +73,7 @@ it('prefers the legal name to a logo', () => {
 it.each([
   ['** BAR R0MA **', 'Bar Roma'],
   ['ALFA S.r.1.', 'Alfa S.r.l.'],
+  ['Poste ltaliane', 'Poste Italiane'],
   ['ALFASRL', 'Alfa S.r.l.'],
   ['BETA SNC DI ROSSI & C.', 'Beta S.n.c.'],
   ['TERME RESORT & SPA', 'Terme Resort & Spa'],

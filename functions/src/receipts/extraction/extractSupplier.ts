@@ -9,6 +9,7 @@ import {
   isBoilerplate,
   isTableHeading,
   isTradeDescription,
+  removeGreeting,
 } from './headerVocabulary';
 import {formatSupplierName, hasLegalForm} from './supplierName';
 
@@ -18,6 +19,7 @@ const MIN_LOGO_HEIGHT_RATIO = 2.2;
 const MAX_NAME_ROW_COUNT = 6;
 
 const OWNER_PREFIX_PATTERN = /^DI\b/i;
+const TRAILING_PREPOSITION_PATTERN = / (?:D[AI]|DE[IL]|DELL[AEO]|DEGLI|AL|ALLA)$/i;
 const TRAILING_ADDRESS_PATTERN = /(?<=\w{3}\.?)[ ,-]+(?:VIA|VIALE|PIAZZA|CORSO|P\. ?IVA)\b.*\d.*$/i;
 
 function hasLabelAndAmount(row: Row): boolean {
@@ -39,7 +41,7 @@ function startsAddress(row: Row, index: number): boolean {
 function getLegibleText(row: Row): string {
   const legibleBoxes = row.boxes.filter(box => box.confidence >= MIN_CONFIDENCE);
   const text = legibleBoxes.map(box => box.text).join(' ');
-  return text.replace(TRAILING_ADDRESS_PATTERN, '');
+  return removeGreeting(text).replace(TRAILING_ADDRESS_PATTERN, '');
 }
 
 function isNameText(text: string): boolean {
@@ -73,11 +75,14 @@ function listNameRows(rows: readonly Row[]): Row[] {
     .slice(-MAX_NAME_ROW_COUNT);
 }
 
-/** `RISTORANTE` and `GRAND HOTEL` continue on a later line; `BAR ROMA` is complete. */
+/** `RISTORANTE`, `GRAND HOTEL` and `CASA DEL` continue on a later line; `BAR ROMA` is complete. */
 function composeName([firstLine = '', ...otherLines]: string[]): string {
   const nextLine = otherLines.find(line => !isTradeDescription(line)) ?? '';
   const isOwnerNext = OWNER_PREFIX_PATTERN.test(nextLine) || hasLegalForm(nextLine);
-  const isIncomplete = isTradeDescription(firstLine) || (endsWithTrade(firstLine) && !isOwnerNext);
+  const isIncomplete =
+    isTradeDescription(firstLine) ||
+    TRAILING_PREPOSITION_PATTERN.test(firstLine) ||
+    (endsWithTrade(firstLine) && !isOwnerNext);
   return isIncomplete ? `${correctTradeSpelling(firstLine)} ${nextLine}` : firstLine;
 }
 

@@ -11,6 +11,8 @@ it.each([
   ['a taxi receipt', ['Importo corsa|21,00', 'Supplemento|3,50', 'Totale|24,50'], 2450],
   ['a train ticket', ['Partenza 08.35', 'Importo totale*: 49.90 E'], 4990],
   ['a motorway toll', ['PEDAGGIO E 7,30'], 730],
+  ['a parking receipt', ['Dovuto|7,50', 'Inserito|10,00', 'Resto|2,50'], 750],
+  ['a prepaid fuel receipt', ['INTRODOTTO|40,00', 'EROGATO|36,75'], 3675],
   ['a bilingual receipt', ['TOTALE COMPLESSIVO/GESAMTBETRAG|31,00'], 3100],
   ['a German receipt', ['Zwischensumme|20,00', 'Summe EUR|18,00'], 1800],
   [
@@ -37,12 +39,24 @@ it('tolerates recognition errors in the label', () => {
   expect(extractTotal(buildRows(['T0TALECOHPLESSTUO|7,20']))).toBe(720);
 });
 
+it('identifies a total with an illegible label by the payment below it', () => {
+  expect(extractTotal(buildRows(['IUIAIF|18,00', 'CONTANTI|50,00', 'RESTO|32,00']))).toBe(1800);
+});
+
 it('prefers the total to the subtotal before a discount', () => {
   expect(extractTotal(buildRows(['SUBTOTALE|80,00', 'SCONTO|-8,00', 'TOTALE|72,00']))).toBe(7200);
 });
 
+it.each([
+  ['a service charge', ['Servizio 10%|5,00', 'Totale|55,00'], 5500],
+  ['a discount', ['Sconto|-5,00', 'Totale|45,00'], 4500],
+  ['a discount without a sign', ['Sconto|5,00', 'Totale|45,00'], 4500],
+])('takes the second total after %s', (_adjustment, lines, expectedCents) => {
+  expect(extractTotal(buildRows(['Cena|50,00', 'Totale|50,00', ...lines]))).toBe(expectedCents);
+});
+
 it('selects between two totals by the payment', () => {
-  const lines = ['TOTALE|80,00', 'SCONTO|8,00', 'TOTALE EURO|72,00', 'CONTANTI|72,00'];
+  const lines = ['TOTALE|80,00', 'TOTALE EURO|72,00', 'CONTANTI|72,00'];
 
   expect(extractTotal(buildRows(lines))).toBe(7200);
 });
@@ -70,6 +84,25 @@ it('keeps the full total when a meal voucher pays part of it', () => {
   ];
 
   expect(extractTotal(buildRows(lines))).toBe(1500);
+});
+
+it('keeps the full total when a gift card pays part of it', () => {
+  const lines = [
+    'TOTALE|90,00',
+    'Regalo di Natale|50,00',
+    'Bancomat|40,00',
+    'Importo pagato|40,00',
+  ];
+
+  expect(extractTotal(buildRows(lines))).toBe(9000);
+});
+
+it('subtracts the change from the amount that a ticket machine calls paid', () => {
+  expect(extractTotal(buildRows(['Tariffa|4,20', 'Pagato|5,00', 'Resto|0,80']))).toBe(420);
+});
+
+it('keeps a total in euros that is also converted to another currency', () => {
+  expect(extractTotal(buildRows(['TOTALE EURO|20,00', 'Totale CHF|19,10']))).toBe(2000);
 });
 
 it('corrects a misread total from the items and the payment', () => {
@@ -103,6 +136,9 @@ it.each([
   ['two readings conflict', ['TOTALE COMPLESSIVO|36,23', 'IMPORTO PAGATO|36,28']],
   ['the currency is not the euro', ['TOTALE|CHF|24,50']],
   ['a foreign currency follows the amount', ['TOTAL|24.50 GBP']],
+  ['a foreign currency heads the amounts', ['Artikel|CHF', 'TOTALE|11.70']],
+  ['the document refunds a sale', ['emesso per RESO MERCE', 'TOTALE COMPLESSIVO|20,00']],
+  ['only the payment names a foreign currency', ['TOTAL|7.05', 'Card GBP|7.05']],
   ['the total is negative', ['TOTALE|-24,50']],
   ['the document cancels a sale', ['emesso per ANNULLAMENTO', 'TOTALE COMPLESSIVO|20,00']],
 ])('returns null when %s', (_reason, lines) => {

@@ -7,7 +7,7 @@ const LEGAL_FORMS = [
   {spelling: 'S.a.s.', pattern: /(?:\bS[., ]*A[., ]*[S5]|S\.A\.S)\b\.?/i},
 ];
 
-const LOWER_CASE_WORD_PATTERN = /^(?:e|ed|di|da|del|dei|della|delle|dello|degli|al|alla)$/i;
+const LOWER_CASE_WORD_PATTERN = /^(?:e|ed|di|da|del|dei|della|delle|dello|degli|al|alla|per)$/i;
 
 export function hasLegalForm(text: string): boolean {
   return LEGAL_FORMS.some(({pattern}) => pattern.test(text));
@@ -28,6 +28,7 @@ export function formatSupplierName(text: string): string {
   const name = (legalForm ? text.slice(0, text.search(legalForm.pattern)) : text)
     .replace(/(?<=[A-Z])0(?!\d)/g, 'O')
     .replace(/\bU(?=[AEI]\w\w)/g, 'V')
+    .replace(/\bl(?=[mnrs]|t[^d])/g, 'I')
     .replace(/["*#=_~]/g, ' ')
     .replace(/^[^\p{L}\d]+|[\s,:;-]+$/gu, '')
     .replace(/\s+/g, ' ')

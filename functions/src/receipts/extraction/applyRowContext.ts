@@ -1,0 +1,60 @@
+import {listAmounts, sumAmounts, type AmountRow} from './amountRows';
+
+function isTotal({kind}: AmountRow): boolean {
+  return kind === 'grandTotal' || kind === 'total' || kind === 'price';
+}
+
+/**
+ * Curled paper, and layouts that print a value below its label, leave the total alone on an
+ * adjacent row. The label's own row then holds nothing, or the smaller last item or VAT.
+ */
+function attachDetachedTotal(row: AmountRow, index: number, rows: AmountRow[]): AmountRow {
+  if (!isTotal(row)) {
+    return row;
+  }
+  const detachedRows = [rows[index - 1], rows[index + 1]].filter(other => !other?.hasLabel);
+  return {...row, amountCents: Math.max(0, ...listAmounts([row, ...detachedRows]))};
+}
+
+/** A total is not final if the discounts or charges below it account for the next total. */
+function ignoreAdjustedTotal(row: AmountRow, index: number, rows: AmountRow[]): AmountRow {
+  const laterRows = rows.slice(index + 1);
+  const nextTotal = laterRows.find(isTotal);
+  const isAdjustable = row.kind === 'total' || row.kind === 'subtotal';
+  if (!isAdjustable || !row.amountCents || !nextTotal?.amountCents) {
+    return row;
+  }
+  // Only magnitudes are compared, because a discount is often printed without its sign.
+  const adjustmentCents = Math.abs(sumAmounts(laterRows.slice(0, laterRows.indexOf(nextTotal))));
+  const differenceCents = Math.abs(nextTotal.amountCents - row.amountCents);
+  return differenceCents > 0 && differenceCents === adjustmentCents
+    ? {...row, kind: 'ignored'}
+    : row;
+}
+
+/** Ticket machines print the cash inserted as `PAGATO`, with the change below it. */
+function classifyTenderedCash(row: AmountRow, index: number, rows: AmountRow[]): AmountRow {
+  const nextRow = rows[index + 1];
+  const precedesChange = nextRow?.kind === 'change' && Boolean(nextRow.amountCents);
+  const hasCashRow = rows.some(({kind}) => kind === 'cash');
+  return row.kind === 'paid' && precedesChange && !hasCashRow ? {...row, kind: 'cash'} : row;
+}
+
+/** A voucher or gift card can have any label, but it equals the total less the amount paid. */
+function classifyVoucher(row: AmountRow, index: number, rows: AmountRow[]): AmountRow {
+  const totalCents = rows.slice(0, index).findLast(isTotal)?.amountCents;
+  const paidCents = rows.find(({kind}) => kind === 'paid')?.amountCents;
+  if (row.kind !== null || !totalCents || !paidCents) {
+    return row;
+  }
+  return row.amountCents === totalCents - paidCents ? {...row, kind: 'uncollected'} : row;
+}
+
+/** Corrects the rows whose amount or kind depends on the rows around them. */
+export function applyRowContext(rows: AmountRow[]): AmountRow[] {
+  return rows
+    .map(attachDetachedTotal)
+    .map(ignoreAdjustedTotal)
+    .map(classifyTenderedCash)
+    .map(classifyVoucher);
+}
