@@ -1,4 +1,4 @@
-import {buildDate, getMonthEnd, type IsoDate} from '../dates/isoDate';
+import {buildDate, type IsoDate} from '../dates/isoDate';
 import {getYearRules} from '../tax/estimate/yearRules';
 import {getTaxParameters} from '../tax/parameters';
 import type {TaxContext} from '../tax/taxContext';
@@ -51,7 +51,7 @@ export function getQuarterFilingDate(taxYear: number, quarter: Quarter): IsoDate
     case 3:
       return buildDueDate(taxYear, 11, 30);
     case 4:
-      return postponeDueDate(getMonthEnd(buildDate(taxYear + 1, 2, 1)));
+      return buildDueDate(taxYear + 1, 2, (taxYear + 1) % 4 === 0 ? 29 : 28);
   }
 }
 

@@ -37,8 +37,11 @@ const EXPENSE_RULES: Partial<Record<Category, ExpenseRule>> = {
   nonDeductible: {deductibleShare: 0, vatRecoverableShare: 0},
 };
 
+/** A map, because the ledger looks up a rule for every expense. */
+const RULES_BY_CATEGORY = new Map(Object.entries(EXPENSE_RULES));
+
 export function getExpenseRule(category: Category): ExpenseRule {
-  return EXPENSE_RULES[category] ?? GENERAL_RULE;
+  return RULES_BY_CATEGORY.get(category) ?? GENERAL_RULE;
 }
 
 export type Expense = Pick<

@@ -149,6 +149,9 @@ export function buildLedger(
   }
   const invoiceIds = new Set(invoices.map(invoice => invoice.id));
   for (const transaction of transactions) {
+    if (transaction.deletedAt !== null) {
+      continue;
+    }
     if (transaction.type === 'income') {
       postIncome(ledger, transaction, invoiceIds);
     } else {

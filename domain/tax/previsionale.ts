@@ -58,7 +58,6 @@ function computeExcess(position: TaxPosition, settlement: Settlement): AccontoEx
     levy,
     accontiCents: acconti.amountCents,
     likelyCents: likely.amountCents,
-
     reducible,
   };
 }

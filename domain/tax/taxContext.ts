@@ -44,9 +44,8 @@ function omitDeleted<Item extends {deletedAt: string | null}>(records: readonly 
 }
 
 export function createTaxContext(input: TaxInput): TaxContext {
-  const {profile, invoices, today} = input;
+  const {profile, transactions, invoices, today} = input;
   const {openingFigures, startDate} = profile;
-  const transactions = omitDeleted(input.transactions);
   const currentYear = getYear(today);
   const openingYear = openingFigures ? getYear(openingFigures.cutoffDate) - 1 : FIRST_TAX_YEAR;
   return {

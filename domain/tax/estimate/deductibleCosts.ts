@@ -1,3 +1,4 @@
+import {groupBy} from '../../calendar/ordering';
 import {multiplyCents, sumCents} from '../../money/cents';
 import {EXPENSE_CATEGORIES, type Category} from '../../transactions/categories';
 import type {Calculation} from '../calculation/calculation';
@@ -29,13 +30,6 @@ export function listDepreciableAssets(context: TaxContext): Asset[] {
     year => getYearRules(context, year).regime === 'ordinario',
   );
   return assets.filter(asset => ordinarioYears.includes(asset.purchaseYear));
-}
-
-function sumDepreciation(assets: readonly Asset[], category: Category, year: number): number {
-  return sumCents(
-    assets.filter(asset => asset.category === category),
-    asset => computeYearDepreciation(asset, year),
-  );
 }
 
 interface CategoryCosts {
@@ -78,11 +72,13 @@ export function computeDeductibleCosts(
   revenueCents: number,
 ): Calculation {
   const {costCentsByCategory} = getYearTotals(context.ledger, year);
-  const assets = listDepreciableAssets(context);
+  const assetsByCategory = groupBy(listDepreciableAssets(context), asset => asset.category);
   const deductions = EXPENSE_CATEGORIES.map(category => ({
     category,
     costCents: costCentsByCategory.get(category) ?? 0,
-    depreciationCents: sumDepreciation(assets, category, year),
+    depreciationCents: sumCents(assetsByCategory.get(category) ?? [], asset =>
+      computeYearDepreciation(asset, year),
+    ),
   }))
     .filter(costs => costs.costCents !== 0 || costs.depreciationCents !== 0)
     .map(costs => computeCategoryDeduction(costs, year, revenueCents));
