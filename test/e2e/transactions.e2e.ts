@@ -65,3 +65,22 @@ test('replacing an attachment leaves only the new file on the server', async ({
   const {attachmentKey} = await account.getCollection('transactions').getRecord(expense.id);
   expect(await listMediaKeys(account)).toEqual([attachmentKey]);
 });
+
+test('saving a transaction that another device has just deleted keeps its photo', async ({
+  page,
+  app,
+  seedAccount,
+}) => {
+  const account = await seedAccount('empty');
+  const expense = await seedFiledReceipt(account);
+  await app.signIn(account);
+  await app.openTab('Transactions');
+  await getRow(app, expense.counterparty).click();
+  await account.saveRecords('transactions', [{...expense, deletedAt: new Date().toISOString()}]);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByText('No transactions yet')).toBeAttached();
+
+  await app.pressButton('Save');
+
+  await expect(getRow(app, expense.counterparty)).toHaveAccessibleName(/With attachment/);
+});

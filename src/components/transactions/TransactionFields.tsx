@@ -41,6 +41,7 @@ export function TransactionFields({form, attachment, autoFocus}: Props) {
   const {position, savedTransaction} = form.context;
   const {profile, today} = position.context;
   const isIncome = draft.type === 'income';
+  const isSavedIncome = savedTransaction?.type === 'income' && savedTransaction.deletedAt === null;
   const isIncoming = values.isRefund ? !isIncome : isIncome;
   const direction = isIncoming ? 'incoming' : 'outgoing';
   const amountHint = selectAmountHint(form);
@@ -61,7 +62,7 @@ export function TransactionFields({form, attachment, autoFocus}: Props) {
           <IncomeSplitCard
             position={position}
             income={draft}
-            savedIncome={savedTransaction?.type === 'income' ? savedTransaction : null}
+            savedIncome={isSavedIncome ? savedTransaction : null}
           />
           <TaxFields form={form} />
         </>

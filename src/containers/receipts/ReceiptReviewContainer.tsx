@@ -1,17 +1,16 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getIsoMonth} from '../../../domain/dates/isoDate';
+import {getIsoMonth, type IsoDate} from '../../../domain/dates/isoDate';
 import type {Receipt} from '../../../domain/receipts/receipt';
 import {createCategorySuggester} from '../../../domain/receipts/suggestCategory';
-import type {RecordInput} from '../../../domain/records/collections';
 import {showErrorToast, showToast} from '../../components/feedback/toasts';
 import {useSession} from '../../contexts/SessionContext';
 import {useRecord, useRecords, useSyncStates} from '../../hooks/useRecords';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
 import type {RootScreenProps} from '../../navigation/types';
 import {ReceiptReviewScreen} from '../../screens/receipts/ReceiptReviewScreen';
-import {fileReceipt} from '../../services/media/receiptActions';
+import {attachReceipt, fileReceipt} from '../../services/media/receiptActions';
 import {useDiscardReceipt} from './useDiscardReceipt';
 import {useMediaImage} from './useMediaImage';
 import {useRecognitionPolling} from './useRecognitionPolling';
@@ -49,9 +48,8 @@ function ReceiptReview({receipt, navigation}: Pick<Props, 'navigation'> & {recei
   );
   useRecognitionPolling([receipt]);
 
-  async function fileExpense(expense: RecordInput<'transactions'>) {
-    await fileReceipt(session, receipt, expense);
-    const month = getIsoMonth(expense.date);
+  function showFiledExpense(date: IsoDate) {
+    const month = getIsoMonth(date);
     navigation.navigate('Tabs', {screen: 'Transactions', params: {month}}, {pop: true});
     showToast(t('receipts.filed'));
   }
@@ -64,9 +62,15 @@ function ReceiptReview({receipt, navigation}: Pick<Props, 'navigation'> & {recei
       image={image}
       syncState={syncState}
       transactions={transactions}
-      // With the receipt's id, two devices that file it create one expense.
-      onSubmit={draft => fileExpense({...draft, id: receipt.id})}
-      onAttachTo={expense => fileExpense(expense).catch(showErrorToast)}
+      onSubmit={draft =>
+        fileReceipt(session, receipt, draft).then(() => showFiledExpense(draft.date))
+      }
+      onAttachTo={expense =>
+        attachReceipt(session, receipt, expense).then(
+          () => showFiledExpense(expense.date),
+          showErrorToast,
+        )
+      }
       onDiscard={() => discardReceipt(receipt)}
       onBack={navigation.goBack}
     />

@@ -7,7 +7,7 @@ import {useReportGuideAction} from '../../contexts/GuideContext';
 import {useSession} from '../../contexts/SessionContext';
 import {useToday} from '../../contexts/TodayContext';
 import {useFormatters} from '../../hooks/useFormatters';
-import {useRecord} from '../../hooks/useRecords';
+import {useRecord, useRecordsStore} from '../../hooks/useRecords';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
 import {useUndoableDelete} from '../../hooks/useUndoableDelete';
 import type {RootScreenProps} from '../../navigation/types';
@@ -25,7 +25,8 @@ export function TransactionFormContainer({navigation, route}: RootScreenProps<'T
   const session = useSession();
   const position = useTaxPosition();
   const [id] = useState(() => transactionId ?? createId());
-  const savedTransaction = useRecord('transactions', id);
+  // Includes a transaction that another device deletes meanwhile: saving restores it whole.
+  const savedTransaction = useRecordsStore(state => state.tables.transactions.get(id) ?? null);
   const invoice = useRecord('invoices', savedTransaction?.invoiceId);
   const deleteWithUndo = useUndoableDelete('transactions', t('transactions.deleted'));
   const revealInList = useRevealInList();
@@ -43,7 +44,7 @@ export function TransactionFormContainer({navigation, route}: RootScreenProps<'T
   }, [isNew, reportGuideAction]);
 
   async function saveDraft(draft: TransactionDraft) {
-    await saveTransaction(session, {...savedTransaction, ...draft, id});
+    await saveTransaction(session, {...savedTransaction, ...draft, id, deletedAt: null});
     revealInList(draft);
     navigation.goBack();
     showToast(t('transactions.saved'));

@@ -2,12 +2,7 @@ import type {RecordInput} from '../../../domain/records/collections';
 import type {RecordReference} from '../backend/RemoteStore';
 import type {OutboxRequest} from '../sync/outbox';
 import {buildWrite} from '../sync/outboxRequests';
-import {
-  buildMediaRemoval,
-  buildMediaUpload,
-  hasRefusedUpload,
-  type MediaOwner,
-} from './mediaRequests';
+import {buildMediaRemoval, buildMediaUpload, type MediaOwner} from './mediaRequests';
 
 /**
  * Uploads a new attachment, writes `transaction`, then removes the attachment that it replaces.
@@ -22,9 +17,7 @@ export function buildTransactionRequests(
   const record: RecordReference = {collection: 'transactions', id};
   const savedKey = owner.repository.store.getState().tables.transactions.get(id)?.attachmentKey;
   const requests: OutboxRequest[] = [];
-  const isNewFile = key !== savedKey && key !== queuedKey;
-  // Saving supersedes a refused upload, so the file is queued again.
-  if (key && (isNewFile || hasRefusedUpload(owner, key))) {
+  if (key && key !== savedKey && key !== queuedKey) {
     requests.push(buildMediaUpload(owner, key, record));
   }
   requests.push(buildWrite('transactions', transaction));

@@ -12,13 +12,6 @@ export interface MediaOwner {
   repository: Repository;
 }
 
-export function hasRefusedUpload({userId, repository}: MediaOwner, key: string): boolean {
-  const filePath = getMediaPath(userId, key);
-  return repository.store
-    .getState()
-    .outbox.some(entry => entry.kind === 'upload' && entry.filePath === filePath && entry.refusal);
-}
-
 export function buildMediaUpload(
   {userId}: MediaOwner,
   key: string,

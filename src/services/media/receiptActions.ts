@@ -4,26 +4,12 @@ import type {RecordInput} from '../../../domain/records/collections';
 import {selectRecords} from '../../stores/recordSelectors';
 import {createId} from '../../utils/createId';
 import type {RecordReference} from '../backend/RemoteStore';
-import type {OutboxRequest} from '../sync/outbox';
 import {buildCall, buildWrite} from '../sync/outboxRequests';
 import {buildTransactionRequests} from './attachments';
-import {
-  buildMediaRemoval,
-  buildMediaUpload,
-  hasRefusedUpload,
-  type MediaOwner,
-} from './mediaRequests';
+import {buildMediaRemoval, buildMediaUpload, type MediaOwner} from './mediaRequests';
 
 function getReference(receiptId: string): RecordReference {
   return {collection: 'receipts', id: receiptId};
-}
-
-async function commitForReceipt(owner: MediaOwner, receipt: Receipt, requests: OutboxRequest[]) {
-  // The parse call behind a refused upload would be refused too, and would block `requests`.
-  if (hasRefusedUpload(owner, receipt.imageKey)) {
-    await owner.repository.discardChanges(getReference(receipt.id));
-  }
-  await owner.repository.commitRequests(requests);
 }
 
 /** Stores a receipt, queues the upload and recognition of its image, and returns its id. */
@@ -38,26 +24,47 @@ export async function createReceipt(owner: MediaOwner, imageKey: string): Promis
   return receiptId;
 }
 
+function findFiledExpense({repository}: MediaOwner, {imageKey}: Receipt) {
+  return selectRecords(repository.store.getState(), 'transactions').find(
+    transaction => transaction.attachmentKey === imageKey,
+  );
+}
+
 /** Saves `expense`, new or existing, with the image of `receipt` attached. */
-export function fileReceipt(
+export function attachReceipt(
   owner: MediaOwner,
   receipt: Receipt,
   expense: RecordInput<'transactions'>,
 ): Promise<void> {
   const {imageKey} = receipt;
-  return commitForReceipt(owner, receipt, [
+  return owner.repository.commitRequests([
     ...buildTransactionRequests(owner, {...expense, attachmentKey: imageKey}, imageKey),
     buildWrite('receipts', {...receipt, transactionId: expense.id}),
   ]);
 }
 
+/**
+ * Saves `draft` as the expense of `receipt`. It takes the receipt's id, or that of the expense that
+ * already has the image, so that two devices that file one receipt create one expense.
+ */
+export function fileReceipt(
+  owner: MediaOwner,
+  receipt: Receipt,
+  draft: Omit<RecordInput<'transactions'>, 'id'>,
+): Promise<void> {
+  const filedExpense = findFiledExpense(owner, receipt);
+  return attachReceipt(owner, receipt, {
+    ...filedExpense,
+    ...draft,
+    id: filedExpense?.id ?? receipt.id,
+  });
+}
+
 /** Deletes `receipt` and its image. An expense that was filed from it stays, without the image. */
 export function discardReceipt(owner: MediaOwner, receipt: Receipt): Promise<void> {
-  const expense = selectRecords(owner.repository.store.getState(), 'transactions').find(
-    transaction => transaction.attachmentKey === receipt.imageKey,
-  );
+  const expense = findFiledExpense(owner, receipt);
   const requests = expense
     ? buildTransactionRequests(owner, {...expense, attachmentKey: null})
     : buildMediaRemoval(owner, receipt.imageKey, getReference(receipt.id));
-  return commitForReceipt(owner, receipt, requests);
+  return owner.repository.commitRequests(requests);
 }

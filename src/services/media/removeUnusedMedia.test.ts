@@ -11,10 +11,10 @@ const DELETED_AT = '2026-03-01T10:00:00.000Z';
 const SAME_DAY_MS = Date.parse('2026-03-01T22:00:00.000Z');
 const TWO_DAYS_LATER_MS = Date.parse('2026-03-03T10:00:00.000Z');
 
-async function setUpDeletedExpense(attachmentKey = 'photo-jpg') {
+async function setUpDeletedExpense() {
   const owner = await openMediaOwner();
   const files = {removeDirectory: jest.fn()};
-  await saveTransaction(owner, {...buildExpenseInput(attachmentKey), deletedAt: DELETED_AT});
+  await saveTransaction(owner, {...buildExpenseInput('photo-jpg'), deletedAt: DELETED_AT});
   await waitForOutbox();
 
   async function runCleanup(nowMs: number) {
@@ -51,7 +51,8 @@ test('removes the local files once every upload has succeeded', async () => {
 });
 
 test('keeps the local files while an upload is in the outbox', async () => {
-  const {runCleanup, files} = await setUpDeletedExpense(CORRUPT_KEY);
+  const {runCleanup, files, ...owner} = await setUpDeletedExpense();
+  await saveTransaction(owner, {...buildExpenseInput(CORRUPT_KEY), id: 'expense-2'});
   await runCleanup(SAME_DAY_MS);
   expect(files.removeDirectory).not.toHaveBeenCalled();
 });
