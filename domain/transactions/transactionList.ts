@@ -43,25 +43,35 @@ export function createTransactionSearch(
   transactions: readonly Transaction[],
   categoryLabels: Record<Category, string>,
 ) {
+  // Names and labels repeat, and removing their accents is the slow step.
+  const searchTexts = new Map<string, string>();
+  function getSearchText(text: string): string {
+    const searchText = searchTexts.get(text) ?? toSearchText(text);
+    searchTexts.set(text, searchText);
+    return searchText;
+  }
+
   const entries = transactions.map(transaction => {
     const {counterparty, note, category, amountCents} = transaction;
-    const amountTexts = [
-      formatPlainAmount(amountCents, 'en'),
-      formatPlainAmount(amountCents, 'it'),
-    ];
-    const text = [counterparty, note, categoryLabels[category], ...amountTexts].join(' ');
-    return {transaction, text: toSearchText(text), magnitudeCents: Math.abs(amountCents)};
+    return {
+      transaction,
+      text: [counterparty, note ?? '', categoryLabels[category]].map(getSearchText).join(' '),
+      amountText: formatPlainAmount(amountCents, 'en'),
+      magnitudeCents: Math.abs(amountCents),
+    };
   });
 
   return function searchTransactions(query: string): Transaction[] {
     const terms = toSearchText(query.replace(/€/g, ' '))
       .split(/\s+/)
-      .map(word => ({word, amount: parseAmount(word)}));
+      .map(word => ({word, decimalText: word.replace(',', '.'), amount: parseAmount(word)}));
     return entries
-      .filter(({text, magnitudeCents}) =>
+      .filter(({text, amountText, magnitudeCents}) =>
         terms.every(
-          ({word, amount}) =>
-            text.includes(word) || (amount.isValid && amount.amountCents === magnitudeCents),
+          ({word, decimalText, amount}) =>
+            text.includes(word) ||
+            amountText.includes(decimalText) ||
+            (amount.isValid && amount.amountCents === magnitudeCents),
         ),
       )
       .map(entry => entry.transaction);

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {filterTransactions} from '../../../domain/transactions/filterTransactions';
 import type {Transaction} from '../../../domain/transactions/transaction';
@@ -17,8 +17,8 @@ export function useTransactionList(
   typedQuery: string,
 ) {
   const {t} = useTranslation();
-  // A keystroke renders before its results do.
-  const query = useDeferredValue(typedQuery.trim());
+  // Not deferred: after an interrupted render, FlashList asks for items that no longer exist.
+  const query = typedQuery.trim();
   const hasQuery = isSearching && query !== '';
 
   const searchTransactions = useMemo(() => {
