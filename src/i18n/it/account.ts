@@ -16,7 +16,7 @@ export const account: typeof english = {
     summary_other: '{{count}} file ZIP, circa {{size}} una volta aperti.',
     share: 'Salva o condividi',
     shareAgain: 'Condividi di nuovo',
-    lastExport: 'Ultima esportazione: {{date}}',
+    lastExport: 'Ultima: {{date}}',
     unsent_one: '{{count}} modifica è solo su questo telefono e potrebbe restare esclusa.',
     unsent_other: '{{count}} modifiche sono solo su questo telefono e potrebbero restare escluse.',
     missingFiles_one: '{{count}} allegato non è stato caricato, quindi resta escluso.',

@@ -102,8 +102,8 @@ export const accountant: typeof english = {
   },
   practice: {
     title: 'Ci pensa il mio studio',
-    rowHint: 'I documenti di ogni trimestre, pronti da inviare',
-    nextPackage: 'Prossimo pacchetto: {{month}}',
+    rowHint: 'Un pacchetto ogni trimestre',
+    nextPackage: 'Nuovo pacchetto: {{month}}',
     lockedHint: 'Per i pacchetti trimestrali serve Premium',
     name: 'Nome dello studio',
     email: 'E-mail dello studio',

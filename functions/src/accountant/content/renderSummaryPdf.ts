@@ -15,6 +15,7 @@ import type {Sender, SummarySection, TaxSummary} from './ShareContent';
 
 const TITLE = 'Posizione fiscale';
 const FULL_WIDTH = {x: 0, width: CONTENT_WIDTH};
+const AMOUNT_WIDTH = 100;
 const ROW_HEIGHT = 26;
 const EMPHASIS_STYLES = {total: 'payableLabel', detail: 'detail'} as const;
 
@@ -34,7 +35,7 @@ function drawSection(pdf: Pdf, {heading, caption, rows}: SummarySection): void {
       drawRule(pdf, 7);
     }
     drawRow(pdf, [
-      {...FULL_WIDTH, paragraphs: [{text: label, style}]},
+      {x: 0, width: CONTENT_WIDTH - AMOUNT_WIDTH, paragraphs: [{text: label, style}]},
       {...FULL_WIDTH, align: 'right', paragraphs: [{text: formatAmount(amountCents, 'it'), style}]},
     ]);
   }
