@@ -41,10 +41,21 @@ export const glossary: Record<TermId, {gloss: string; example: string}> = {
       'The pension fund of a regulated profession, which replaces INPS for its members. Daparte does not calculate these contributions.',
     example: 'Lawyers pay Cassa Forense; architects and engineers pay Inarcassa.',
   },
+  cassettoPrevidenziale: {
+    gloss:
+      'Your personal area on the INPS website. It shows your contributions and your payment codes.',
+    example:
+      'Artigiani and commercianti find the codes for each year’s F24 there, usually from May.',
+  },
   causale: {
     gloss:
       'The reason for a payment. On an F24 it is the short code that tells INPS which contribution you are paying.',
     example: 'PXX is gestione separata; AF is the fixed contribution of artigiani.',
+  },
+  codiceComune: {
+    gloss:
+      'The four-character code of a town. On the F24 it says who receives your addizionale comunale.',
+    example: 'Milan is F205 and Rome is H501.',
   },
   codiceDestinatario: {
     gloss:
@@ -54,6 +65,20 @@ export const glossary: Record<TermId, {gloss: string; example: string}> = {
   codiceFiscale: {
     gloss: 'The Italian tax ID: 16 characters for a person, 11 digits for a company.',
     example: 'Yours is printed on your Italian health card.',
+  },
+  codiceInps: {
+    gloss: 'A 17-digit code that ties an F24 row to your position as an artigiano or commerciante.',
+    example: 'Each quarterly payment has its own, listed in your Cassetto previdenziale.',
+  },
+  codiceRegione: {
+    gloss:
+      'The two-digit code of a region. On the F24 it says who receives your addizionale regionale.',
+    example: 'Lombardy is 10 and Lazio is 08.',
+  },
+  codiceSede: {
+    gloss:
+      'The four-digit code of your local INPS office. Every INPS row of an F24 starts with it.',
+    example: 'The main office of Milan is 4900.',
   },
   codiceTributo: {
     gloss: 'The four-digit code on an F24 row that says which tax you are paying.',
@@ -77,6 +102,11 @@ export const glossary: Record<TermId, {gloss: string; example: string}> = {
     gloss:
       'The certified archiving that the law requires for e-invoices, for ten years. The Agenzia delle Entrate does it for free once you opt in.',
     example: 'Opt in on the Agenzia’s “Fatture e Corrispettivi” website.',
+  },
+  debitoCredito: {
+    gloss:
+      'The two amount columns of the F24: what you owe, and the credit that you use against it.',
+    example: 'With €1,000 a debito and €300 a credito, you pay €700.',
   },
   detrazione: {
     gloss:
@@ -105,6 +135,11 @@ export const glossary: Record<TermId, {gloss: string; example: string}> = {
     gloss:
       'The XML format of Italian e-invoices. That file is the legal invoice; a PDF is only a courtesy copy.',
     example: 'The file’s name ends in .xml, or .xml.p7m when it is signed.',
+  },
+  fattureCorrispettivi: {
+    gloss:
+      'The free portal of the Agenzia delle Entrate that lists the e-invoices you issued and received.',
+    example: 'Sign in there to check an invoice’s outcome or to download its XML file.',
   },
   gestioneSeparata: {
     gloss:
@@ -228,6 +263,15 @@ export const glossary: Record<TermId, {gloss: string; example: string}> = {
     gloss:
       'The final payment for a year: what you owe for it, less the acconti you already paid. For tax and INPS it is due the following June.',
     example: 'The year’s tax is €1,500 and you prepaid €1,000, so the saldo is €500.',
+  },
+  sezioneTributiLocali: {
+    gloss:
+      'The section of the F24 for taxes that go to your town. IMU is the property tax, which Daparte does not cover.',
+    example: 'The addizionale comunale goes in this section.',
+  },
+  sezioneRegioni: {
+    gloss: 'The section of the F24 for taxes that go to your region.',
+    example: 'The addizionale regionale goes in this section.',
   },
   sdi: {
     gloss:

@@ -40,10 +40,21 @@ export const glossary: typeof english = {
       'L’ente di previdenza di una professione con albo, che per i suoi iscritti sostituisce l’INPS. Daparte non calcola questi contributi.',
     example: 'Gli avvocati versano a Cassa Forense, architetti e ingegneri a Inarcassa.',
   },
+  cassettoPrevidenziale: {
+    gloss:
+      'La tua area personale sul sito INPS. Mostra i contributi versati e i codici per pagare.',
+    example:
+      'Artigiani e commercianti ci trovano i codici per gli F24 dell’anno, di solito da maggio.',
+  },
   causale: {
     gloss:
       'Il motivo di un pagamento. Nell’F24 è la sigla che dice all’INPS quale contributo stai versando.',
     example: 'PXX indica la gestione separata, AF il contributo fisso degli artigiani.',
+  },
+  codiceComune: {
+    gloss:
+      'Il codice catastale di quattro caratteri del comune. Nell’F24 indica a chi va l’addizionale comunale.',
+    example: 'Milano è F205, Roma è H501.',
   },
   codiceDestinatario: {
     gloss:
@@ -54,6 +65,20 @@ export const glossary: typeof english = {
     gloss:
       'Il codice che identifica ogni contribuente: 16 caratteri per una persona, 11 cifre per una società.',
     example: 'Il tuo è stampato sulla tessera sanitaria.',
+  },
+  codiceInps: {
+    gloss:
+      'Un codice di 17 cifre che collega una riga dell’F24 alla tua posizione di artigiano o commerciante.',
+    example: 'Ogni rata trimestrale ha il suo, che trovi nel Cassetto previdenziale.',
+  },
+  codiceRegione: {
+    gloss:
+      'Il codice di due cifre della regione. Nell’F24 indica a chi va l’addizionale regionale.',
+    example: 'La Lombardia è 10, il Lazio è 08.',
+  },
+  codiceSede: {
+    gloss: 'Il codice di quattro cifre della tua sede INPS. Apre ogni riga INPS dell’F24.',
+    example: 'La sede di Milano è 4900.',
   },
   codiceTributo: {
     gloss: 'Il codice di quattro cifre che in una riga dell’F24 indica quale imposta stai pagando.',
@@ -77,6 +102,11 @@ export const glossary: typeof english = {
     gloss:
       'L’archiviazione a norma delle fatture elettroniche, obbligatoria per dieci anni. L’Agenzia delle Entrate la offre gratis a chi aderisce.',
     example: 'Puoi aderire dal portale “Fatture e Corrispettivi”.',
+  },
+  debitoCredito: {
+    gloss:
+      'Le due colonne degli importi nell’F24: quanto devi e il credito che usi in compensazione.',
+    example: 'Con 1.000 € a debito e 300 € a credito versi 700 €.',
   },
   detrazione: {
     gloss:
@@ -106,6 +136,11 @@ export const glossary: typeof english = {
     gloss:
       'Il formato XML della fattura elettronica. La fattura vera è quel file: il PDF è solo una copia di cortesia.',
     example: 'Il nome del file finisce con .xml, o con .xml.p7m se è firmato.',
+  },
+  fattureCorrispettivi: {
+    gloss:
+      'Il portale gratuito dell’Agenzia delle Entrate con le fatture elettroniche emesse e ricevute.',
+    example: 'Lì controlli l’esito di una fattura o ne scarichi il file XML.',
   },
   gestioneSeparata: {
     gloss:
@@ -228,6 +263,15 @@ export const glossary: typeof english = {
     gloss:
       'Il conguaglio di un anno: quanto devi, meno gli acconti già versati. Per imposte e INPS si paga a giugno dell’anno dopo.',
     example: 'L’imposta dell’anno è 1.500 € e ne hai anticipati 1.000: il saldo è 500 €.',
+  },
+  sezioneTributiLocali: {
+    gloss:
+      'La sezione dell’F24 per i tributi del comune. L’IMU è l’imposta sugli immobili, che Daparte non calcola.',
+    example: 'L’addizionale comunale va in questa sezione.',
+  },
+  sezioneRegioni: {
+    gloss: 'La sezione dell’F24 per i tributi della regione.',
+    example: 'L’addizionale regionale va in questa sezione.',
   },
   sdi: {
     gloss:
