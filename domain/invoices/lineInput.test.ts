@@ -8,6 +8,9 @@ it.each([
   ['0.25', 0.25],
   ['', null],
   ['1e3', null],
+  ['1.000', null],
+  ['1,250', null],
+  ['0,125', 0.125],
 ])('parses the quantity %j as %s', (qty, expectedQuantity) => {
   expect(parseLineInput({...INPUT, qty}).qty).toBe(expectedQuantity);
 });
@@ -25,4 +28,8 @@ it('formats a line with the separator of the locale', () => {
     qty: '1,5',
     unitCents: '-10,50',
   });
+});
+
+it('formats a quantity with three decimals so that it parses again', () => {
+  expect(parseLineInput(formatLineInput(buildLine({qty: 1.125}), 'it')).qty).toBe(1.125);
 });

@@ -13,9 +13,18 @@ export interface LineInput {
 
 const MINUS_PATTERN = /^\s*[-−–]/;
 
+/** "1.250" can mean 1250 words or 1.25 kg. */
+const AMBIGUOUS_QUANTITY_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
 function parseQuantity(text: string): number | null {
   const numberText = text.trim().replace(',', '.');
-  return /^(\d{1,12}\.?\d*|\.\d+)$/.test(numberText) ? Number(numberText) : null;
+  const isDecimal = /^(\d{1,12}\.?\d*|\.\d+)$/.test(numberText);
+  return isDecimal && !AMBIGUOUS_QUANTITY_PATTERN.test(numberText) ? Number(numberText) : null;
+}
+
+function formatQuantity(quantity: number, locale: Locale): string {
+  const text = formatDecimal(quantity, locale);
+  return AMBIGUOUS_QUANTITY_PATTERN.test(text) ? `${text}0` : text;
 }
 
 function parseUnitCents(text: string): number | null {
@@ -34,7 +43,7 @@ export function parseLineInput(input: LineInput): InvoiceLine {
 export function formatLineInput(line: InvoiceLine, locale: Locale): LineInput {
   return {
     ...line,
-    qty: line.qty === null ? '' : formatDecimal(line.qty, locale),
+    qty: line.qty === null ? '' : formatQuantity(line.qty, locale),
     unitCents: line.unitCents === null ? '' : formatPlainAmount(line.unitCents, locale),
   };
 }

@@ -75,9 +75,9 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
   },
   invoiceLinesRequired: {message: 'Aggiungi almeno una voce.', gloss: 'Add at least one item.'},
   invoiceQuantityInvalid: {
-    message: 'Inserisci una quantità maggiore di zero, fino a 100.000 e con al massimo 4 decimali.',
+    message: 'Inserisci una quantità tra 0,0001 e 100000. «1.250» è ambiguo: scrivi 1250 o 1,2500.',
     gloss:
-      'Enter a quantity above zero, up to 100,000, with at most 4 decimals. For a discount, make the price negative.',
+      'Enter a quantity between 0.0001 and 100000. “1.250” is ambiguous: write 1250 or 1.2500. For a discount, make the price negative.',
   },
   invoicePriceInvalid: {
     message: 'Serve un prezzo valido.',
