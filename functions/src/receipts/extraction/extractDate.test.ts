@@ -56,6 +56,7 @@ it.each([
   ['a date that does not exist', ['31/02/2026']],
   ['a day that has lost a digit', ['1/04/26']],
   ['an expiry date', ['Punti in scadenza il 30/09/2026']],
+  ['a travel date', ['Data viaggio 20/09/2026 09:40']],
   ['a telephone number', ['Tel. 02.11.20.45']],
   ['two equally likely dates', ['01/09/2026', '03/09/2026']],
 ])('returns null for %s', (_reason, lines) => {

@@ -31,7 +31,7 @@ const ISSUE_CONTEXT_PATTERN =
   /\bDATA|DATUM|\bDATE|\bDOC|EMESS|EMISS|SCONTR|PAGAMENTO|USCITA|\bS\.?F\b/;
 /** Expiry dates, promotions, journeys, cited laws and telephone numbers. */
 const OTHER_CONTEXT_PATTERN =
-  /SCAD|VALID|\bENTRO|\bFINO|\bDAL\b|PARTENZA|\bARRIVO|LEGGE|\bD\.? ?(?:M|P\.?R|LGS)\b|\bTEL|LTIG/;
+  /SCAD|VALID|\bENTRO|\bFINO|\bDAL\b|(?<!BUON ?)VIAGGIO|PARTENZA|\bARRIVO|LEGGE|\bD\.? ?(?:M|P\.?R|LGS)\b|\bTEL|LTIG/;
 
 function parseMonth(text: string): number {
   return Number(text) || MONTH_PREFIXES.findIndex(prefixes => prefixes.includes(text)) + 1;
