@@ -84,3 +84,27 @@ test('review', async ({page, app, t, seedAccount}) => {
   await expect(photo).toBeVisible();
   await captureScreen(page, 'receipts-attachment', {isFullHeight: true});
 });
+
+test('incomplete and refused', async ({page, app, t, seedAccount}) => {
+  const account = await seedAccount('empty');
+  const receipt = await seedReceipt(account, 'undated', {
+    ...RESTAURANT_RECEIPT,
+    date: account.today,
+  });
+  await account.saveRecords('receipts', [{...receipt, parsedDate: null}]);
+  await app.signIn(account);
+  await app.openTab('Transactions');
+  await getRow(app, receipt.parsedSupplier).click();
+  await expect(app.getButton(t('receipts.attachment.enlarge'))).toBeVisible();
+  await captureScreen(page, 'receipts-review-missing-date');
+  await app.pressButton(t('common.close'));
+
+  await page.route(/documents:commit/, route =>
+    route.fulfill({status: 403, json: {error: {code: 403, status: 'PERMISSION_DENIED'}}}),
+  );
+  await app.pressButton(t('receipts.capture.action'));
+  await chooseFile(app, t('receipts.capture.gallery'), await createReceiptFile(account.today));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await app.pressButton(t('common.close'));
+  await captureScreen(page, 'receipts-list-refused');
+});

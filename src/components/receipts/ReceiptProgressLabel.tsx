@@ -9,18 +9,16 @@ import {WaitingLabel} from '../feedback/SyncStatus';
 export function ReceiptProgressLabel({progress}: {progress: ReceiptProgress}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  if (progress === 'refused') {
-    return null;
-  }
   if (progress === 'waiting') {
     return <WaitingLabel />;
   }
+  const hasProblem = progress === 'failed' || progress === 'refused';
   return (
     <Row gap={6}>
       {(progress === 'uploading' || progress === 'parsing') && (
         <ActivityIndicator aria-hidden color={colors.accent} />
       )}
-      <AppText variant="captionStrong" color={progress === 'failed' ? 'warning' : 'accent'}>
+      <AppText variant="captionStrong" color={hasProblem ? 'warning' : 'accent'}>
         {t(`receipts.progress.${progress}`)}
       </AppText>
     </Row>

@@ -7,6 +7,7 @@ export const receipts = {
     parsing: 'Being read…',
     review: 'Ready to review',
     failed: 'Enter the details',
+    refused: 'Not sent',
   },
   capture: {
     action: 'Capture receipt',
@@ -35,7 +36,7 @@ export const receipts = {
     confirm: 'File expense',
     checkFields: 'Read from your photo. Check it, then file it.',
     missingTotal: 'The total wasn’t clear. Copy it from the photo.',
-    missingDate: 'The date wasn’t clear. Check it against the photo.',
+    missingDate: 'The date wasn’t clear, so we used the day you added the photo. Check it.',
     canLeave: 'Fill it in now, or find it later in Transactions.',
   },
   duplicate: {

@@ -9,6 +9,7 @@ export const receipts: typeof english = {
     parsing: 'Lettura in corso…',
     review: 'Da controllare',
     failed: 'Inserisci i dati',
+    refused: 'Non inviato',
   },
   capture: {
     action: 'Fotografa scontrino',
@@ -37,7 +38,7 @@ export const receipts: typeof english = {
     confirm: 'Registra spesa',
     checkFields: 'Dati letti dalla foto. Controllali e registra.',
     missingTotal: 'Il totale non era chiaro. Copialo dalla foto.',
-    missingDate: 'La data non era chiara. Controllala sulla foto.',
+    missingDate: 'Data illeggibile: abbiamo usato il giorno della foto. Controllala.',
     canLeave: 'Compilalo ora, o ritrovalo più tardi in Movimenti.',
   },
   duplicate: {
