@@ -1,5 +1,6 @@
 import {expect, test} from '../../test/e2e/support/fixtures';
 import {GuideDriver} from '../../test/e2e/support/GuideDriver';
+import {seedIncome} from '../../test/e2e/support/taxRecords';
 import {captureScreen} from './captureScreen';
 
 const today = '2026-10-15';
@@ -80,6 +81,18 @@ test('off the path', async ({page, app, t, seedAccount}) => {
   await app.openTab('Taxes');
   await guide.pressTarget('deadlineListButton', app.getButton(t('calendar.showList')));
   await expect(guide.getPanel()).toContainText(t('guide.instructions.deadlineRow'));
+});
+
+test('a year without an estimate', async ({page, app, t, seedAccount}) => {
+  const guide = new GuideDriver(app, t, targetId => captureScreen(page, `guide-${targetId}`));
+  const account = await seedAccount('empty', {today});
+  await seedIncome(account, 100_000, {date: '2023-05-02'});
+  await app.signIn(account);
+  await app.pressButton(`2026, ${t('home.chooseYear')}`);
+  await page.getByRole('radio', {name: '2023'}).click();
+  await guide.open();
+  await guide.skipSteps(2);
+  await guide.expectSpotlight('yearButton', app.getButton(`2023, ${t('home.chooseYear')}`));
 });
 
 test('the form above a keyboard', async ({page, app, t, seedAccount}) => {

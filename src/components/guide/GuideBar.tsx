@@ -36,5 +36,5 @@ export function GuideBar({position: {stepNumber, stepCount}, message, children}:
 
 const styles = StyleSheet.create({
   // Two lines of `message` fit, so that the form below stays still when it changes.
-  bar: {minHeight: 62, paddingVertical: 5, paddingLeft: 12, paddingRight: 8},
+  bar: {minHeight: 62, paddingVertical: 5, paddingHorizontal: 11},
 });

@@ -18,7 +18,7 @@ export const guide = {
     openDeadline: 'Check what is due',
   },
   instructions: {
-    addButton: 'Tap + to record money you received. Nothing yet? Skip this step.',
+    addButton: 'Tap + to record a payment you received. None yet? Skip it.',
     incomeChoice: 'Choose Income. It goes in your books, so use a real payment.',
     incomeType: 'Switch to Income for this step.',
     incomeAmount: 'Enter a payment you really received.',

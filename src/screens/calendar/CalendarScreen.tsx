@@ -22,11 +22,14 @@ import {ListRow} from '../../components/common/ListRow';
 import {Column} from '../../components/common/Stack';
 import {RecordList} from '../../components/layout/RecordList';
 import {ListTabScreen} from '../../components/layout/TabScreen';
-import {ScrollViewContext} from '../../contexts/GuideContext';
+import {ScrollViewContext, useIsGuideOpen} from '../../contexts/GuideContext';
 import {useToday} from '../../contexts/TodayContext';
 import type {ReminderPermission} from '../../hooks/useDeadlineReminders';
 import type {PullToRefresh} from '../../hooks/usePullToRefresh';
 import {SIZE} from '../../styles/metrics';
+
+/** Keeps the guide's target mounted however far the list scrolls. */
+const GUIDE_DRAW_DISTANCE = 10_000;
 
 interface Props {
   sectionTabs: ReactNode;
@@ -57,6 +60,7 @@ export function CalendarScreen({
     month: getInitialMonth(calendar, today),
     date: null,
   }));
+  const isGuideOpen = useIsGuideOpen();
   const list = useRef<FlashListRef<EntryGroup>>(null);
   const getScrollView = useCallback(() => list.current?.getNativeScrollRef() ?? null, []);
   const groups = isList
@@ -110,6 +114,7 @@ export function CalendarScreen({
           {...refresh}
           ref={list}
           data={groups}
+          drawDistance={isGuideOpen ? GUIDE_DRAW_DISTANCE : undefined}
           keyExtractor={({kind, period}) => `${kind}-${period}`}
           ListHeaderComponent={header}
           ListFooterComponent={footer}

@@ -4,6 +4,8 @@ import type {Rect} from '../../../domain/guide/guideGeometry';
 import type {GuideTargetId} from '../../../domain/guide/guideSteps';
 import type {AppDriver} from './AppDriver';
 
+const RETRY_OPTIONS = {intervals: [100], timeout: 20_000};
+
 function hasOverlap(first: Rect, second: Rect): boolean {
   return (
     first.x < second.x + second.width &&
@@ -56,11 +58,11 @@ export class GuideDriver {
     await expect(this.getPanel()).toContainText(this.t(`guide.instructions.${targetId}`));
     await expect(async () => {
       const controlRect = (await control.boundingBox())!;
-      const ringRect = (await this.app.page.getByTestId('guide-spotlight').boundingBox())!;
+      const ringRect = await this.measureRing();
       const panelRect = (await this.getPanel().boundingBox())!;
       expect(hasOverlap(ringRect, getCenter(controlRect)), `ring on ${targetId}`).toBe(true);
       expect(hasOverlap(panelRect, controlRect), `panel over ${targetId}`).toBe(false);
-    }).toPass({intervals: [100], timeout: 20_000});
+    }).toPass(RETRY_OPTIONS);
     await expect(this.app.getButton(this.t('guide.exitLabel'))).toBeInViewport({ratio: 1});
     await this.onSpotlight?.(targetId);
   }
@@ -115,9 +117,21 @@ export class GuideDriver {
     await this.pressTarget(`${section}Section`, this.app.page.getByRole('tab', {name}));
   }
 
-  /** The text of a deadline row starts with its date badge, as in "30Nov". */
+  /** Presses the spotlit row. Which one that is depends on the date. */
   async openDeadline() {
+    // The text of a row starts with its date badge, as in "30Nov".
     const rows = this.app.page.getByRole('button').filter({hasText: /^\d{1,2}\p{L}{3}/u});
-    await this.pressTarget('deadlineRow', rows.first());
+    let rowIndex = -1;
+    await expect(async () => {
+      const ringCenter = getCenter(await this.measureRing());
+      const rowRects = await Promise.all((await rows.all()).map(row => row.boundingBox()));
+      rowIndex = rowRects.findIndex(rect => rect && Math.abs(getCenter(rect).y - ringCenter.y) < 1);
+      expect(rowIndex).not.toBe(-1);
+    }).toPass(RETRY_OPTIONS);
+    await this.pressTarget('deadlineRow', rows.nth(rowIndex));
+  }
+
+  private async measureRing(): Promise<Rect> {
+    return (await this.app.page.getByTestId('guide-spotlight').boundingBox())!;
   }
 }
