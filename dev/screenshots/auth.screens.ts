@@ -1,4 +1,5 @@
 import {expect, test} from '../../test/e2e/support/fixtures';
+import {waitForCode} from '../../test/e2e/support/waitForMail';
 import {createEmailAddress} from '../seed/createAccount';
 import {captureScreen} from './captureScreen';
 
@@ -30,13 +31,17 @@ test('sign-in', async ({page, app, t}) => {
   await captureScreen(page, 'auth-enter-code');
 });
 
-test('password reset', async ({page, app, t}) => {
+test('password reset', async ({page, app, t, admin}) => {
+  const email = createEmailAddress();
+  await admin.auth.createUser({email, emailVerified: false});
   await app.openSignIn();
   await app.pressButton(t('auth.forgotPassword'));
-  await app.fillField(t('auth.email'), createEmailAddress());
+  await app.fillField(t('auth.email'), email);
   await captureScreen(page, 'auth-reset');
 
-  await app.pressButton(t('auth.reset.send'));
-  await expect(app.getText(t('auth.reset.sentMessage'))).toBeVisible();
-  await captureScreen(page, 'auth-reset-sent');
+  await app.pressButton(t('auth.code.send'));
+  await app.fillField(t('auth.code.label'), await waitForCode(email));
+  await app.pressButton(t('auth.code.passwordReset.action'));
+  await expect(app.getText(t('auth.newPassword.claimedTitle'))).toBeVisible();
+  await captureScreen(page, 'auth-new-password');
 });

@@ -15,7 +15,7 @@ export const verifyCodeContract = defineCallable({
   inputSchema: z.object({email: emailSchema, code: signInCodeSchema}),
   outputSchema: z.object({
     customToken: z.string(),
-    /** True when a password, set before the address was verified, has stopped working. */
-    wasPasswordRemoved: z.boolean(),
+    /** True when the account was unverified, and so lost its password, IBANs and share links. */
+    wasClaimed: z.boolean(),
   }),
 });

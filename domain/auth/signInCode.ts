@@ -5,6 +5,8 @@ export const CODE_DIGIT_COUNT = 6;
 
 export const CODE_LIFETIME_MINUTES = 10;
 
+export type CodePurpose = 'signIn' | 'passwordReset';
+
 /** Accepts a pasted code that contains white space. */
 export const signInCodeSchema = z
   .string()

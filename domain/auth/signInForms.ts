@@ -21,3 +21,7 @@ export type Credentials = z.output<typeof credentialsFormSchema>;
 export const emailFormSchema = z.object({email: emailSchema});
 
 export const codeFormSchema = z.object({code: signInCodeSchema});
+
+export const newPasswordFormSchema = z.object({
+  password: z.string().min(MIN_PASSWORD_LENGTH, withErrorCode('passwordTooShort')),
+});

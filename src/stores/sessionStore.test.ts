@@ -2,6 +2,8 @@ import {buildIncomeInput} from '../../test/factories/repository';
 import {createFakeServices, FAKE_USER} from '../../test/fakes/services';
 import {createSessionStore} from './sessionStore';
 
+beforeEach(() => jest.useFakeTimers());
+
 async function signInWithRecord() {
   const services = createFakeServices();
   const subscribeToSessionEnd = jest.spyOn(services.auth, 'subscribeToSessionEnd');
@@ -60,6 +62,7 @@ test('closes a session that the server ended', async () => {
   const {store, endSessionOnServer} = await signInWithRecord();
 
   endSessionOnServer();
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(store.getState()).toMatchObject({session: null, hasExpired: true});
 });
@@ -73,4 +76,26 @@ test('keeps the records of an expired session for the next sign-in', async () =>
   expect(store.getState().session?.repository.store.getState().tables.transactions.has('a')).toBe(
     true,
   );
+});
+
+test('keeps a record that is saved after signing in during a slow sign-out', async () => {
+  const {services, store} = await signInWithRecord();
+  const {getAllKeys} = services.storage;
+  jest
+    .spyOn(services.storage, 'getAllKeys')
+    .mockImplementationOnce(() =>
+      new Promise<void>(resolve => setTimeout(resolve, 5000)).then(getAllKeys),
+    );
+  void store.getState().signOut();
+  await jest.advanceTimersByTimeAsync(0);
+
+  void store
+    .getState()
+    .startSession(FAKE_USER)
+    .then(() =>
+      store.getState().session?.repository.saveRecord('transactions', buildIncomeInput('b')),
+    );
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(await getAllKeys()).toContain('v1/users/user-1/records/transactions/b');
 });

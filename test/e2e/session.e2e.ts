@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {waitForMail} from './support/waitForMail';
+import {waitForCode} from './support/waitForMail';
 
 test('shows the intro only once', async ({page, app}) => {
   await app.openSignIn();
@@ -17,18 +17,34 @@ test('signs in with an e-mailed code', async ({app, seedAccount}) => {
   await app.pressButton('E-mail me a code');
   await app.pressButton('Send code');
 
-  await app.fillField('Six-digit code', (await waitForMail(email)).subject.slice(0, 6));
+  await app.fillField('Six-digit code', await waitForCode(email));
   await app.pressButton('Sign in');
+
+  await expect(app.getTabBar()).toBeVisible();
+});
+
+test('signs in with a password that was reset by code', async ({app, seedAccount}) => {
+  const {email} = await seedAccount('empty');
+  await app.openSignIn();
+  await app.fillField('E-mail', email);
+  await app.pressButton('Forgot your password?');
+  await app.pressButton('Send code');
+  await app.fillField('Six-digit code', await waitForCode(email));
+  await app.pressButton('Continue');
+  await app.fillField('Password', 'another-password');
+  await app.pressButton('Save and sign in');
+  await app.openTab('Account', 'settings');
+  await app.pressButton('Sign out');
+
+  await app.submitPassword({email}, 'another-password');
 
   await expect(app.getTabBar()).toBeVisible();
 });
 
 test('refuses a wrong password in Italian', async ({page, app, seedAccount}) => {
   await app.openSignIn();
-  await app.fillField('E-mail', (await seedAccount('empty')).email);
-  await app.fillField('Password', 'incorrect');
 
-  await app.pressButton('Sign in');
+  await app.submitPassword(await seedAccount('empty'), 'incorrect');
 
   await expect(page.getByRole('alert')).toHaveText(/^E-mail o password/);
 });

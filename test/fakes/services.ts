@@ -14,7 +14,7 @@ export function createFakeServices(): Services {
       signUp: async () => FAKE_USER,
       signInWithPassword: async () => FAKE_USER,
       signInWithToken: async () => FAKE_USER,
-      sendPasswordReset: async () => {},
+      resetPassword: async () => FAKE_USER,
       signOut: async () => {},
       subscribeToSessionEnd: () => () => {},
     },

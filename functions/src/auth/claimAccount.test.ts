@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {CreateRequest} from 'firebase-admin/auth';
 import {setUpBackend} from '../../../test/server/setUpBackend';
 import {signInAsUser, signInWithPassword} from '../../../test/server/signIn';
+import {openCollection} from '../core/records';
 import {claimAccount} from './claimAccount';
 
 const {dependencies} = setUpBackend();
@@ -35,10 +36,10 @@ test('refuses a disabled account', async () => {
 });
 
 describe('an unverified account', () => {
-  test('keeps its user id and reports the removed password', async () => {
+  test('keeps its user id and reports the claim', async () => {
     const {email, userId} = await registerByPassword();
 
-    expect(await claimAccount(dependencies, email)).toEqual({userId, wasPasswordRemoved: true});
+    expect(await claimAccount(dependencies, email)).toEqual({userId, wasClaimed: true});
   });
 
   test('loses its password', async () => {
@@ -47,6 +48,16 @@ describe('an unverified account', () => {
     await claimAccount(dependencies, email);
 
     await expect(signInWithPassword(auth, email, PASSWORD)).rejects.toThrow('INVALID_PASSWORD');
+  });
+
+  test('loses the IBAN that its invoices would show', async () => {
+    const {email, userId} = await registerByPassword();
+    const issuer = openCollection(dependencies.firestore, userId, 'issuer');
+    await issuer.setRecord({id: 'main', iban: 'IT60X0542811101000000123456'});
+
+    await claimAccount(dependencies, email);
+
+    expect((await issuer.getRecord('main')).iban).toBe('');
   });
 
   test('loses a session that began a moment earlier', async () => {
@@ -73,6 +84,6 @@ describe('an unverified account', () => {
     const {email} = await registerByPassword();
     await claimAccount(dependencies, email);
 
-    expect(await claimAccount(dependencies, email)).toMatchObject({wasPasswordRemoved: false});
+    expect(await claimAccount(dependencies, email)).toMatchObject({wasClaimed: false});
   });
 });

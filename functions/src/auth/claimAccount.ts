@@ -4,6 +4,7 @@ import type {Auth, UserRecord} from 'firebase-admin/auth';
 import {AppError} from '../../../domain/errors/AppError';
 import type {CoreDependencies} from '../core/dependencies';
 import {hasAuthErrorCode} from './hasAuthErrorCode';
+import {removeDestinations} from './removeDestinations';
 import {revokeSessions} from './revocation';
 
 const AUTH_TIME_RESOLUTION_MS = 1000;
@@ -36,19 +37,20 @@ async function revokeCredentials(dependencies: CoreDependencies, userId: string)
 
 /**
  * Returns the account of a caller who proved ownership of `email`. Anyone can register an address
- * by password, so an unverified account first loses its password and its sessions.
+ * by password, so an unverified account first loses its password, sessions and destinations.
  */
 export async function claimAccount(
   dependencies: CoreDependencies,
   email: string,
-): Promise<{userId: string; wasPasswordRemoved: boolean}> {
+): Promise<{userId: string; wasClaimed: boolean}> {
   const user = await getOrCreateUser(dependencies.auth, email);
   if (user.disabled) {
     throw new AppError('accountDisabled', `user ${user.uid} is disabled`);
   }
   if (!user.emailVerified) {
     await revokeCredentials(dependencies, user.uid);
+    await removeDestinations(dependencies, user.uid);
     await dependencies.auth.updateUser(user.uid, {emailVerified: true});
   }
-  return {userId: user.uid, wasPasswordRemoved: !user.emailVerified};
+  return {userId: user.uid, wasClaimed: !user.emailVerified};
 }

@@ -11,6 +11,6 @@ export async function verifyCode(
 ) {
   await enforceRateLimit(dependencies, 'attemptsPerCaller', callerAddress);
   await consumeCode(dependencies, email, code);
-  const {userId, wasPasswordRemoved} = await claimAccount(dependencies, email);
-  return {customToken: await dependencies.auth.createCustomToken(userId), wasPasswordRemoved};
+  const {userId, wasClaimed} = await claimAccount(dependencies, email);
+  return {customToken: await dependencies.auth.createCustomToken(userId), wasClaimed};
 }

@@ -9,6 +9,7 @@ export function SignInContainer({navigation}: RootScreenProps<'SignIn'>) {
   const startSession = useSessionStore(state => state.startSession);
   const setLocale = useSessionStore(state => state.setLocale);
   const hasExpired = useSessionStore(state => state.hasExpired);
+  const isFirstRun = useSessionStore(state => state.isFirstRun);
 
   async function submitCredentials({mode, email, password}: Credentials) {
     const user =
@@ -20,10 +21,13 @@ export function SignInContainer({navigation}: RootScreenProps<'SignIn'>) {
 
   return (
     <SignInScreen
+      initialMode={isFirstRun ? 'signUp' : 'signIn'}
       hasSessionExpired={hasExpired}
       onSubmit={submitCredentials}
-      onUseCode={email => navigation.navigate('RequestCode', {email})}
-      onForgotPassword={email => navigation.navigate('ResetPassword', {email})}
+      onUseCode={email => navigation.navigate('RequestCode', {email, purpose: 'signIn'})}
+      onForgotPassword={email =>
+        navigation.navigate('RequestCode', {email, purpose: 'passwordReset'})
+      }
       onChangeLocale={setLocale}
     />
   );

@@ -1,14 +1,15 @@
+import type {CodePurpose} from '../../../domain/auth/signInCode';
 import {EnterCodeContainer} from '../../containers/auth/EnterCodeContainer';
+import {NewPasswordContainer} from '../../containers/auth/NewPasswordContainer';
 import {RequestCodeContainer} from '../../containers/auth/RequestCodeContainer';
-import {ResetPasswordContainer} from '../../containers/auth/ResetPasswordContainer';
 import {SignInContainer} from '../../containers/auth/SignInContainer';
 import {RootStack} from '../RootStack';
 
 export type AuthParams = {
   SignIn: undefined;
-  RequestCode: {email: string};
-  EnterCode: {email: string};
-  ResetPassword: {email: string};
+  RequestCode: {email: string; purpose: CodePurpose};
+  EnterCode: {email: string; purpose: CodePurpose};
+  NewPassword: {customToken: string; wasClaimed: boolean};
 };
 
 export const authRoutes = (
@@ -16,6 +17,6 @@ export const authRoutes = (
     <RootStack.Screen name="SignIn" component={SignInContainer} />
     <RootStack.Screen name="RequestCode" component={RequestCodeContainer} />
     <RootStack.Screen name="EnterCode" component={EnterCodeContainer} />
-    <RootStack.Screen name="ResetPassword" component={ResetPasswordContainer} />
+    <RootStack.Screen name="NewPassword" component={NewPasswordContainer} />
   </>
 );

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import type {CodePurpose} from '../../../domain/auth/signInCode';
 import {codeFormSchema} from '../../../domain/auth/signInForms';
 import {Button} from '../../components/common/Button';
 import {PageTitle} from '../../components/common/PageTitle';
@@ -12,12 +13,13 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 
 interface Props {
   email: string;
+  purpose: CodePurpose;
   onSubmit: (code: string) => Promise<void>;
   onResend: () => Promise<unknown>;
   onBack: () => void;
 }
 
-export function EnterCodeScreen({email, onSubmit, onResend, onBack}: Props) {
+export function EnterCodeScreen({email, purpose, onSubmit, onResend, onBack}: Props) {
   const {t} = useTranslation();
   const form = useSchemaForm({
     schema: codeFormSchema,
@@ -35,7 +37,7 @@ export function EnterCodeScreen({email, onSubmit, onResend, onBack}: Props) {
       layout="form"
       title={null}
       onBack={onBack}
-      footer={<SubmitButton form={form} label={t('auth.signIn.action')} />}>
+      footer={<SubmitButton form={form} label={t(`auth.code.${purpose}.action`)} />}>
       <PageTitle title={t('auth.code.title')} subtitle={t('auth.code.subtitle', {email})} />
       <TextField
         control={form.control}

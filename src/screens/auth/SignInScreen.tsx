@@ -1,10 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  credentialsFormSchema,
-  MIN_PASSWORD_LENGTH,
-  type Credentials,
-} from '../../../domain/auth/signInForms';
+import {credentialsFormSchema, type Credentials} from '../../../domain/auth/signInForms';
+import type {Locale} from '../../../domain/locale';
+import {PasswordField} from '../../components/auth/PasswordField';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
 import {IconButton} from '../../components/common/IconButton';
@@ -18,9 +16,9 @@ import {TextField} from '../../components/form/TextField';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {LanguageSheet} from '../../components/settings/LanguageSheet';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import type {Locale} from '../../../domain/locale';
 
 interface Props {
+  initialMode: Credentials['mode'];
   hasSessionExpired: boolean;
   onSubmit: (credentials: Credentials) => Promise<void>;
   onUseCode: (email: string) => void;
@@ -29,6 +27,7 @@ interface Props {
 }
 
 export function SignInScreen({
+  initialMode,
   hasSessionExpired,
   onSubmit,
   onUseCode,
@@ -36,11 +35,10 @@ export function SignInScreen({
   onChangeLocale,
 }: Props) {
   const {t} = useTranslation();
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [isLanguageOpen, setIsLanguageOpen] = useState(false);
   const form = useSchemaForm({
     schema: credentialsFormSchema,
-    defaultValues: {mode: 'signIn', email: '', password: ''},
+    defaultValues: {mode: initialMode, email: '', password: ''},
     confirmsDiscard: false,
     onSubmit,
   });
@@ -77,30 +75,11 @@ export function SignInScreen({
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('password')}
       />
-      <TextField
+      <PasswordField
         control={form.control}
         name="password"
-        icon="lock"
-        label={t('auth.password')}
-        hint={
-          mode === 'signUp'
-            ? t('auth.signUp.passwordHint', {count: MIN_PASSWORD_LENGTH})
-            : undefined
-        }
-        secureTextEntry={!isPasswordVisible}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoComplete={mode === 'signUp' ? 'new-password' : 'current-password'}
-        returnKeyType="go"
-        onSubmitEditing={form.submitForm}
-        trailing={
-          <IconButton
-            variant="accent"
-            icon={isPasswordVisible ? 'eye-off' : 'eye'}
-            label={t(isPasswordVisible ? 'auth.hidePassword' : 'auth.showPassword')}
-            onPress={() => setIsPasswordVisible(!isPasswordVisible)}
-          />
-        }
+        isNew={mode === 'signUp'}
+        onSubmit={form.submitForm}
       />
       <Column gap={10}>
         <SubmitButton form={form} label={t(`auth.${mode}.action`)} />

@@ -1,5 +1,3 @@
-import type {Locale} from '../../../domain/locale';
-
 export interface AuthUser {
   userId: string;
   email: string;
@@ -10,7 +8,8 @@ export interface AuthService {
   signUp(email: string, password: string): Promise<AuthUser>;
   signInWithPassword(email: string, password: string): Promise<AuthUser>;
   signInWithToken(customToken: string): Promise<AuthUser>;
-  sendPasswordReset(email: string, locale: Locale): Promise<void>;
+  /** Sets the password of the user of `customToken`, and signs in with it. */
+  resetPassword(customToken: string, password: string): Promise<AuthUser>;
   signOut(): Promise<void>;
   /** Calls `listener` when there is no valid session. Being offline does not end one. */
   subscribeToSessionEnd(listener: () => void): () => void;

@@ -1,14 +1,13 @@
 import {
   createUserWithEmailAndPassword,
   onAuthStateChanged,
-  sendPasswordResetEmail,
   signInWithCustomToken,
   signInWithEmailAndPassword,
   signOut,
+  updatePassword,
   type Auth,
   type UserCredential,
 } from 'firebase/auth';
-import {getErrorDetails} from '../../../domain/errors/AppError';
 import type {AuthService, AuthUser} from './AuthService';
 import {sendRequest} from './sendRequest';
 
@@ -25,17 +24,13 @@ export function createFirebaseAuthService(auth: Auth): AuthService {
       authenticateUser(() => signInWithEmailAndPassword(auth, email, password)),
     signInWithToken: customToken =>
       authenticateUser(() => signInWithCustomToken(auth, customToken)),
-    async sendPasswordReset(email, locale) {
-      auth.languageCode = locale;
-      try {
-        await sendRequest(auth, () => sendPasswordResetEmail(auth, email));
-      } catch (error) {
-        // An unknown address gets the same answer as a known one.
-        if (getErrorDetails(error).code !== 'credentialsInvalid') {
-          throw error;
-        }
-      }
-    },
+    resetPassword: (customToken, password) =>
+      authenticateUser(async () => {
+        const {user} = await signInWithCustomToken(auth, customToken);
+        await updatePassword(user, password);
+        // A password change revokes the sessions that began before it.
+        return signInWithEmailAndPassword(auth, user.email ?? '', password);
+      }),
     signOut: () => sendRequest(auth, () => signOut(auth)),
     subscribeToSessionEnd: listener =>
       onAuthStateChanged(auth, user => {

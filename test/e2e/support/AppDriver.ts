@@ -27,11 +27,12 @@ export class AppDriver {
   async openSignIn() {
     await this.open();
     await this.pressButton(this.t('common.skip'));
+    await this.page.getByRole('tab', {name: this.t('auth.signIn.action')}).click();
   }
 
-  async submitPassword({email}: {email: string}) {
+  async submitPassword({email}: {email: string}, password = TEST_PASSWORD) {
     await this.fillField(this.t('auth.email'), email);
-    await this.fillField(this.t('auth.password'), TEST_PASSWORD);
+    await this.fillField(this.t('auth.password'), password);
     await this.pressButton(this.t('auth.signIn.action'));
   }
 

@@ -12,3 +12,7 @@ export async function waitForMail(address: string): Promise<ReceivedMail> {
   await expect.poll(() => listMail(address)).not.toEqual([]);
   return (await listMail(address)).at(-1)!;
 }
+
+export async function waitForCode(email: string): Promise<string> {
+  return (await waitForMail(email)).subject.slice(0, 6);
+}

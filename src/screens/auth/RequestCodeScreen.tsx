@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import type {CodePurpose} from '../../../domain/auth/signInCode';
 import {emailFormSchema} from '../../../domain/auth/signInForms';
 import {PageTitle} from '../../components/common/PageTitle';
 import {SubmitButton} from '../../components/form/SubmitButton';
@@ -7,23 +8,13 @@ import {StackScreen} from '../../components/layout/StackScreen';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 
 interface Props {
-  title: string;
-  subtitle: string;
-  submitLabel: string;
+  purpose: CodePurpose;
   initialEmail: string;
   onSubmit: (email: string) => Promise<void>;
   onBack: () => void;
 }
 
-/** Asks for the address to which a sign-in code or a password reset link is sent. */
-export function EmailFormScreen({
-  title,
-  subtitle,
-  submitLabel,
-  initialEmail,
-  onSubmit,
-  onBack,
-}: Props) {
+export function RequestCodeScreen({purpose, initialEmail, onSubmit, onBack}: Props) {
   const {t} = useTranslation();
   const form = useSchemaForm({
     schema: emailFormSchema,
@@ -36,8 +27,11 @@ export function EmailFormScreen({
       layout="form"
       title={null}
       onBack={onBack}
-      footer={<SubmitButton form={form} label={submitLabel} />}>
-      <PageTitle title={title} subtitle={subtitle} />
+      footer={<SubmitButton form={form} label={t('auth.code.send')} />}>
+      <PageTitle
+        title={t(`auth.code.${purpose}.title`)}
+        subtitle={t(`auth.code.${purpose}.subtitle`)}
+      />
       <TextField
         control={form.control}
         name="email"
