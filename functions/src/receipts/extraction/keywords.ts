@@ -1,12 +1,16 @@
 /** In each group, the characters that recognition confuses with the first one on thermal print. */
 const CONFUSABLE_GROUPS = ['O0Q', 'I1L', 'VU', 'MH', 'S5', 'G9'];
+const REPRESENTATIVE_BY_CHARACTER = new Map(
+  CONFUSABLE_GROUPS.flatMap(group => [...group].map(character => [character, group.charAt(0)])),
+);
 const MAX_EDITS_PER_CHARACTER = 0.22;
 
 /** Removes spaces and punctuation, and maps confusable characters to one representative. */
 function foldText(text: string): string {
-  return [...text.toUpperCase().replace(/[^A-Z0-9]/g, '')]
-    .map(character => CONFUSABLE_GROUPS.find(group => group.includes(character))?.[0] ?? character)
-    .join('');
+  return text
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '')
+    .replace(/./g, character => REPRESENTATIVE_BY_CHARACTER.get(character) ?? character);
 }
 
 /** Returns the Levenshtein distance. */
@@ -24,19 +28,22 @@ function getEditDistance(source: string, target: string): number {
   return distances.at(-1) ?? source.length;
 }
 
+/** Returns the edits per character of `keyword`, or Infinity if the lengths rule out a match. */
+function getEditRatio(text: string, keyword: string): number {
+  const minRatio = Math.abs(text.length - keyword.length) / keyword.length;
+  return minRatio > MAX_EDITS_PER_CHARACTER
+    ? Infinity
+    : getEditDistance(text, keyword) / keyword.length;
+}
+
 /** Returns the keyword closest to the whole of `text`, if recognition errors can explain the rest. */
 export function findKeyword(text: string, keywords: readonly string[]): string | null {
   const foldedText = foldText(text);
   const [closest] = keywords
-    .map(keyword => {
-      const foldedKeyword = foldText(keyword);
-      return {
-        keyword,
-        editRatio: getEditDistance(foldedText, foldedKeyword) / foldedKeyword.length,
-      };
-    })
+    .map(keyword => ({keyword, editRatio: getEditRatio(foldedText, foldText(keyword))}))
+    .filter(({editRatio}) => editRatio <= MAX_EDITS_PER_CHARACTER)
     .sort((left, right) => left.editRatio - right.editRatio);
-  return closest && closest.editRatio <= MAX_EDITS_PER_CHARACTER ? closest.keyword : null;
+  return closest?.keyword ?? null;
 }
 
 export function matchesKeyword(text: string, keywords: readonly string[]): boolean {
