@@ -3,30 +3,18 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import {Portal} from '@gorhom/portal';
-import {
-  useCallback,
-  useEffect,
-  useEffectEvent,
-  useId,
-  useRef,
-  useState,
-  type PropsWithChildren,
-} from 'react';
+import {useCallback, useEffect, useId, useRef, useState, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
+import {AccessibilityInfo, Keyboard, StyleSheet, View, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {
-  ScrollViewContext,
-  SheetIdContext,
-  useGuideRegistry,
-  useIsGuideOpen,
-} from '../../contexts/GuideContext';
+import {ScrollViewContext, SheetIdContext, useIsGuideOpen} from '../../contexts/GuideContext';
 import {useBackPress} from '../../hooks/useBackPress';
 import {SIZE} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
 import {IconButton} from '../common/IconButton';
 import {Column, Row} from '../common/Stack';
 import {SheetBackdrop, SheetBackground, SheetHandle} from './SheetChrome';
+import {useSheetRegistration, useTopSheetId} from './sheetStack';
 
 const ANIMATION = {duration: 220};
 const TOP_MARGIN = 24;
@@ -72,22 +60,6 @@ export function Sheet({isOpen, onClose, title, onBack, children}: Props) {
   );
 }
 
-/** Lists an open sheet for the guide, which ignores the controls behind it. Returns its id. */
-function useSheetRegistration(isOpen: boolean, onClose: () => void): string {
-  const sheetId = useId();
-  const {openSheets} = useGuideRegistry();
-  const closeSheet = useEffectEvent(onClose);
-  useEffect(() => {
-    if (isOpen) {
-      openSheets.set(sheetId, () => closeSheet());
-      return () => {
-        openSheets.delete(sheetId);
-      };
-    }
-  }, [isOpen, openSheets, sheetId]);
-  return sheetId;
-}
-
 function SheetPanel({isOpen, onClose, title, onBack, children}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
@@ -95,8 +67,10 @@ function SheetPanel({isOpen, onClose, title, onBack, children}: Props) {
   const scrollView = useRef<BottomSheetScrollViewMethods & ScrollView>(null);
   const getScrollView = useCallback(() => scrollView.current, []);
   const sheetId = useSheetRegistration(isOpen, onClose);
+  const isTopSheet = useTopSheetId() === sheetId;
+  const isGuideOpen = useIsGuideOpen();
   // VoiceOver cannot leave a modal view, and must be able to reach the guide's Exit button.
-  const isModal = !useIsGuideOpen();
+  const isModal = isTopSheet && !isGuideOpen;
 
   useBackPress(onBack ?? onClose, isOpen);
   useEffect(() => Keyboard.dismiss(), []);
@@ -111,6 +85,7 @@ function SheetPanel({isOpen, onClose, title, onBack, children}: Props) {
 
   useEffect(() => {
     scrollView.current?.scrollTo({y: 0, animated: false});
+    AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
   return (
@@ -118,6 +93,7 @@ function SheetPanel({isOpen, onClose, title, onBack, children}: Props) {
       role="dialog"
       aria-modal={isModal}
       accessibilityViewIsModal={isModal}
+      importantForAccessibility={isTopSheet ? 'no' : 'no-hide-descendants'}
       aria-label={title}
       aria-hidden={!isOpen}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
