@@ -35,6 +35,9 @@ const AccountTab = createSectionedTab({
   settings: SettingsContainer,
 });
 
+// With `freezeOnBlur`, fast switching can leave the wrong tab shown: react-native-screens#4518.
+const TAB_OPTIONS = {headerShown: false};
+
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export function MainTabs() {
@@ -43,9 +46,7 @@ export function MainTabs() {
   useRuleTransfers();
   return (
     <>
-      <Tabs.Navigator
-        tabBar={renderTabBar}
-        screenOptions={{headerShown: false, freezeOnBlur: true}}>
+      <Tabs.Navigator tabBar={renderTabBar} screenOptions={TAB_OPTIONS}>
         <Tabs.Screen name="Home" component={HomeContainer} />
         <Tabs.Screen name="Transactions" component={TransactionListContainer} />
         <Tabs.Screen

@@ -55,6 +55,7 @@ function PickerContent<Item>({
       </View>
       <RecordList
         data={searchItems(query)}
+        keyboardDismissMode="on-drag"
         ListEmptyComponent={NoMatchState}
         renderItem={({item}) => (
           <ListCard>

@@ -54,6 +54,8 @@ export function PhoneCameraView({ref, isActive, isTorchOn, noDeviceFallback}: Ca
       torchMode={isActive && device.hasTorch ? torchMode : undefined}
       // The accelerometer cannot determine the orientation of a phone held flat above a receipt.
       orientationSource="interface"
+      // Android's default SurfaceView follows neither rounded corners nor a screen's fade.
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
     />
   );
