@@ -48,7 +48,7 @@ test('artigiano with prior-year tax only', async ({page, app, seedAccount}) => {
   await seedTaxProfile(account, {
     startDate: '2019-01-01',
     inpsFund: 'artcom',
-    openingFigures: {cutoffDate: today, priorYear: {taxCents: 2400_00}},
+    openingFigures: {cutoffDate: today, priorYear: {taxCents: 2400_00}, reviewedRowIds: []},
   });
   await app.signIn(account);
   await captureScreen(page, 'home-incomplete', {isFullHeight: true});

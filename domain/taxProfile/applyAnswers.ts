@@ -79,7 +79,9 @@ const BLANK_ORDINARIO_FIGURES = {
   currentYear: {...BLANK_COSTS, unpaidVatCents: null},
 };
 
-/** A year that is corrected to forfettario loses the figures that its form no longer shows. */
+const BLANK_PAYMENTS = {taxAccontiPaidCents: null, inpsAccontiPaidCents: null, inpsPaidCents: null};
+
+/** Clears the figures that the form no longer shows, after a change to forfettario or a blank revenue. */
 function buildOpeningFigures(
   oldProfile: TaxProfile,
   answers: ParsedAnswers,
@@ -98,6 +100,7 @@ function buildOpeningFigures(
     priorYear: {
       ...figures.priorYear,
       ...(becomesForfettario(cutoffYear - 1) && BLANK_ORDINARIO_FIGURES.priorYear),
+      ...(answers.priorYear.revenueCents === null && BLANK_PAYMENTS),
       ...answers.priorYear,
     },
     currentYear: {

@@ -68,6 +68,32 @@ export const COMMERCIANTE_OCCUPATIONS: OccupationRow[] = [
   ['restaurateur', 'Restaurant owner', 'Ristoratore', '56.11.11', 0.4],
 ];
 
+/** Other words, in either language, by which users search for an occupation. */
+export const KEYWORDS_BY_ID: Record<string, string> = {
+  softwareDeveloper: 'programmer programmatore programmatrice sviluppatrice web app',
+  businessConsultant: 'management consulting consulenza project manager',
+  marketingConsultant: 'consultant consulente manager digital seo',
+  contentCreator: 'content youtuber streamer',
+  graphicDesigner: 'grafica',
+  webDesigner: 'ui',
+  translator: 'translation traduttrice traduzioni',
+  photographer: 'photography fotografa fotografia',
+  videoMaker: 'videographer filmmaker',
+  writer: 'author autore scrittrice',
+  artist: 'painter pittrice',
+  actor: 'actress attrice',
+  musician: 'singer cantante',
+  languageTeacher: 'english inglese',
+  corporateTrainer: 'formatrice formazione',
+  privateTutor: 'teacher ripetizioni',
+  sportsInstructor: 'fitness instructor istruttrice',
+  cleaner: 'cleaning',
+  hairdresser: 'parrucchiera',
+  tailor: 'dressmaker sarta',
+  estateAgent: 'real estate realtor',
+  holidayRentalHost: 'vacation',
+};
+
 /** Occupations for which no ISA index is known. The user confirms the preset either way. */
 export const IDS_WITHOUT_ISA = [
   'writer',

@@ -13,6 +13,14 @@ test.each(['PLUMB', 'idraulico', '43.22'])('finds an occupation by "%s"', query 
   expect(searchOccupations(query)).toMatchObject([{id: 'plumber', usualFund: 'artigiano'}]);
 });
 
+test('finds an occupation by a keyword', () => {
+  expect(searchOccupations('programmatrice')).toMatchObject([{id: 'softwareDeveloper'}]);
+});
+
+test('matches the words of a query in any order', () => {
+  expect(searchOccupations('english teacher')).toMatchObject([{id: 'languageTeacher'}]);
+});
+
 test('flags a health service', () => {
   expect(findOccupation('physiotherapist')?.isHealthService).toBe(true);
 });

@@ -6,6 +6,7 @@ import {
   COMMERCIANTE_OCCUPATIONS,
   HEALTH_SERVICE_IDS,
   IDS_WITHOUT_ISA,
+  KEYWORDS_BY_ID,
   SEPARATA_OCCUPATIONS,
   type OccupationRow,
 } from './occupationTable';
@@ -45,9 +46,11 @@ export function findOccupation(id: string | null): Occupation | null {
   return OCCUPATIONS.find(occupation => occupation.id === id) ?? null;
 }
 
-/** Searches both names and the ATECO code. A blank `query` returns every occupation. */
+/** Returns the occupations whose names, keywords or ATECO code contain every word of `query`. */
 export function searchOccupations(query: string): Occupation[] {
-  return OCCUPATIONS.filter(({name, atecoCode}) =>
-    toSearchText(`${name.en} ${name.it} ${atecoCode}`).includes(toSearchText(query)),
-  );
+  const words = toSearchText(query).split(/\s+/);
+  return OCCUPATIONS.filter(({id, name, atecoCode}) => {
+    const text = toSearchText([name.en, name.it, atecoCode, KEYWORDS_BY_ID[id]].join(' '));
+    return words.every(word => text.includes(word));
+  });
 }

@@ -43,6 +43,18 @@ describe('setup', () => {
     expect(position.calendar.find(({id}) => id === '2026-11-30')?.total.amountCents).toBe(585_00);
   });
 
+  test('makes no credit of INPS acconti that are entered without revenue', () => {
+    const setup = createSetup(
+      {
+        profile: {startDate: '2022-03-01'},
+        priorYear: {taxCents: '3000', inpsAccontiPaidCents: '6500'},
+      },
+      '2027-01-08',
+    );
+
+    expect(buildProfileChange(...setup).position.setAside.target.amountCents).toBe(3_000_00);
+  });
+
   test('stores the cutoff date when every figure is blank', () => {
     expect(completeSetup({}).profile.openingFigures?.cutoffDate).toBe('2026-10-15');
   });
@@ -120,6 +132,17 @@ describe('a change of settings', () => {
 });
 
 describe('a change of opening figures', () => {
+  test('clears the INPS acconti together with the revenue', () => {
+    const input = completeSetup({
+      profile: {startDate: '2022-03-01'},
+      priorYear: {revenueCents: '30000', inpsAccontiPaidCents: '4880'},
+    });
+
+    const {profile} = editProfile('openingFigures', {priorYear: {revenueCents: ''}}, input);
+
+    expect(profile.openingFigures?.priorYear.inpsAccontiPaidCents).toBeNull();
+  });
+
   test('derives a ticked payment again under the same id', () => {
     const {deadlines} = editProfile('openingFigures', {
       priorYear: {revenueCents: '', taxCents: '1000'},

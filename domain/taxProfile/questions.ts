@@ -1,5 +1,6 @@
 import {getVatDueDate} from '../calendar/dueDates';
 import {buildDate, getYear} from '../dates/isoDate';
+import {sumLedger} from '../tax/ledger';
 import {getAnsweredRegime, listRegimeYears} from './answeredYears';
 import type {AnswerName, Answers} from './answers';
 import type {Questionnaire} from './questionnaire';
@@ -78,13 +79,19 @@ const QUESTIONS_BY_STEP = {
     );
   },
 
-  priorPayments: ({cutoffDate}, answers) =>
-    includeIf(
-      hasStartedBefore(answers, getYear(cutoffDate) - 1),
-      'priorYear.taxAccontiPaidCents',
-      'priorYear.inpsAccontiPaidCents',
-      'priorYear.inpsPaidCents',
-    ),
+  // An acconto without the amount that it prepays would become a credit and lower the target.
+  priorPayments: ({cutoffDate, position}, answers) => {
+    const year = getYear(cutoffDate) - 1;
+    const hasRevenue =
+      answers.priorYear.revenueCents.trim() !== '' ||
+      sumLedger(position.context.ledger, 'revenueCents', {year}) > 0;
+    const hasTax = hasRevenue || answers.priorYear.taxCents.trim() !== '';
+    return includeIf(
+      hasStartedBefore(answers, year),
+      ...includeIf(hasTax, 'priorYear.taxAccontiPaidCents'),
+      ...includeIf(hasRevenue, 'priorYear.inpsAccontiPaidCents', 'priorYear.inpsPaidCents'),
+    );
+  },
 
   currentYear: (questionnaire, answers) => {
     const {cutoffDate} = questionnaire;

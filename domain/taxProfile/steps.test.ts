@@ -16,9 +16,18 @@ describe('which questions apply', () => {
   });
 
   test('asks for last year’s payments from the third year on', () => {
-    expect(listSteps(...createSetup({profile: {startDate: '2024-12-31'}}))).toContain(
-      'priorPayments',
-    );
+    const setup = createSetup({
+      profile: {startDate: '2024-12-31'},
+      priorYear: {revenueCents: '30000'},
+    });
+
+    expect(listSteps(...setup)).toContain('priorPayments');
+  });
+
+  test('omits last year’s payments while its revenue and tax are blank', () => {
+    const setup = createSetup({profile: {startDate: '2024-12-31'}});
+
+    expect(listSteps(...setup)).not.toContain('priorPayments');
   });
 
   test('asks about the start-up rate when last year was its fifth', () => {

@@ -1,54 +1,42 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Notices} from '../../../domain/tax/notices';
+import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
+import {getOpeningStatus} from '../../../domain/taxProfile/openingStatus';
 import {ListCard} from '../common/Card';
 import {ListRow} from '../common/ListRow';
 import {Notice} from '../feedback/Notice';
 import {AssumptionsSheet} from './AssumptionsSheet';
 
 interface Props {
-  notices: Notices;
+  position: TaxPosition;
   onConfirmAssumptions: () => void;
   onOpenOpeningFigures: () => void;
   onOpenPastDeadlines: () => void;
 }
 
-function findTopic({
-  missingRevenueYears,
-  hasAssumedPayments,
-  hasUnpaidDeadlinesBeforeSetup,
-}: Notices) {
-  if (missingRevenueYears.length > 0) {
-    return 'missingRevenue';
-  }
-  if (hasAssumedPayments) {
-    return 'assumedPayments';
-  }
-  return hasUnpaidDeadlinesBeforeSetup ? 'unpaidBeforeSetup' : null;
-}
-
 /** Asks for the one thing that would most improve the estimate, so that notices never pile up. */
 export function EstimateNotices({
-  notices,
+  position,
   onConfirmAssumptions,
   onOpenOpeningFigures,
   onOpenPastDeadlines,
 }: Props) {
   const {t} = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const {missingRevenueYears, assumptions} = notices;
-  const topic = findTopic(notices);
+  const {missingRevenueYears, assumptions} = position.notices;
+  const status = getOpeningStatus(position);
 
-  if (topic) {
+  if (status !== 'assumptions' && status !== 'complete') {
+    const isFigureMissing = status === 'missingRevenue' || status === 'missingVat';
     const years = missingRevenueYears.join(t('home.notices.missingRevenue.yearSeparator'));
     return (
       <Notice
         icon="edit-3"
-        title={t(`home.notices.${topic}.title`)}
-        message={t(`home.notices.${topic}.message`, {years})}
+        title={t(`home.notices.${status}.title`)}
+        message={t(`home.notices.${status}.message`, {years})}
         action={{
-          label: t(`home.notices.${topic}.action`),
-          onPress: topic === 'missingRevenue' ? onOpenOpeningFigures : onOpenPastDeadlines,
+          label: t(`home.notices.${status}.action`),
+          onPress: isFigureMissing ? onOpenOpeningFigures : onOpenPastDeadlines,
         }}
       />
     );

@@ -13,17 +13,27 @@ import {YearSplitBar} from './YearSplitBar';
 interface Props {
   summary: YearSummary;
   isCurrentYear: boolean;
+  /** True if the year's revenue from before setup was left blank. */
+  isRevenueMissing: boolean;
   onShowBreakdown: ShowBreakdown;
 }
 
-function getCaptionKey({taxAndInps, netIncome}: YearSummary) {
+function getCaptionKey({taxAndInps, netIncome, revenue, estimate}: YearSummary) {
   if (!taxAndInps) {
     return 'beforeTax';
+  }
+  if (revenue.amountCents === 0 && estimate?.fixedInps.amountCents) {
+    return 'fixedInps';
   }
   return netIncome.amountCents < 0 ? 'negative' : 'afterTax';
 }
 
-export function YearSummaryCard({summary, isCurrentYear, onShowBreakdown}: Props) {
+export function YearSummaryCard({
+  summary,
+  isCurrentYear,
+  isRevenueMissing,
+  onShowBreakdown,
+}: Props) {
   const {t} = useTranslation();
   const {year, netIncome, revenue, taxAndInps, expenses} = summary;
   const title = t(isCurrentYear ? 'home.summary.netIncomeSoFar' : 'home.summary.netIncomeInYear', {
@@ -42,7 +52,7 @@ export function YearSummaryCard({summary, isCurrentYear, onShowBreakdown}: Props
         </AppText>
         <AmountText amountCents={netIncome.amountCents} color="onHeader" />
         <AppText variant="caption" color="onHeaderSecondary">
-          {t(`home.summary.${getCaptionKey(summary)}`)}
+          {t(`home.summary.${isRevenueMissing ? 'missingRevenue' : getCaptionKey(summary)}`)}
         </AppText>
       </FigureButton>
       <YearSplitBar summary={summary} emptyColor="headerBorder" />

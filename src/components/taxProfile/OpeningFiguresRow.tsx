@@ -1,23 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
-import type {Notices} from '../../../domain/tax/notices';
+import {getOpeningStatus} from '../../../domain/taxProfile/openingStatus';
 import {AppText} from '../common/AppText';
 import {ListRow} from '../common/ListRow';
-
-function getStatus({
-  missingRevenueYears,
-  assumptions,
-  hasAssumedPayments,
-  hasUnpaidDeadlinesBeforeSetup,
-}: Notices) {
-  if (missingRevenueYears.length > 0) {
-    return 'missingRevenue';
-  }
-  if (hasUnpaidDeadlinesBeforeSetup) {
-    return 'unpaidDeadlines';
-  }
-  return assumptions.length > 0 || hasAssumedPayments ? 'assumptions' : 'complete';
-}
 
 export function OpeningFiguresRow({
   position,
@@ -27,7 +12,7 @@ export function OpeningFiguresRow({
   onPress: () => void;
 }) {
   const {t} = useTranslation();
-  const status = getStatus(position.notices);
+  const status = getOpeningStatus(position);
   return (
     <ListRow
       icon="flag"

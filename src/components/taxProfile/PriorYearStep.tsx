@@ -29,7 +29,8 @@ export function PriorYearStep(step: StepProps) {
         step={step}
         name="priorYear.taxCents"
         label={t('taxProfile.figures.tax', {year})}
-        hint={t(`taxProfile.figures.taxHint.${regime}`)}
+        hint={t(`taxProfile.figures.taxHint.${regime}`, {filingYear: year + 1})}
+        placeholder={t('taxProfile.figures.taxPlaceholder')}
       />
       <Notice message={t('taxProfile.figures.itemisedNotice')} />
     </>

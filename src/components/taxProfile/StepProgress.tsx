@@ -2,19 +2,25 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {RADIUS} from '../../styles/metrics';
+import {toWholePercent} from '../../utils/toWholePercent';
 import {AppText} from '../common/AppText';
 import {Row} from '../common/Stack';
 
-/** `stepNumber` counts from 1. */
-export function StepProgress({stepNumber, stepCount}: {stepNumber: number; stepCount: number}) {
+/** One bar for each section, filled by its fraction of 0 to 1. */
+export function StepProgress({sectionFractions}: {sectionFractions: readonly number[]}) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const text = t('taxProfile.progress', {number: stepNumber, total: stepCount});
+  const text = t('taxProfile.progress', {
+    number: sectionFractions.filter(fraction => fraction > 0).length,
+    total: sectionFractions.length,
+  });
   return (
     <Row accessible role="progressbar" aria-label={text} gap={12} style={styles.progress}>
       <Row flex={1} gap={3}>
-        {Array.from({length: stepCount}, (_, index) => (
-          <View key={index} style={[styles.segment, index < stepNumber && styles.reached]} />
+        {sectionFractions.map((fraction, index) => (
+          <View key={index} style={styles.track}>
+            <View style={[styles.fill, {width: `${toWholePercent(fraction)}%`}]} />
+          </View>
         ))}
       </Row>
       <AppText variant="caption" color="secondary">
@@ -27,7 +33,7 @@ export function StepProgress({stepNumber, stepCount}: {stepNumber: number; stepC
 const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
     progress: {paddingRight: 10},
-    segment: {flex: 1, height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.tint},
-    reached: {backgroundColor: colors.progress},
+    track: {flex: 1, borderRadius: RADIUS.pill, backgroundColor: colors.tint},
+    fill: {height: 4, borderRadius: RADIUS.pill, backgroundColor: colors.progress},
   }),
 );

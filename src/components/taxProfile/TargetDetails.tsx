@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
+import {getOpeningStatus} from '../../../domain/taxProfile/openingStatus';
 import {useFormatters} from '../../hooks/useFormatters';
 import {formatStep} from '../breakdown/formatStep';
 import {useLabelText} from '../breakdown/useLabelText';
@@ -9,7 +10,7 @@ import {Card, ListCard} from '../common/Card';
 import {SectionHeader} from '../common/SectionHeader';
 import {TermText} from '../common/TermText';
 import {Notice} from '../feedback/Notice';
-import {RegimeChangeNotice} from './RegimeChangeNotice';
+import {RegimeNotice} from '../setAside/RegimeNotice';
 
 /** The terms of the target, the first payment due, and what limits the estimate. */
 export function TargetDetails({position}: {position: TaxPosition}) {
@@ -22,7 +23,7 @@ export function TargetDetails({position}: {position: TaxPosition}) {
   const nextEntry = position.calendar.find(entry => entry.rows.length > 0);
   return (
     <>
-      <RegimeChangeNotice position={position} />
+      <RegimeNotice summary={position.currentYear} />
       {missingRevenueYears.length > 0 && (
         <Notice
           tone="warning"
@@ -30,6 +31,9 @@ export function TargetDetails({position}: {position: TaxPosition}) {
             years: missingRevenueYears.join(t('taxProfile.result.yearSeparator')),
           })}
         />
+      )}
+      {getOpeningStatus(position) === 'missingVat' && (
+        <Notice tone="warning" message={t('taxProfile.result.missingVat')} />
       )}
       {position.setAside.required.amountCents > 0 && (
         <Card gap={2}>

@@ -1,7 +1,7 @@
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
 import {useFormatters} from '../../hooks/useFormatters';
 
-/** Returns this year's rates and limits of regime forfettario, formatted for use in a text. */
+/** Returns this year's rates and limit of regime forfettario, formatted for use in a text. */
 export function useForfettarioFigures({schedule}: TaxPosition) {
   const {formatAmount, formatPercent} = useFormatters();
   const {forfettario} = schedule.currentEstimate.parameters;
@@ -9,6 +9,5 @@ export function useForfettarioFigures({schedule}: TaxPosition) {
     startupRate: formatPercent(forfettario.startupRate),
     standardRate: formatPercent(forfettario.standardRate),
     limit: formatAmount(forfettario.revenueLimitCents, {precision: 'euro'}),
-    exitLimit: formatAmount(forfettario.exitLimitCents, {precision: 'euro'}),
   };
 }

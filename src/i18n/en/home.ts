@@ -15,6 +15,8 @@ export const home = {
     afterTax: 'after expenses and estimated tax and INPS',
     beforeTax: 'before tax, which is not estimated for that year',
     negative: 'your costs are higher than your income',
+    fixedInps: 'fixed INPS is due even with no income',
+    missingRevenue: 'without your income from before you joined',
     revenue: 'Income',
     taxAndInps: 'Tax and INPS',
     expenses: 'Expenses',
@@ -51,6 +53,12 @@ export const home = {
       message:
         'Add what you collected in {{years}}. Until then, the amount to set aside may be too low.',
       yearSeparator: ' and ',
+      action: 'Add opening figures',
+    },
+    missingVat: {
+      title: 'Add your VAT figures',
+      message:
+        'A VAT figure from before you joined is blank, so a payment may be missing from your deadlines. Enter 0 if there was none.',
       action: 'Add opening figures',
     },
     assumedPayments: {

@@ -22,7 +22,7 @@ export const taxProfile = {
     priorYear: {
       title: 'How did {{priorYear}} go?',
       subtitle:
-        'It decides what you pay in {{year}}. Fill in what you know: the tax alone is enough to start.',
+        'It decides what you pay in {{year}}. Fill in what you know: your income matters most.',
     },
     priorPayments: {
       title: 'What you paid in {{priorYear}}',
@@ -32,6 +32,10 @@ export const taxProfile = {
     currentYear: {
       title: '{{year}} so far',
       subtitle: 'Your totals before {{date}}, your first day with Daparte.',
+    },
+    balanceOnly: {
+      title: 'Any savings for tax?',
+      subtitle: 'Leave it blank if you are starting from zero.',
     },
     pastDeadlines: {
       title: 'Did you pay these?',
@@ -65,12 +69,6 @@ export const taxProfile = {
       description: 'Progressive tax on income minus expenses. You charge VAT.',
       priorYear: 'In {{year}} I was in regime ordinario.',
     },
-  },
-  regimeChange: {
-    aboveExitLimit:
-      'Your {{year}} income is above {{exitLimit}}, which ends regime forfettario at once. The whole year is estimated as ordinario.',
-    priorYearAboveLimit:
-      'Last year’s income was above the forfettario limit, so {{year}} is estimated as ordinario until you confirm its regime in your tax profile.',
   },
   activity: {
     label: 'Occupation or ATECO code',
@@ -174,7 +172,7 @@ export const taxProfile = {
   figures: {
     revenue: 'Income collected in {{year}}',
     revenueHint: {
-      forfettario: 'All that clients paid you, before any expenses. Unpaid invoices don’t count.',
+      forfettario: 'Everything clients paid you, before any expenses. Unpaid invoices don’t count.',
       ordinario: 'What clients paid you, without VAT and before any ritenuta or expenses.',
     },
     expenses: 'Deductible expenses',
@@ -189,11 +187,12 @@ export const taxProfile = {
     vatAcconto: 'Acconto IVA paid',
     vatAccontoHint: 'Code 6035 on your F24 of December {{year}}.',
     tax: 'Tax for {{year}}',
+    taxPlaceholder: 'Only if you know it',
     taxHint: {
       forfettario:
-        'The whole year’s imposta sostitutiva on your tax return, before acconti and without INPS. Leave it blank and we work it out.',
+        'The imposta sostitutiva on the return filed in {{filingYear}}, before acconti and without INPS. If blank, we work it out from your income.',
       ordinario:
-        'The whole year’s IRPEF after ritenute and before acconti, without addizionali or INPS. Leave it blank and we work it out.',
+        'The IRPEF on the return filed in {{filingYear}}, after ritenute and before acconti, without addizionali or INPS. If blank, we work it out.',
     },
     balance: 'Already set aside',
     balanceHint: 'Money you have saved for tax and INPS, and not yet paid.',
@@ -244,6 +243,8 @@ export const taxProfile = {
     missingRevenue:
       'Your income for {{years}} would complete this estimate. You can add it later in your tax profile.',
     yearSeparator: ' and ',
+    missingVat:
+      'You left a VAT figure blank, so a VAT payment may be missing. You can add it later in your tax profile.',
     nextYearAcconti: 'Next year’s acconti add {{amount}} on 1 January.',
     nextPayment: 'Next payment',
     import: 'Import statements or invoices',
@@ -263,7 +264,9 @@ export const taxProfile = {
     openingStatus: {
       complete: 'Your totals from before you joined',
       missingRevenue: 'Add your income from before you joined',
-      unpaidDeadlines: 'A deadline from before you joined is unpaid',
+      missingVat: 'Add your VAT from before you joined',
+      assumedPayments: 'Check the deadlines that we counted as paid',
+      unpaidBeforeSetup: 'A deadline from before you joined is unpaid',
       assumptions: 'Confirm the amounts that we assumed',
     },
   },

@@ -17,6 +17,8 @@ export const home: typeof english = {
     afterTax: 'dopo spese, imposte e INPS stimati',
     beforeTax: 'prima delle imposte, che per quell’anno non sono stimate',
     negative: 'i costi superano gli incassi',
+    fixedInps: 'i contributi fissi maturano anche senza incassi',
+    missingRevenue: 'senza gli incassi prima dell’iscrizione',
     revenue: 'Incassi',
     taxAndInps: 'Imposte e INPS',
     expenses: 'Spese',
@@ -56,6 +58,12 @@ export const home: typeof english = {
       yearSeparator: ' e nel ',
       action: 'Aggiungi i dati iniziali',
     },
+    missingVat: {
+      title: 'Aggiungi i dati IVA',
+      message:
+        'Un importo IVA precedente all’iscrizione è vuoto, quindi tra le scadenze può mancare un versamento. Se non c’era IVA, scrivi 0.',
+      action: 'Aggiungi i dati iniziali',
+    },
     assumedPayments: {
       title: 'Consideriamo pagate le scadenze passate',
       message:
@@ -65,7 +73,7 @@ export const home: typeof english = {
     unpaidBeforeSetup: {
       title: 'Le hai già pagate?',
       message:
-        'Alcune scadenze precedenti alla tua iscrizione a Daparte risultano non pagate. Se le hai pagate, segnalo e usciranno dall’obiettivo.',
+        'Alcune scadenze precedenti alla tua iscrizione a Daparte risultano non pagate. Se le hai pagate, spuntale e usciranno dall’obiettivo.',
       action: 'Controlla le scadenze passate',
     },
     assumptions: {

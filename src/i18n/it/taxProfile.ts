@@ -27,7 +27,7 @@ export const taxProfile: typeof english = {
     priorYear: {
       title: 'Com’è andato il {{priorYear}}?',
       subtitle:
-        'Determina quanto versi nel {{year}}. Inserisci ciò che sai: per iniziare basta l’imposta.',
+        'Determina quanto versi nel {{year}}. Inserisci ciò che sai: contano soprattutto gli incassi.',
     },
     priorPayments: {
       title: 'I versamenti del {{priorYear}}',
@@ -37,6 +37,7 @@ export const taxProfile: typeof english = {
       title: 'Il {{year}} finora',
       subtitle: 'I tuoi totali prima di iniziare con Daparte ({{date}}).',
     },
+    balanceOnly: {title: 'Hai già dei risparmi?', subtitle: 'Lascia vuoto se parti da zero.'},
     pastDeadlines: {
       title: 'Li hai già versati?',
       subtitle: 'Scadevano prima della tua iscrizione. Solo quelli spuntati risultano pagati.',
@@ -68,12 +69,6 @@ export const taxProfile: typeof english = {
       description: 'Imposta progressiva su incassi meno spese. Applichi l’IVA.',
       priorYear: 'Nel {{year}} ero in regime ordinario.',
     },
-  },
-  regimeChange: {
-    aboveExitLimit:
-      'Gli incassi del {{year}} superano {{exitLimit}}: il regime forfettario cessa subito. Tutto l’anno è stimato in ordinario.',
-    priorYearAboveLimit:
-      'L’anno scorso hai superato il limite del forfettario: il {{year}} è stimato in ordinario finché non confermi il regime nel profilo fiscale.',
   },
   activity: {
     label: 'Professione o codice ATECO',
@@ -196,11 +191,12 @@ export const taxProfile: typeof english = {
     vatAcconto: 'Acconto IVA versato',
     vatAccontoHint: 'Codice 6035 nell’F24 di dicembre {{year}}.',
     tax: 'Imposta del {{year}}',
+    taxPlaceholder: 'Solo se la conosci',
     taxHint: {
       forfettario:
-        'L’imposta sostitutiva di tutto l’anno in dichiarazione, al lordo degli acconti e senza INPS. Se lasci vuoto la calcoliamo noi.',
+        'L’imposta sostitutiva della dichiarazione presentata nel {{filingYear}}, al lordo degli acconti e senza INPS. Se lasci vuoto la calcoliamo dagli incassi.',
       ordinario:
-        'L’IRPEF di tutto l’anno al netto delle ritenute e al lordo degli acconti, senza addizionali né INPS. Se lasci vuoto la calcoliamo noi.',
+        'L’IRPEF della dichiarazione presentata nel {{filingYear}}, al netto delle ritenute e al lordo degli acconti, senza addizionali né INPS. Se lasci vuoto la calcoliamo noi.',
     },
     balance: 'Già messo da parte',
     balanceHint: 'I soldi accantonati per imposte e INPS e non ancora versati.',
@@ -251,6 +247,8 @@ export const taxProfile: typeof english = {
     missingRevenue:
       'Per completare la stima mancano gli incassi del {{years}}. Puoi aggiungerli poi nel profilo fiscale.',
     yearSeparator: ' e del ',
+    missingVat:
+      'Hai lasciato vuoto un importo IVA, quindi può mancare un versamento. Puoi aggiungerlo poi nel profilo fiscale.',
     nextYearAcconti: 'Il 1° gennaio si aggiungono {{amount}} di acconti.',
     nextPayment: 'Prossimo versamento',
     import: 'Importa estratti conto o fatture',
@@ -270,7 +268,9 @@ export const taxProfile: typeof english = {
     openingStatus: {
       complete: 'Totali e versamenti prima dell’iscrizione',
       missingRevenue: 'Aggiungi gli incassi prima dell’iscrizione',
-      unpaidDeadlines: 'Una scadenza prima dell’iscrizione non è pagata',
+      missingVat: 'Aggiungi l’IVA prima dell’iscrizione',
+      assumedPayments: 'Controlla le scadenze considerate pagate',
+      unpaidBeforeSetup: 'Una scadenza prima dell’iscrizione non è pagata',
       assumptions: 'Conferma gli importi ipotizzati',
     },
   },

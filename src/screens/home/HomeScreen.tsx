@@ -77,6 +77,7 @@ export function HomeScreen({
       <YearSummaryCard
         summary={summary}
         isCurrentYear={isCurrentYear}
+        isRevenueMissing={notices.missingRevenueYears.includes(summary.year)}
         onShowBreakdown={onShowBreakdown}
       />
     </>
@@ -96,7 +97,7 @@ export function HomeScreen({
         onConfirmRegime={isCurrentYear ? actions.onConfirmRegime : undefined}
       />
       <EstimateNotices
-        notices={notices}
+        position={position}
         onConfirmAssumptions={actions.onConfirmAssumptions}
         onOpenOpeningFigures={actions.onOpenOpeningFigures}
         onOpenPastDeadlines={actions.onOpenPastDeadlines}

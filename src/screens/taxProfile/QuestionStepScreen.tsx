@@ -78,7 +78,9 @@ export function QuestionStepScreen({
     priorYear: year - 1,
     date: formatDate(questionnaire.cutoffDate),
   };
-  const title = t(`taxProfile.steps.${step}.title`, textParams);
+  const questions = listQuestions(step, questionnaire, answers);
+  const textKey = questions[0] === 'opening.balanceCents' ? 'balanceOnly' : step;
+  const title = t(`taxProfile.steps.${textKey}.title`, textParams);
 
   const {subscribe} = form;
   useEffect(
@@ -88,14 +90,13 @@ export function QuestionStepScreen({
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
 
   const Step = STEP_COMPONENTS[step];
-  const questions = listQuestions(step, questionnaire, answers);
   const stepProps = {questionnaire, form, answers, questions};
   return (
     <StackScreen
       {...header}
       layout="form"
       footer={<SubmitButton form={form} label={t('common.continue')} />}>
-      <PageTitle title={title} subtitle={t(`taxProfile.steps.${step}.subtitle`, textParams)} />
+      <PageTitle title={title} subtitle={t(`taxProfile.steps.${textKey}.subtitle`, textParams)} />
       {showsFromYear && <FromYearField {...stepProps} />}
       <Step {...stepProps} />
     </StackScreen>

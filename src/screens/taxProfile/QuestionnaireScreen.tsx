@@ -3,7 +3,7 @@ import {getInitialAnswers} from '../../../domain/taxProfile/initialAnswers';
 import type {Questionnaire} from '../../../domain/taxProfile/questionnaire';
 import {asksFromYear} from '../../../domain/taxProfile/steps';
 import {StepProgress} from '../../components/taxProfile/StepProgress';
-import {useQuestionnaireSteps} from '../../components/taxProfile/useQuestionnaireSteps';
+import {useQuestionnairePages} from '../../components/taxProfile/useQuestionnairePages';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useFormatters} from '../../hooks/useFormatters';
 import {QuestionStepScreen, type StepHeader} from './QuestionStepScreen';
@@ -21,27 +21,26 @@ export function QuestionnaireScreen({questionnaire, onSave, firstStepHeader}: Pr
   const formatters = useFormatters();
   const [initialAnswers] = useState(() => getInitialAnswers(questionnaire, formatters));
   const [answers, setAnswers] = useState(initialAnswers);
-  const {step, stepIndex, stepCount, goForward, goBack} = useQuestionnaireSteps(
+  const {page, isFirstPage, sectionFractions, goForward, goBack} = useQuestionnairePages(
     questionnaire,
     answers,
   );
-  const isFirstStep = stepIndex === 0;
   const hasEdits = JSON.stringify(answers) !== JSON.stringify(initialAnswers);
   const runUnguarded = useDiscardGuard(hasEdits && questionnaire.scope !== 'setup');
 
   const header: StepHeader = {
-    title: <StepProgress stepNumber={stepIndex + 1} stepCount={stepCount} />,
-    ...(isFirstStep ? firstStepHeader : {onBack: goBack}),
+    title: <StepProgress sectionFractions={sectionFractions} />,
+    ...(isFirstPage ? firstStepHeader : {onBack: goBack}),
   };
 
-  return step ? (
+  return page !== 'result' ? (
     <QuestionStepScreen
-      key={step}
+      key={page}
       header={header}
-      step={step}
+      step={page}
       questionnaire={questionnaire}
       answers={answers}
-      showsFromYear={isFirstStep && asksFromYear(questionnaire)}
+      showsFromYear={isFirstPage && asksFromYear(questionnaire)}
       onChange={setAnswers}
       onContinue={goForward}
     />

@@ -9,10 +9,10 @@ import {SectionHeader} from '../../components/common/SectionHeader';
 import {ListRow} from '../../components/common/ListRow';
 import {RefusalMessage, WaitingLabel} from '../../components/feedback/SyncStatus';
 import {StackScreen} from '../../components/layout/StackScreen';
+import {RegimeNotice} from '../../components/setAside/RegimeNotice';
 import {CoverageNotice} from '../../components/taxProfile/CoverageNotice';
 import {OpeningFiguresRow} from '../../components/taxProfile/OpeningFiguresRow';
 import {PeriodList} from '../../components/taxProfile/PeriodList';
-import {RegimeChangeNotice} from '../../components/taxProfile/RegimeChangeNotice';
 import {useForfettarioFigures} from '../../components/taxProfile/useForfettarioFigures';
 import {useSettingsText} from '../../components/taxProfile/useSettingsText';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -57,7 +57,7 @@ export function TaxProfileScreen({
         <OpeningFiguresRow position={position} onPress={() => onEdit('openingFigures')} />
       </ListCard>
       <SectionHeader title={t('taxProfile.summary.rulesSection')} />
-      <RegimeChangeNotice position={position} />
+      <RegimeNotice summary={position.currentYear} onConfirmRegime={() => onEdit('regime')} />
       <ListCard>
         <ListRow
           icon="layers"
