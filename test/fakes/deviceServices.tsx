@@ -68,6 +68,7 @@ export function createFakeDeviceServices(): DeviceServices {
     DatePicker: FakeDatePicker,
     datePickerPresentation: 'inline',
     clipboard: {copyText: () => {}},
+    statusBar: {setStyle: () => {}},
     sharing: {shareText: async () => 'shared', shareFiles: async () => 'shared'},
     links: {openUrl: async () => {}, openSystemSettings: async () => {}},
     HtmlView: FakeHtmlView,

@@ -49,6 +49,7 @@ export const nativeModules = {
   },
   RNGetRandomValues: {getRandomBase64: jest.fn()},
   RNShare: {getConstants: () => ({}), open: mockAsyncMethod({success: true})},
+  SettingsManager: {getConstants: () => ({settings: {}}), setValues: jest.fn()},
 };
 
 export const nativePhotoOutput = {capturePhotoToFile: jest.fn()};

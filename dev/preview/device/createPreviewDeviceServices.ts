@@ -20,6 +20,7 @@ export function createPreviewDeviceServices(): DeviceServices {
     DatePicker: PreviewDatePicker,
     datePickerPresentation: 'inline',
     clipboard: {copyText: text => navigator.clipboard.writeText(text).catch(console.warn)},
+    statusBar: {setStyle: () => {}},
     sharing: previewSharing,
     links: {
       async openUrl(url) {

@@ -1,14 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
-import {StatusBar} from 'react-native';
-import {useTheme} from '../../contexts/ThemeContext';
+import {useStatusBar} from '../../hooks/useStatusBar';
 
-/** Sets the status bar for the `surface` behind it, while its screen is focused. */
+/** Sets the status bar while its screen is focused, without re-rendering that screen. */
 export function FocusedStatusBar({surface}: {surface: 'header' | 'page'}) {
-  const {isDark} = useTheme();
-  const isFocused = useIsFocused();
-  return (
-    isFocused && (
-      <StatusBar barStyle={surface === 'header' || isDark ? 'light-content' : 'dark-content'} />
-    )
-  );
+  useStatusBar(surface, useIsFocused());
+  return null;
 }

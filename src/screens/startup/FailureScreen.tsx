@@ -1,15 +1,16 @@
-import {StatusBar, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {ErrorState, type ErrorStateProps} from '../../components/feedback/ErrorState';
 import {useTheme} from '../../contexts/ThemeContext';
+import {useStatusBar} from '../../hooks/useStatusBar';
 import {SIZE} from '../../styles/metrics';
 
 /** A failure that leaves nothing else to show. It needs no navigator. */
 export function FailureScreen(props: ErrorStateProps) {
-  const {colors, isDark} = useTheme();
+  const {colors} = useTheme();
+  useStatusBar('page');
   return (
     <SafeAreaView style={[styles.screen, {backgroundColor: colors.page}]}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ErrorState {...props} />
     </SafeAreaView>
   );

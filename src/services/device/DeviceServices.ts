@@ -13,6 +13,7 @@ import type {Notifications} from './Notifications';
 import type {Purchases} from './Purchases';
 import type {SecureStorage} from './SecureStorage';
 import type {Sharing} from './Sharing';
+import type {StatusBar} from './StatusBar';
 
 /** Everything that the app needs from the phone. An entry point chooses the implementation. */
 export interface DeviceServices {
@@ -21,6 +22,7 @@ export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
   datePickerPresentation: DatePickerPresentation;
   clipboard: Clipboard;
+  statusBar: StatusBar;
   sharing: Sharing;
   links: Links;
   HtmlView: ComponentType<HtmlViewProps>;

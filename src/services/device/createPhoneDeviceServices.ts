@@ -14,6 +14,7 @@ import {phoneImagePicker} from './phone/phoneImagePicker';
 import {phoneLinks} from './phone/phoneLinks';
 import {phoneSecureStorage} from './phone/phoneSecureStorage';
 import {phoneSharing} from './phone/phoneSharing';
+import {phoneStatusBar} from './phone/phoneStatusBar';
 
 /** Call it once, from the entry point: it installs the crash and notification handlers. */
 export function createPhoneDeviceServices(): DeviceServices {
@@ -23,6 +24,7 @@ export function createPhoneDeviceServices(): DeviceServices {
     DatePicker: PhoneDatePicker,
     datePickerPresentation: Platform.OS === 'android' ? 'dialog' : 'inline',
     clipboard: {copyText: text => Clipboard.setString(text)},
+    statusBar: phoneStatusBar,
     sharing: phoneSharing,
     links: phoneLinks,
     HtmlView: PhoneHtmlView,
