@@ -2,6 +2,7 @@ import {createAnswers, createSetup, type AnswerChanges} from '../../test/factori
 import {createIncome, createPosition, createTaxInput, getEntry} from '../../test/factories/tax';
 import {buildProfileChange} from '../taxProfile/profileChange';
 import {createQuestionnaire} from '../taxProfile/questionnaire';
+import {getEntryAmount} from './calendarEntry';
 
 const JULY = '2026-07-20';
 
@@ -21,9 +22,9 @@ test.each([
   ['blank figures', {}],
   ['last year’s tax alone', {priorYear: {taxCents: '1170'}}],
 ])('counts a deadline that an import reveals as paid, after setup with %s', (_title, answers) => {
-  expect(getEntry(createPosition(createImportInput(answers)), JULY)).toMatchObject({
-    state: 'paid',
-    paidCents: 10_295_15,
+  expect(getEntryAmount(getEntry(createPosition(createImportInput(answers)), JULY))).toMatchObject({
+    label: 'paidTotal',
+    amountCents: 10_295_15,
   });
 });
 

@@ -1,10 +1,10 @@
-import type {IsoDate} from '../dates/isoDate';
-import type {TaxPosition} from '../tax/computeTaxPosition';
+import {getYear} from '../dates/isoDate';
+import type {DeadlinePosition} from '../tax/computeTaxPosition';
 import {isBeforeSetup} from '../tax/taxContext';
 import type {CalendarEntry} from './calendarEntry';
 import type {Deadline} from './deadline';
 import {isCreditRow} from './f24Rows';
-import {buildPayment} from './payments';
+import {buildPaymentRecord} from './payments';
 import {getUnsplitRowId} from './rowKey';
 
 const ASSUMED_PAYMENT_PREFIX = 'assumed-';
@@ -14,7 +14,7 @@ export function isAssumedPayment({id}: Deadline): boolean {
   return id.startsWith(ASSUMED_PAYMENT_PREFIX);
 }
 
-export function listOpenPastEntries({calendar, context}: TaxPosition): CalendarEntry[] {
+export function listOpenPastEntries({calendar, context}: DeadlinePosition): CalendarEntry[] {
   return calendar.filter(
     ({date, rows, custom}) => rows.length > 0 && !custom && isBeforeSetup(context, date),
   );
@@ -26,19 +26,19 @@ export function listDebitRowIds({rows}: CalendarEntry): string[] {
 
 /**
  * Figures added after setup can reveal earlier deadlines that the user was never asked about.
- * Returns the payment of the first one after `afterDate`, as setup would have ticked it.
+ * Returns the payments of those due in `year`, as setup would have ticked them.
  */
-export function buildAssumedPayment(position: TaxPosition, afterDate: IsoDate): Deadline | null {
+export function buildAssumedPayments(position: DeadlinePosition, year: number): Deadline[] {
   const reviewedRowIds = position.context.profile.openingFigures?.reviewedRowIds;
   if (!reviewedRowIds) {
-    return null;
+    return [];
   }
-  const entry = listOpenPastEntries(position)
-    .filter(({date, state}) => state === 'overdue' && date > afterDate)
-    .find(candidate => !listDebitRowIds(candidate).some(id => reviewedRowIds.includes(id)));
-  if (!entry) {
-    return null;
-  }
-  const {payment} = buildPayment(position, entry, {paidDate: entry.date});
-  return {...payment, id: ASSUMED_PAYMENT_PREFIX + entry.id};
+  return listOpenPastEntries(position)
+    .filter(({date, state}) => state === 'overdue' && getYear(date) === year)
+    .filter(entry => !listDebitRowIds(entry).some(id => reviewedRowIds.includes(id)))
+    .map(entry =>
+      buildPaymentRecord(ASSUMED_PAYMENT_PREFIX + entry.id, position, entry, {
+        paidDate: entry.date,
+      }),
+    );
 }

@@ -65,7 +65,6 @@ function buildEntry(
     coveredCents,
     coveredShare,
     payments,
-    paidCents: sumCents(payments, payment => payment.amountCents),
     filings,
     custom,
     override,

@@ -1,5 +1,7 @@
 import type {IsoDate} from '../dates/isoDate';
+import {sumCents} from '../money/cents';
 import type {Calculation} from '../tax/calculation/calculation';
+import {CalculationBuilder, citeRule} from '../tax/calculation/CalculationBuilder';
 import type {Deadline} from './deadline';
 import type {F24Row} from './f24Rows';
 import type {Filing} from './filings';
@@ -33,7 +35,6 @@ export interface CalendarEntry {
   coveredCents: number;
   coveredShare: number;
   payments: EntryPayment[];
-  paidCents: number;
   filings: Filing[];
   /** The records behind the entry, to edit or delete. */
   custom: Deadline | null;
@@ -53,8 +54,15 @@ export function listPendingEntries(
 }
 
 /** Returns what was paid for a paid entry, and what is left to pay for any other. */
-export function getEntryAmountCents({state, paidCents, total}: CalendarEntry): number {
-  return state === 'paid' ? paidCents : total.amountCents;
+export function getEntryAmount({state, payments, total}: CalendarEntry): Calculation {
+  if (state !== 'paid') {
+    return total;
+  }
+  const lateChargesCents = sumCents(payments, ({record}) => record.lateChargesCents ?? 0);
+  return new CalculationBuilder()
+    .addResults(payments.flatMap(({rows}) => rows.map(row => row.amount)))
+    .addAmount('lateCharges', lateChargesCents, citeRule('ravvedimento'))
+    .build('paidTotal');
 }
 
 export function findInstalmentNumber({rows, payments}: CalendarEntry): number | null {

@@ -28,7 +28,7 @@ export function listPaidRows({rows, date, paidDate}: Deadline): PaidRow[] {
 
 export function explainPayment(payment: PaidRow): Calculation {
   return new CalculationBuilder({row: toRowKey(payment), date: payment.paidDate})
-    .addAmount('enteredAmount', payment.amountCents, {
+    .addAmount('recordedPayment', payment.amountCents, {
       kind: 'deadline',
       entryId: payment.customId ?? payment.dueDate,
     })

@@ -4,7 +4,7 @@ import type {TaxProfile} from '../taxProfile/taxProfile';
 import {listDebitRowIds, listOpenPastEntries} from './assumedPayments';
 import type {CalendarEntry} from './calendarEntry';
 import type {Deadline} from './deadline';
-import {buildPayment} from './payments';
+import {buildPaymentRecord} from './payments';
 
 const OPENING_PAYMENT_PREFIX = 'opening-';
 
@@ -20,8 +20,9 @@ export function isOpeningPayment({id}: Deadline): boolean {
 }
 
 function buildOpeningPayment(position: TaxPosition, entry: CalendarEntry): Deadline {
-  const {payment} = buildPayment(position, entry, {paidDate: entry.date});
-  return {...payment, id: OPENING_PAYMENT_PREFIX + entry.id};
+  return buildPaymentRecord(OPENING_PAYMENT_PREFIX + entry.id, position, entry, {
+    paidDate: entry.date,
+  });
 }
 
 /** Returns the ids of the unpaid deadlines before the cutoff that the user has not ticked. */

@@ -35,7 +35,7 @@ export function previewPaymentForm(
   const lateChargesCents = isLatePayment(entry, values.paidDate)
     ? amountInputSchema.safeParse(values.lateChargesCents).data
     : null;
-  return previewPayment(position, entry, {amounts, lateChargesCents});
+  return previewPayment(position, entry, {paidDate: values.paidDate, amounts, lateChargesCents});
 }
 
 export function createPaymentFormSchema(position: TaxPosition, entry: CalendarEntry) {
@@ -52,7 +52,8 @@ export function createPaymentFormSchema(position: TaxPosition, entry: CalendarEn
     })
     .transform(({isFinal, ...values}, context): PaymentDetails => {
       const amounts = applyRowSigns(entry, id => values.amounts[id]);
-      if (isFinal === null && previewPayment(position, entry, {amounts}).shortfallCents > 0) {
+      const {shortfallCents} = previewPayment(position, entry, {...values, amounts});
+      if (isFinal === null && shortfallCents > 0) {
         context.addIssue({code: 'custom', path: ['isFinal'], message: 'finalAnswerRequired'});
       }
       const lateChargesCents = isLatePayment(entry, values.paidDate)

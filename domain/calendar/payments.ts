@@ -1,8 +1,10 @@
 import type {IsoDate} from '../dates/isoDate';
 import {AppError} from '../errors/AppError';
 import {sumCents} from '../money/cents';
+import {computeBalance} from '../setAside/balance';
 import {setAsideRecord, type SetAside} from '../setAside/setAside';
-import type {TaxPosition} from '../tax/computeTaxPosition';
+import type {DeadlinePosition, TaxPosition} from '../tax/computeTaxPosition';
+import {isBeforeSetup} from '../tax/taxContext';
 import type {CalendarEntry} from './calendarEntry';
 import {createDeadline} from './createDeadline';
 import type {Deadline, RecordedRow} from './deadline';
@@ -33,16 +35,31 @@ function getPaidCents(row: F24Row, amounts: RowAmounts): number {
 }
 
 /** A credit stays available, and an estimate can still grow. */
-function canCloseRow({schedule}: TaxPosition, row: F24Row): boolean {
+function canCloseRow({schedule}: DeadlinePosition, row: F24Row): boolean {
   const isEstimate = schedule.rows.find(({id}) => id === row.id)?.isEstimate;
   return row.amount.amountCents > 0 && !isEstimate;
+}
+
+/** Returns the part of the set-aside that a payment of `entry` on `paidDate` can withdraw. */
+function getAvailableCents(
+  {context, setAside}: TaxPosition,
+  entry: CalendarEntry,
+  paidDate: IsoDate,
+): number {
+  // The opening balance is what remained after the payments made before setup.
+  if (isBeforeSetup(context, paidDate)) {
+    return 0;
+  }
+  // Another device may have recorded this payment meanwhile. Saving replaces its withdrawal.
+  const paymentId = getPaymentId(entry);
+  return computeBalance(setAside.history.filter(({id}) => id !== paymentId)).amountCents;
 }
 
 /** Returns the figures that a payment form shows before it is saved. */
 export function previewPayment(
   position: TaxPosition,
   entry: CalendarEntry,
-  {amounts = {}, lateChargesCents}: Pick<PaymentDetails, 'amounts' | 'lateChargesCents'>,
+  {paidDate, amounts = {}, lateChargesCents}: PaymentDetails,
 ) {
   const totalCents =
     sumCents(entry.rows, row => getPaidCents(row, amounts)) + (lateChargesCents ?? 0);
@@ -53,7 +70,10 @@ export function previewPayment(
     shortfallCents: sumCents(closableRows, row =>
       Math.max(0, row.amount.amountCents - getPaidCents(row, amounts)),
     ),
-    withdrawalCents: Math.max(0, Math.min(totalCents, position.setAside.balance.amountCents)),
+    withdrawalCents: Math.max(
+      0,
+      Math.min(totalCents, getAvailableCents(position, entry, paidDate)),
+    ),
   };
 }
 
@@ -68,7 +88,7 @@ function getPaymentId(entry: CalendarEntry): string {
 }
 
 function recordRow(
-  position: TaxPosition,
+  position: DeadlinePosition,
   row: F24Row,
   {amounts = {}, isFinal = true}: PaymentDetails,
 ): RecordedRow {
@@ -83,6 +103,22 @@ function recordRow(
   };
 }
 
+export function buildPaymentRecord(
+  id: string,
+  position: DeadlinePosition,
+  entry: CalendarEntry,
+  details: PaymentDetails,
+): Deadline {
+  return createDeadline(position.context, {
+    id,
+    kind: 'payment',
+    date: entry.date,
+    paidDate: details.paidDate,
+    lateChargesCents: details.lateChargesCents,
+    rows: entry.rows.map(row => recordRow(position, row, details)),
+  });
+}
+
 /** Marks the unpaid rows of `entry` as paid, and withdraws their total up to the balance. */
 export function buildPayment(
   position: TaxPosition,
@@ -90,7 +126,7 @@ export function buildPayment(
   details: PaymentDetails,
 ): PaymentRecords {
   const {context} = position;
-  const {paidDate, lateChargesCents, isPaidFromElsewhere} = details;
+  const {paidDate, isPaidFromElsewhere} = details;
   const {totalCents, withdrawalCents} = previewPayment(position, entry, details);
   if (entry.rows.length === 0) {
     throw new AppError('deadlineAlreadyPaid', `entry ${entry.id} has no unpaid rows`);
@@ -104,14 +140,7 @@ export function buildPayment(
       `amounts must total 0 or more, received ${totalCents}`,
     );
   }
-  const payment = createDeadline(context, {
-    id: getPaymentId(entry),
-    kind: 'payment',
-    date: entry.date,
-    paidDate,
-    lateChargesCents,
-    rows: entry.rows.map(row => recordRow(position, row, details)),
-  });
+  const payment = buildPaymentRecord(getPaymentId(entry), position, entry, details);
   if (isPaidFromElsewhere || withdrawalCents === 0) {
     return {payment, withdrawal: null};
   }

@@ -42,3 +42,10 @@ export function computeBalance(history: readonly SetAside[]): Calculation {
     .floorAtZero()
     .build('balance');
 }
+
+/** Returns how much of a transfer must remain for the withdrawals and tax payments to be funded. */
+export function getSpentCents(history: readonly SetAside[], recordId: string | null): number {
+  const record = history.find(({id}) => id === recordId);
+  const recordCents = record ? getSignedCents(record) : 0;
+  return Math.max(0, recordCents - computeBalance(history).amountCents);
+}

@@ -1,1 +1,1 @@
-export type SetAsideErrorCode = 'withdrawalExceedsBalance';
+export type SetAsideErrorCode = 'withdrawalExceedsBalance' | 'transferAlreadySpent';

@@ -2,7 +2,7 @@ import {createSetAside} from '../../test/factories/tax';
 import {createTransferFormSchema, isEditableSetAside} from './transferForm';
 
 const history = [
-  createSetAside('2026-09-01', 500_00),
+  createSetAside('2026-09-01', 500_00, {id: 'transfer'}),
   createSetAside('2026-09-02', 200_00, {id: 'withdrawal', kind: 'withdrawal'}),
 ];
 
@@ -34,6 +34,16 @@ test.each<[Record<string, string>, string]>([
 
 test('lets an edited withdrawal take the whole balance without it', () => {
   expect(parseForm({kind: 'withdrawal', amountCents: '500'}, 'withdrawal').success).toBe(true);
+});
+
+test('refuses to lower a transfer below its spent part', () => {
+  expect(parseForm({amountCents: '199,99'}, 'transfer').error?.issues[0]?.message).toBe(
+    'transferAlreadySpent',
+  );
+});
+
+test('lowers a transfer to its spent part', () => {
+  expect(parseForm({amountCents: '200'}, 'transfer').success).toBe(true);
 });
 
 test.each([{source: 'auto'}, {kind: 'taxPayment'}] as const)(

@@ -3,7 +3,7 @@ import type {IsoDate} from '../dates/isoDate';
 import {withErrorCode} from '../errors/AppError';
 import {createTextSchema, dateSchema} from '../records/fieldSchemas';
 import {positiveAmountInputSchema} from '../records/inputSchemas';
-import {computeBalance} from './balance';
+import {computeBalance, getSpentCents} from './balance';
 import {MAX_NOTE_LENGTH, type SetAside} from './setAside';
 
 const editableKindSchema = z.enum(['opening', 'transfer', 'withdrawal']);
@@ -31,6 +31,10 @@ export function createTransferFormSchema(
     })
     .refine(({kind, amountCents}) => kind !== 'withdrawal' || amountCents <= availableCents, {
       ...withErrorCode('withdrawalExceedsBalance'),
+      path: ['amountCents'],
+    })
+    .refine(({amountCents}) => amountCents >= getSpentCents(history, editedId), {
+      ...withErrorCode('transferAlreadySpent'),
       path: ['amountCents'],
     });
 }

@@ -1,4 +1,4 @@
-import {buildAssumedPayment} from '../calendar/assumedPayments';
+import {buildAssumedPayments} from '../calendar/assumedPayments';
 import {buildCalendar} from '../calendar/buildCalendar';
 import type {CalendarEntry} from '../calendar/calendarEntry';
 import {computeBalance, listHistory} from '../setAside/balance';
@@ -8,23 +8,48 @@ import {computeSchedule, type Schedule} from './schedule/computeSchedule';
 import {addDeadlines, createTaxContext, type TaxContext, type TaxInput} from './taxContext';
 import {summarizeFinishedYears, summarizeYear, type YearSummary} from './yearSummary';
 
-export interface TaxPosition {
-  currentYear: YearSummary;
-  /** Every year with an estimate or a record, newest first. */
-  years: YearSummary[];
+/** The part of a position that says what is due and when. */
+export interface DeadlinePosition {
   calendar: CalendarEntry[];
-  setAside: SetAsidePlan;
-  notices: Notices;
   schedule: Schedule;
   /** Lets actions and simulations run without reading the transactions again. */
   context: TaxContext;
 }
 
-function derivePosition(context: TaxContext): TaxPosition {
+export interface TaxPosition extends DeadlinePosition {
+  currentYear: YearSummary;
+  /** Every year with an estimate or a record, newest first. */
+  years: YearSummary[];
+  setAside: SetAsidePlan;
+  notices: Notices;
+}
+
+function computeDeadlines(context: TaxContext, balanceCents: number): DeadlinePosition {
   const schedule = computeSchedule(context);
-  const history = listHistory(context);
+  return {context, schedule, calendar: buildCalendar(context, schedule, balanceCents)};
+}
+
+/** Proceeds by year, because the INPS paid in one year lowers the tax due in the next. */
+function computeDeadlinesWithAssumedPayments(context: TaxContext, balanceCents: number) {
+  let position = computeDeadlines(context, balanceCents);
+  for (let year = context.firstYear; year <= context.currentYear; year++) {
+    const payments = buildAssumedPayments(position, year);
+    if (payments.length > 0) {
+      position = computeDeadlines(addDeadlines(position.context, payments), balanceCents);
+    }
+  }
+  return position;
+}
+
+/** Derives every figure of Home, Set-aside and Calendar. docs/tax-rules.md states the rules. */
+export function computeTaxPosition(input: TaxInput): TaxPosition {
+  const recordedContext = createTaxContext(input);
+  const history = listHistory(recordedContext);
   const balance = computeBalance(history);
-  const calendar = buildCalendar(context, schedule, balance.amountCents);
+  const {context, schedule, calendar} = computeDeadlinesWithAssumedPayments(
+    recordedContext,
+    balance.amountCents,
+  );
   const currentYear = summarizeYear(context, context.currentYear, schedule.currentEstimate);
   return {
     currentYear,
@@ -35,16 +60,4 @@ function derivePosition(context: TaxContext): TaxPosition {
     schedule,
     context,
   };
-}
-
-/** Derives every figure of Home, Set-aside and Calendar. docs/tax-rules.md states the rules. */
-export function computeTaxPosition(input: TaxInput): TaxPosition {
-  let position = derivePosition(createTaxContext(input));
-  // One at a time, because INPS paid at one deadline lowers the tax of a later one.
-  let payment = buildAssumedPayment(position, input.profile.startDate);
-  while (payment) {
-    position = derivePosition(addDeadlines(position.context, [payment]));
-    payment = buildAssumedPayment(position, payment.date);
-  }
-  return position;
 }

@@ -80,6 +80,9 @@ type InpsLabel =
 type RowLabel =
   | 'row' // row, and title for a user-added deadline
   | 'rowPayment' // row, date
+  | 'recordedPayment'
+  | 'lateCharges'
+  | 'paidTotal'
   | 'enteredAmount'
   | 'assumedAmount'
   | 'accountantAmount'

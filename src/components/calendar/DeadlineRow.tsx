@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {
-  getEntryAmountCents,
+  getEntryAmount,
   type CalendarEntry,
   type EntryState,
 } from '../../../domain/calendar/calendarEntry';
@@ -60,7 +60,7 @@ export function DeadlineRow({entry, isWaiting, onPress}: Props) {
   const {state} = entry;
   const figures = state !== 'noAmount' && (
     <>
-      <AppText variant="bodyStrong">{formatAmount(getEntryAmountCents(entry))}</AppText>
+      <AppText variant="bodyStrong">{formatAmount(getEntryAmount(entry).amountCents)}</AppText>
       <AppText variant="caption" color={STATE_STYLES[state].label}>
         {getStateLabel(entry)}
       </AppText>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  getEntryAmountCents,
+  getEntryAmount,
   type CalendarEntry,
   type EntryState,
 } from '../../../domain/calendar/calendarEntry';
@@ -53,16 +53,16 @@ export function DeadlineSummary({entry, isWaiting, onShowBreakdown}: Props) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatters();
   const {state} = entry;
-  const amountText = <AmountText amountCents={getEntryAmountCents(entry)} align="center" />;
+  const amount = getEntryAmount(entry);
   return (
     <Column gap={4} align="center" style={styles.summary}>
-      {state === 'noAmount' && <Illustration icon={entry.custom ? 'calendar' : 'file-text'} />}
-      {state === 'paid' && amountText}
-      {entry.rows.length > 0 && (
+      {state === 'noAmount' ? (
+        <Illustration icon={entry.custom ? 'calendar' : 'file-text'} />
+      ) : (
         <Touchable
           accessibilityHint={t('common.showCalculation')}
-          onPress={() => onShowBreakdown(entry.total)}>
-          {amountText}
+          onPress={() => onShowBreakdown(amount)}>
+          <AmountText amountCents={amount.amountCents} align="center" />
         </Touchable>
       )}
       <AppText variant="detail" color="secondary" align="center">

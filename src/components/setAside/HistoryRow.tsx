@@ -36,7 +36,9 @@ interface Props {
   actions: HistoryActions;
 }
 
-function HistoryCard({record, syncState, actions, ...rowProps}: Props & AccessibilityProps) {
+type CardProps = Omit<Props, 'actions'> & AccessibilityProps & {onPress?: () => void};
+
+function HistoryCard({record, syncState, ...rowProps}: CardProps) {
   const {t} = useTranslation();
   const {formatAmount, formatDate} = useFormatters();
   const isNarrow = useIsNarrow();
@@ -81,22 +83,24 @@ function HistoryCard({record, syncState, actions, ...rowProps}: Props & Accessib
             </Column>
           )
         }
-        onPress={() => actions.onOpen(record)}
       />
     </ListCard>
   );
 }
 
-function HistoryRowView(props: Props) {
-  const {record, syncState, actions} = props;
+function HistoryRowView({record, syncState, actions}: Props) {
+  const openRecord = () => actions.onOpen(record);
   return (
     <Column gap={6}>
       {isEditableSetAside(record) ? (
-        <SwipeToDelete recordId={record.id} onDelete={() => actions.onDelete(record)}>
-          {rowProps => <HistoryCard {...props} {...rowProps} />}
+        <SwipeToDelete
+          recordId={record.id}
+          onPress={openRecord}
+          onDelete={() => actions.onDelete(record)}>
+          {rowProps => <HistoryCard record={record} syncState={syncState} {...rowProps} />}
         </SwipeToDelete>
       ) : (
-        <HistoryCard {...props} />
+        <HistoryCard record={record} syncState={syncState} onPress={openRecord} />
       )}
       <RefusalMessage recordId={record.id} syncState={syncState} actions={actions} />
     </Column>

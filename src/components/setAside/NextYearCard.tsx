@@ -18,7 +18,9 @@ export function NextYearCard({nextYear: {acconti, fixedInps, vatAcconto}, onShow
       </AppText>
       <FigureRow
         calculation={acconti}
-        caption={t('setAside.nextYear.accontiHint')}
+        caption={t(
+          `setAside.nextYear.${acconti.amountCents > 0 ? 'accontiHint' : 'noAccontiHint'}`,
+        )}
         onShowBreakdown={onShowBreakdown}
       />
       {[fixedInps, vatAcconto]

@@ -13,11 +13,13 @@ interface Props {
   calculation: Calculation | null;
   /** The rules of a simulated year, whose regime can differ from the real one. */
   simulatedRules?: YearRules;
+  /** The deadline behind the sheet. A step that points to it closes the sheet. */
+  entryId?: string;
   onClose: () => void;
 }
 
 /** The sheet hides while a screen that it opened is on top, and reappears on the way back. */
-export function BreakdownContainer({calculation, simulatedRules, onClose}: Props) {
+export function BreakdownContainer({calculation, simulatedRules, entryId, onClose}: Props) {
   const navigation = useNavigation<StackNavigationProp<RootParams>>();
   const isFocused = useIsFocused();
   const position = useTaxPosition();
@@ -41,7 +43,9 @@ export function BreakdownContainer({calculation, simulatedRules, onClose}: Props
   function openScreen(step: Step) {
     switch (step.source?.kind) {
       case 'deadline':
-        return navigation.push('Deadline', {entryId: step.source.entryId});
+        return step.source.entryId === entryId
+          ? onClose()
+          : navigation.push('Deadline', {entryId: step.source.entryId});
       case 'openingFigures':
         return navigation.push('OpeningFigures');
       case 'setAsideHistory':

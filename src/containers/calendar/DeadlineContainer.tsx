@@ -63,7 +63,11 @@ export function DeadlineContainer({navigation, route}: RootScreenProps<'Deadline
           void deleteDeadline(custom);
         }}
       />
-      <BreakdownContainer calculation={calculation} onClose={() => setCalculation(null)} />
+      <BreakdownContainer
+        calculation={calculation}
+        entryId={entryId}
+        onClose={() => setCalculation(null)}
+      />
     </>
   );
 }

@@ -5,10 +5,10 @@ import {isEditableSetAside, type TransferFields} from '../../../domain/setAside/
 import {useReportGuideAction} from '../../contexts/GuideContext';
 import {useRecord} from '../../hooks/useRecords';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
-import {useUndoableDelete} from '../../hooks/useUndoableDelete';
 import type {RootScreenProps} from '../../navigation/types';
 import {TransferFormScreen} from '../../screens/setAside/TransferFormScreen';
 import {createId} from '../../utils/createId';
+import {useDeleteSetAside} from './useDeleteSetAside';
 import {useUndoableSave} from './useUndoableSave';
 
 export function TransferFormContainer({navigation, route}: RootScreenProps<'TransferForm'>) {
@@ -18,7 +18,7 @@ export function TransferFormContainer({navigation, route}: RootScreenProps<'Tran
   // Read once, so that the form does not turn into a new one while it closes after a deletion.
   const [record] = useState(storedRecord && isEditableSetAside(storedRecord) ? storedRecord : null);
   const saveRecord = useUndoableSave('setAsides');
-  const deleteRecord = useUndoableDelete('setAsides', t('setAside.form.deleted'));
+  const deleteRecord = useDeleteSetAside();
   const reportGuideAction = useReportGuideAction();
 
   async function saveTransfer(fields: TransferFields) {
@@ -34,8 +34,9 @@ export function TransferFormContainer({navigation, route}: RootScreenProps<'Tran
   }
 
   function deleteTransfer(transfer: SetAside) {
-    navigation.goBack();
-    void deleteRecord(transfer);
+    if (deleteRecord(transfer)) {
+      navigation.goBack();
+    }
   }
 
   return (

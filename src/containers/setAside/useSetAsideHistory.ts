@@ -1,6 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import type {SetAside} from '../../../domain/setAside/setAside';
 import type {HistoryProps} from '../../components/setAside/RecentHistory';
 import {useRepository} from '../../contexts/SessionContext';
@@ -8,20 +7,19 @@ import {usePolling} from '../../hooks/usePolling';
 import {useSyncStates} from '../../hooks/useRecords';
 import {useRefusalActions} from '../../hooks/useRefusalActions';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
-import {useUndoableDelete} from '../../hooks/useUndoableDelete';
+import {useDeleteSetAside} from './useDeleteSetAside';
 
 const POLL_INTERVAL_MS = 5000;
 
 /** Returns the history and its row actions, and polls while an automatic transfer is pending. */
 export function useSetAsideHistory(): HistoryProps {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const repository = useRepository();
   const {setAside, calendar} = useTaxPosition();
   const syncStates = useSyncStates('setAsides');
   const refusalActions = useRefusalActions('setAsides');
-  const deleteRecord = useUndoableDelete('setAsides', t('setAside.form.deleted'));
+  const deleteRecord = useDeleteSetAside();
 
   usePolling(
     () => repository.pullChanges(['setAsides']),

@@ -25,6 +25,7 @@ export const setAside = {
   nextYear: {
     title: 'Joins your target on 1 January',
     accontiHint: 'Already in your monthly saving',
+    noAccontiHint: 'None so far. They grow with your income',
   },
   limits: {
     title: 'Regime forfettario limit',

@@ -27,6 +27,7 @@ export const setAside: typeof english = {
   nextYear: {
     title: 'Nell’obiettivo dal 1º gennaio',
     accontiHint: 'Già nella quota mensile',
+    noAccontiHint: 'Per ora nessuno. Crescono con gli incassi',
   },
   limits: {
     title: 'Limite forfettario',

@@ -11,7 +11,7 @@ import {
 } from '../../../domain/calendar/entryGroups';
 import {getIsoMonth, type IsoDate} from '../../../domain/dates/isoDate';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
-import {CalendarNotice} from '../../components/calendar/CalendarNotice';
+import {CalendarNotices} from '../../components/calendar/CalendarNotices';
 import {EntryGroupCard} from '../../components/calendar/EntryGroupCard';
 import type {DeadlineSync} from '../../components/calendar/EntryRefusals';
 import {MonthCard} from '../../components/calendar/MonthCard';
@@ -81,7 +81,7 @@ export function CalendarScreen({
 
   const header = (
     <Column gap={SIZE.cardGap} style={styles.header}>
-      <CalendarNotice position={position} onOpenEntry={onOpenEntry} onAddIncome={onAddIncome} />
+      <CalendarNotices position={position} onOpenEntry={onOpenEntry} onAddIncome={onAddIncome} />
       {!isList && (
         <MonthCard
           calendar={calendar}

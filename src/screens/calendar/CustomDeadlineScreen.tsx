@@ -35,6 +35,7 @@ export function CustomDeadlineScreen({deadline, initialDate = '', onSubmit, onBa
       title={t(`calendar.custom.${deadline ? 'edit' : 'new'}`)}
       layout="form"
       backIcon="x"
+      submitCount={form.formState.submitCount}
       onBack={onBack}
       footer={<SubmitButton form={form} label={t('common.save')} />}>
       <TextField

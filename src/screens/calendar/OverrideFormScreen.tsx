@@ -54,6 +54,7 @@ export function OverrideFormScreen({rows, savedCentsByRowId, onSubmit, onRestore
     <StackScreen
       title={t('calendar.override.title')}
       backIcon="x"
+      submitCount={form.formState.submitCount}
       onBack={onBack}
       footer={<SubmitButton form={form} label={t('common.save')} />}>
       <TermText variant="detail" color="secondary">

@@ -72,6 +72,7 @@ export function PaymentFormScreen({position, entry, onSubmit, onBack}: Props) {
       title={t('calendar.payment.title')}
       layout="form"
       backIcon="x"
+      submitCount={form.formState.submitCount}
       onBack={onBack}
       footer={<SubmitButton form={form} icon="check" label={t('calendar.payment.save')} />}>
       <Column align="center">

@@ -82,6 +82,7 @@ export function TransferFormScreen({record, plan, onSave, onDelete, onClose}: Pr
       title={t(`setAside.form.titles.${record?.kind ?? 'new'}`)}
       layout="form"
       backIcon="x"
+      submitCount={form.formState.submitCount}
       onBack={onClose}
       actions={
         record && (
