@@ -5,6 +5,7 @@ const LIGHT_COLORS = {
   fieldBorder: '#C9CED6',
   controlBorder: '#8A919E',
   track: '#E8EBF2',
+  selectedSegment: '#FFFFFF',
   shadow: 'rgba(15, 23, 42, 0.08)',
   backdrop: '#0F0D2E',
 
@@ -53,6 +54,7 @@ const DARK_COLORS: Colors = {
   fieldBorder: '#434A68',
   controlBorder: '#7D86A3',
   track: '#272C44',
+  selectedSegment: '#3B4162',
   shadow: 'rgba(0, 0, 0, 0.3)',
   backdrop: '#000000',
 

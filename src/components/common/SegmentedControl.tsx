@@ -1,6 +1,7 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {createThemedStyles} from '../../styles/createThemedStyles';
-import {NARROW_WIDTH, RADIUS, SIZE} from '../../styles/metrics';
+import {RADIUS, SIZE} from '../../styles/metrics';
 import type {Option} from '../form/Option';
 import {GuideTarget} from '../guide/GuideTarget';
 import {AppText} from './AppText';
@@ -25,7 +26,7 @@ export function SegmentedControl<Value extends string>({
   surface = 'page',
 }: Props<Value>) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <View role="tablist" style={[styles.track, styles[`${surface}Track`]]}>
       {options.map(option => {
@@ -63,7 +64,7 @@ const useStyles = createThemedStyles(({colors}) =>
     segment: {flexGrow: 1, flexShrink: 1, minHeight: SIZE.touchTarget, padding: 4},
     half: {flexBasis: 0},
     thumb: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.chip},
-    pageThumb: {backgroundColor: colors.card},
+    pageThumb: {backgroundColor: colors.selectedSegment},
     headerThumb: {backgroundColor: colors.onHeader},
   }),
 );

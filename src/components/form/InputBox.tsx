@@ -38,7 +38,6 @@ export function InputBox({
       )}
       <TextInput
         placeholderTextColor={colors.secondary}
-        selectionColor={colors.progress}
         maxFontSizeMultiplier={2}
         {...inputProps}
         style={[styles.input, inputProps.multiline && styles.multiline]}

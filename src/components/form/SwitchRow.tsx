@@ -27,7 +27,8 @@ export function SwitchRow({label, hint, value, disabled, onChange}: Props) {
         )}
       </Column>
       <Switch
-        aria-label={label}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={label}
         value={value}
         disabled={disabled}
         thumbColor={colors.onAction}
