@@ -1,6 +1,8 @@
 import {useEffect, useMemo} from 'react';
+import type {IsoDate} from '../../../domain/dates/isoDate';
 import {getRomeDate} from '../../../domain/dates/romeTime';
 import type {Receipt} from '../../../domain/receipts/receipt';
+import {isAwaitingRecognition} from '../../../domain/receipts/receiptStatus';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
 import {DEFAULT_CATEGORIES, type ExpenseCategory} from '../../../domain/transactions/categories';
 import type {TransactionDraft} from '../../../domain/transactions/transactionDraft';
@@ -17,6 +19,13 @@ export interface ReceiptFormOptions {
   onSubmit: (draft: TransactionDraft) => Promise<void>;
 }
 
+/** The capture day applies only until recognition ends. An unread date is then left blank. */
+function getDefaultDate(receipt: Receipt): IsoDate | '' {
+  return isAwaitingRecognition(receipt)
+    ? getRomeDate(Date.parse(receipt.capturedAt))
+    : (receipt.parsedDate ?? '');
+}
+
 /** An expense form that takes each recognized value, unless the user has edited that field. */
 export function useReceiptForm({
   receipt,
@@ -25,27 +34,21 @@ export function useReceiptForm({
   onSubmit,
 }: ReceiptFormOptions) {
   const {formatAmountInput} = useFormatters();
-  const {capturedAt, parsedDate, parsedSupplier, parsedTotalCents} = receipt;
+  const {parsedSupplier, parsedTotalCents} = receipt;
+  const date = getDefaultDate(receipt);
   const recognizedValues = useMemo(
     () => ({
       amount: formatAmountInput(parsedTotalCents),
-      date: parsedDate ?? getRomeDate(Date.parse(capturedAt)),
+      date,
       counterparty: parsedSupplier ?? '',
       expenseCategory: suggestedCategory ?? DEFAULT_CATEGORIES.expense,
     }),
-    [
-      capturedAt,
-      formatAmountInput,
-      parsedDate,
-      parsedSupplier,
-      parsedTotalCents,
-      suggestedCategory,
-    ],
+    [date, formatAmountInput, parsedSupplier, parsedTotalCents, suggestedCategory],
   );
   const form = useTransactionForm({
     context: {position, savedTransaction: null},
     defaultValues: {
-      ...buildBlankValues({type: 'expense', date: recognizedValues.date}),
+      ...buildBlankValues({type: 'expense', date}),
       ...recognizedValues,
       hasInvoice: false,
     },

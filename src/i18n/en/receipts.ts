@@ -36,7 +36,7 @@ export const receipts = {
     confirm: 'File expense',
     checkFields: 'Read from your photo. Check it, then file it.',
     missingTotal: 'The total wasn’t clear. Copy it from the photo.',
-    missingDate: 'The date wasn’t clear, so we used the day you added the photo. Check it.',
+    missingDate: 'The date wasn’t clear. Choose it below.',
     canLeave: 'Fill it in now, or find it later in Transactions.',
   },
   duplicate: {

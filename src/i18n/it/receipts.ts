@@ -38,7 +38,7 @@ export const receipts: typeof english = {
     confirm: 'Registra spesa',
     checkFields: 'Dati letti dalla foto. Controllali e registra.',
     missingTotal: 'Il totale non era chiaro. Copialo dalla foto.',
-    missingDate: 'Data illeggibile: abbiamo usato il giorno della foto. Controllala.',
+    missingDate: 'La data non era chiara. Sceglila qui sotto.',
     canLeave: 'Compilalo ora, o ritrovalo più tardi in Movimenti.',
   },
   duplicate: {

@@ -47,6 +47,20 @@ test('failed recognition leaves a blank form below the photo, with an Italian me
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
 });
 
+test('clears the capture day when recognition finds no date', async () => {
+  renderScreen(buildScreen());
+  screen.rerender(buildScreen({receipt: {...PARSED_RECEIPT, parsedDate: null}}));
+  expect(await screen.findByText('Choose a date')).toBeOnTheScreen();
+});
+
+test('refuses to file a receipt whose date is unread', async () => {
+  const onSubmit = jest.fn();
+  renderScreen(buildScreen({receipt: {...PARSED_RECEIPT, parsedDate: null}, onSubmit}));
+  fireEvent.press(screen.getByRole('button', {name: 'File expense'}));
+  expect(await screen.findByText(/Scegli una data valida/)).toBeOnTheScreen();
+  expect(onSubmit).not.toHaveBeenCalled();
+});
+
 test('offers to attach the photo to an expense that already records it', async () => {
   const expense = createExpense('2026-10-14', 28_50, {counterparty: 'Trattoria del Ponte'});
   const onAttachTo = jest.fn();
