@@ -1,9 +1,20 @@
+import * as z from 'zod';
 import {AppError} from '../../../../domain/errors/AppError';
 
 const STORE_TIMEOUT_MS = 15_000;
 
 /** The id is malformed, unknown, or expired too long ago to be looked up. */
 const INVALID_PURCHASE_STATUSES = [400, 404, 410];
+
+/** These bodies come with HTTP 404, but do not mean that the purchase is invalid. */
+const retryableErrorSchema = z.union([
+  // Apple's retryable "not found" errors for the account, the app and the original transaction.
+  z.object({errorCode: z.literal([4040002, 4040004, 4040006])}),
+  // Google does not know the package name.
+  z.object({
+    error: z.object({errors: z.tuple([z.object({reason: z.literal('applicationNotFound')})])}),
+  }),
+]);
 
 /** Gets one purchase from a store's REST API. A refused credential counts as an outage. */
 export async function fetchPurchase(
@@ -15,12 +26,13 @@ export async function fetchPurchase(
     headers: {Authorization: `Bearer ${accessToken}`},
     signal: AbortSignal.timeout(STORE_TIMEOUT_MS),
   });
-  const body = await response.text();
-  if (INVALID_PURCHASE_STATUSES.includes(response.status)) {
-    throw new AppError('purchaseInvalid', `store returned HTTP ${response.status}`);
+  if (response.ok) {
+    return response.json();
   }
-  if (!response.ok) {
-    throw new Error(`${collectionUrl} returned HTTP ${response.status}: ${body}`);
+  const {status} = response;
+  const body: unknown = await response.json().catch(() => null);
+  if (INVALID_PURCHASE_STATUSES.includes(status) && !retryableErrorSchema.safeParse(body).success) {
+    throw new AppError('purchaseInvalid', `store returned HTTP ${status}`);
   }
-  return JSON.parse(body);
+  throw new Error(`${collectionUrl} returned HTTP ${status}: ${JSON.stringify(body)}`);
 }
