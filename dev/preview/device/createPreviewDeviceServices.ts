@@ -1,3 +1,4 @@
+import {BackHandler} from 'react-native';
 import type {DeviceServices} from '../../../src/services/device/DeviceServices';
 import {createFakePurchaseStore} from '../../fakePurchaseStore';
 import {chooseImageUri} from './browserFiles';
@@ -14,6 +15,8 @@ import {previewSharing} from './previewSharing';
 import {STORAGE_KEYS} from './storageKeys';
 
 export function createPreviewDeviceServices(): DeviceServices {
+  // As on iOS, there is no back button. react-native-web would log an error for each listener.
+  BackHandler.addEventListener = () => ({remove: () => {}});
   return {
     secureStorage: previewSecureStorage,
     crashReporter: {setUserId: () => {}, reportError: error => console.error(error)},

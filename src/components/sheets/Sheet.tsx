@@ -38,6 +38,14 @@ export function Sheet({isOpen, onClose, title, onBack, children}: Props) {
   // The portal host renders its nodes as a list, so each sheet needs its own key.
   const portalKey = useId();
   const [content, setContent] = useState<ContentProps | null>(null);
+  // Each opening mounts a new panel: one that is still sliding out would close the sheet again.
+  const [openCount, setOpenCount] = useState(0);
+
+  useEffect(() => {
+    if (isOpen) {
+      setOpenCount(count => count + 1);
+    }
+  }, [isOpen]);
 
   useEffect(() => {
     if (isOpen) {
@@ -54,7 +62,12 @@ export function Sheet({isOpen, onClose, title, onBack, children}: Props) {
   return (
     content && (
       <Portal>
-        <SheetPanel key={portalKey} {...content} isOpen={isOpen} onClose={onClose} />
+        <SheetPanel
+          key={`${portalKey}-${openCount}`}
+          {...content}
+          isOpen={isOpen}
+          onClose={onClose}
+        />
       </Portal>
     )
   );
@@ -76,9 +89,7 @@ function SheetPanel({isOpen, onClose, title, onBack, children}: Props) {
   useEffect(() => Keyboard.dismiss(), []);
 
   useEffect(() => {
-    if (isOpen) {
-      sheet.current?.expand();
-    } else {
+    if (!isOpen) {
       sheet.current?.close();
     }
   }, [isOpen]);
