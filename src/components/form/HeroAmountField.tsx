@@ -7,6 +7,7 @@ import {AppText} from '../common/AppText';
 import {Column} from '../common/Stack';
 import {TermText} from '../common/TermText';
 import {ErrorMessage} from '../feedback/ErrorMessage';
+import {ParsedAmountCaption} from './ParsedAmountCaption';
 import {useField, type FieldProps} from './useField';
 
 const MAX_FONT_SIZE = 52;
@@ -67,6 +68,7 @@ export function HeroAmountField<Values extends FieldValues, Output>({
           onBlur={onBlur}
         />
       </View>
+      <ParsedAmountCaption text={text} align="center" />
       <ErrorMessage error={error} />
       {hint !== undefined && (
         <TermText variant="caption" color="secondary" align="center">

@@ -30,6 +30,12 @@ test('submits a typed amount as cents', async () => {
   expect(await submitAmount('1.234,56')).toHaveBeenCalledWith({amountCents: 123456});
 });
 
+test.each(['1.234', '1,234'])('shows that %s was read as thousands', async text => {
+  await submitAmount(text);
+
+  expect(screen.getByText('= €1,234.00')).toBeVisible();
+});
+
 test('shows an Italian error for an invalid amount', async () => {
   await submitAmount('12x');
 

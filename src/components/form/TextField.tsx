@@ -1,6 +1,7 @@
 import type {FieldValues} from 'react-hook-form';
 import {FieldFrame} from './FieldFrame';
 import {InputBox, type InputBoxProps} from './InputBox';
+import {ParsedAmountCaption} from './ParsedAmountCaption';
 import {useField, type FieldProps} from './useField';
 
 const INPUT_PRESETS = {
@@ -40,6 +41,7 @@ export function TextField<Values extends FieldValues, Output>({
         {...INPUT_PRESETS[kind]}
         {...inputProps}
       />
+      {kind === 'amount' && <ParsedAmountCaption text={value} />}
     </FieldFrame>
   );
 }
