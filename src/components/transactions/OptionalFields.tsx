@@ -81,7 +81,10 @@ export function OptionalFields({
   const [noteState, setNoteState] = useState<'hidden' | 'saved' | 'added'>(
     values.note === '' ? 'hidden' : 'saved',
   );
-  const [isExpanded, setIsExpanded] = useState(values.isRefund || values.isForeignService);
+  const hasVatDate = draft.vatCents !== 0 && draft.invoiceDate !== null;
+  const [isExpanded, setIsExpanded] = useState(
+    values.isRefund || values.isForeignService || hasVatDate,
+  );
   // An invoice determines the sign and the VAT date of its payments.
   const hasAdvancedFields = !context.savedTransaction?.invoiceId;
   const asksForeignService =

@@ -10,9 +10,11 @@ const COMBINED_WIDTH_SHARE = 0.78;
 export interface Totals {
   incomeCents: number;
   expenseCents: number;
+  /** Home shows income without VAT, so the two screens can differ. */
+  includesVat: boolean;
 }
 
-export function TotalsPanel({incomeCents, expenseCents}: Totals) {
+export function TotalsPanel({incomeCents, expenseCents, includesVat}: Totals) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatters();
   // Dividing the width by character count gives both amounts the same font size.
@@ -38,6 +40,11 @@ export function TotalsPanel({incomeCents, expenseCents}: Totals) {
         {renderTotal('income', incomeCents)}
         {renderTotal('expense', expenseCents)}
       </Row>
+      {includesVat && (
+        <AppText variant="caption" color="onHeaderSecondary">
+          {t('transactions.list.includesVat')}
+        </AppText>
+      )}
     </HeaderPanel>
   );
 }

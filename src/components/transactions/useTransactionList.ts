@@ -33,7 +33,13 @@ export function useTransactionList(
     const listed = typeFilter === 'all' ? matches : filterTransactions(matches, {type: typeFilter});
     return groupByDay(listed).flatMap(group => [group.date, ...group.transactions]);
   }, [matches, typeFilter]);
-  const totals = useMemo(() => sumTransactions(matches), [matches]);
+  const totals = useMemo(
+    () => ({
+      ...sumTransactions(matches),
+      includesVat: matches.some(({type, vatCents}) => type === 'income' && vatCents !== 0),
+    }),
+    [matches],
+  );
   const activeMonths = useMemo(() => listActiveMonths(transactions), [transactions]);
 
   return {items, totals, activeMonths, hasQuery};

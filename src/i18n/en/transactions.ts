@@ -33,6 +33,7 @@ export const transactions = {
     previousYear: 'Previous year',
     nextYear: 'Next year',
     filters: {all: 'All', income: 'Income', expense: 'Expenses'},
+    includesVat: 'VAT included',
     search: 'Search transactions',
     closeSearch: 'Close search',
     import: 'Import from a file',

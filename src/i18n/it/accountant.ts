@@ -26,7 +26,7 @@ export const accountant: typeof english = {
   kinds: {
     invoice: {name: 'Fatture', hint: 'Emesse, in XML e PDF', untitled: 'Fattura'},
     receipt: {name: 'Ricevute', hint: 'Foto e allegati', untitled: 'Spesa'},
-    transaction: {name: 'Movimenti', hint: 'Entrate e spese, per Excel', untitled: 'Movimento'},
+    transaction: {name: 'Movimenti', hint: 'Incassi e spese, per Excel', untitled: 'Movimento'},
     payment: {
       name: 'Versamenti F24',
       hint: 'Le tasse segnate come pagate',

@@ -5,8 +5,8 @@ export const intro: typeof english = {
   overview: {
     title: 'Scopri quanto è tuo',
     message:
-      'Entrate, spese e quello che resta dopo le tasse, senza fogli di calcolo per la tua partita IVA.',
-    income: 'Entrate',
+      'Incassi, spese e quello che resta dopo le tasse, senza fogli di calcolo per la tua partita IVA.',
+    income: 'Incassi',
     expenses: 'Spese',
   },
   setAside: {

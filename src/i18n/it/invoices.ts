@@ -210,7 +210,7 @@ export const invoices: typeof english = {
     amount: 'Importo incassato',
     hint: 'Restano {{amount}}. Inserisci meno per un incasso parziale.',
     date: 'Data di incasso',
-    dateHint: 'Conta come entrata in questo giorno e aggiorna la stima delle tasse.',
+    dateHint: 'L’incasso conta in questo giorno e aggiorna la stima delle tasse.',
     saved: 'Incasso registrato',
   },
   refund: {
@@ -218,7 +218,7 @@ export const invoices: typeof english = {
     amount: 'Importo rimborsato',
     hint: 'Restano {{amount}}. Inserisci meno per un rimborso parziale.',
     date: 'Data del rimborso',
-    dateHint: 'Riduce le entrate in questo giorno e aggiorna la stima delle tasse.',
+    dateHint: 'Riduce gli incassi in questo giorno e aggiorna la stima delle tasse.',
     saved: 'Rimborso registrato',
   },
   withholdingHint:

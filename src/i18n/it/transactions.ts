@@ -6,13 +6,14 @@ export const transactions: typeof english = {
   saved: 'Movimento salvato',
   deleted: 'Movimento eliminato',
   invoiceNumber: 'Fattura {{number}}',
-  types: {income: 'Entrata', expense: 'Spesa'},
+  types: {income: 'Incasso', expense: 'Spesa'},
   categories: ITALIAN_CATEGORY_NAMES,
   list: {
     chooseMonth: 'Scegli il mese',
     previousYear: 'Anno precedente',
     nextYear: 'Anno successivo',
-    filters: {all: 'Tutti', income: 'Entrate', expense: 'Spese'},
+    filters: {all: 'Tutti', income: 'Incassi', expense: 'Spese'},
+    includesVat: 'IVA inclusa',
     search: 'Cerca nei movimenti',
     closeSearch: 'Chiudi la ricerca',
     import: 'Importa da un file',
@@ -22,10 +23,10 @@ export const transactions: typeof english = {
     empty: {
       account: {
         title: 'Ancora nessun movimento',
-        message: 'Aggiungi entrate e spese: Daparte calcola quanto resta a te.',
+        message: 'Aggiungi incassi e spese: Daparte calcola quanto resta a te.',
       },
       all: '{{month}}: nessun movimento',
-      income: '{{month}}: nessuna entrata',
+      income: '{{month}}: nessun incasso',
       expense: '{{month}}: nessuna spesa',
       monthMessage: 'Aggiungi un movimento con + o scegli un altro mese.',
       query: {
@@ -77,7 +78,7 @@ export const transactions: typeof english = {
     },
     refund: 'Rimborso',
     refundHints: {
-      income: 'Soldi restituiti a un cliente. Riducono le entrate.',
+      income: 'Soldi restituiti a un cliente. Riducono gli incassi.',
       expense: 'Soldi restituiti da un fornitore. Riducono le spese.',
     },
     openingTotal:
@@ -89,7 +90,7 @@ export const transactions: typeof english = {
   },
   split: {
     yours: 'Resta a te',
-    tax: 'Tasse e INPS',
+    tax: 'Imposte e INPS',
     vat: 'IVA',
     withheld: 'Ritenuta, versata per te',
     received: 'Arriva sul conto',
