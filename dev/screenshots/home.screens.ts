@@ -54,6 +54,17 @@ test('artigiano with prior-year tax only', async ({page, app, seedAccount}) => {
   await captureScreen(page, 'home-incomplete', {isFullHeight: true});
 });
 
+test('ordinario with blank VAT figures', async ({page, app, seedAccount}) => {
+  const account = await seedAccount('empty', {today});
+  await seedTaxProfile(account, {
+    startDate: '2026-01-01',
+    regime: 'ordinario',
+    openingFigures: {cutoffDate: today, currentYear: {revenueCents: 30_000_00}},
+  });
+  await app.signIn(account);
+  await captureScreen(page, 'home-missing-vat', {isFullHeight: true});
+});
+
 test('assumptions', async ({page, app, t, seedAccount}) => {
   const cutoffDate = '2027-01-08';
   const account = await seedAccount('empty', {today: cutoffDate});

@@ -1,4 +1,5 @@
 import {listUnpaidEntryIds} from '../calendar/pastDeadlines';
+import type {InputFormatters} from '../records/InputFormatters';
 import {OPENING_BALANCE_ID} from '../setAside/balance';
 import {getActivityPresets} from './activity';
 import {listChangeYears} from './answeredYears';
@@ -6,11 +7,6 @@ import type {Answers} from './answers';
 import {getFund} from './fund';
 import type {Questionnaire} from './questionnaire';
 import {openingFiguresSchema} from './taxProfile';
-
-export interface InputFormatters {
-  formatAmountInput: (amountCents: number | null) => string;
-  formatPercentInput: (rate: number) => string;
-}
 
 function getSavedAnswers(
   {input, position, cutoffDate}: Questionnaire,

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {createTextSchema, dateSchema} from '../records/fieldSchemas';
+import type {InputFormatters} from '../records/InputFormatters';
 import {
   DEFAULT_CATEGORIES,
   EXPENSE_CATEGORIES,
@@ -12,7 +13,10 @@ import {computeStandardWithholding, extractVat} from './transactionAmounts';
 /** The rates that the form offers, with the standard one first. */
 export const COMMON_VAT_RATES = [0.22, 0.1, 0.04, 0] as const;
 
-/** Expenses that are usually reduced or exempt: D.P.R. 633/1972, art. 10 and tabella A. */
+/**
+ * D.P.R. 633/1972: hotels, meals and passenger transport are reduced by tabella A, part III,
+ * nos. 120, 121 and 127-novies; banking and insurance are exempt under art. 10.
+ */
 const USUAL_VAT_RATES: Partial<Record<ExpenseCategory, number>> = {
   meals: 0.1,
   travel: 0.1,
@@ -91,11 +95,6 @@ function inferWithholding(transaction: Transaction): TransactionFormValues['with
   }
   const standardCents = computeStandardWithholding(amountCents, vatCents, date);
   return withholdingCents === standardCents ? 'standard' : 'custom';
-}
-
-interface InputFormatters {
-  formatAmountInput: (amountCents: number | null) => string;
-  formatPercentInput: (rate: number) => string;
 }
 
 export function toFormValues(

@@ -41,6 +41,16 @@ test('gives an October joiner a correct target and nothing overdue', async ({app
   await expect(app.getText(/overdue/i)).toHaveCount(0);
 });
 
+test('advances one step on a double tap', async ({app, seedAccount}) => {
+  await app.openSignIn();
+  await app.submitPassword(await seedAccount('withoutProfile'));
+  await enterTranslatorProfile(app, '2025-01-01');
+
+  await app.getButton('Continue').dblclick();
+
+  await expect(app.getText('2026 so far')).toBeVisible();
+});
+
 test('opens the import from the last step, above Home', async ({app, seedAccount}) => {
   await app.openSignIn();
   await app.submitPassword(await seedAccount('withoutProfile'));

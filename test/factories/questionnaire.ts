@@ -1,6 +1,7 @@
 import type {IsoDate} from '../../domain/dates/isoDate';
+import type {InputFormatters} from '../../domain/records/InputFormatters';
 import type {Answers} from '../../domain/taxProfile/answers';
-import {getInitialAnswers, type InputFormatters} from '../../domain/taxProfile/initialAnswers';
+import {getInitialAnswers} from '../../domain/taxProfile/initialAnswers';
 import {createSetupQuestionnaire, type Questionnaire} from '../../domain/taxProfile/questionnaire';
 
 export type AnswerChanges = {[Group in keyof Answers]?: Partial<Answers[Group]>};

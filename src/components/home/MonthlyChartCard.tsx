@@ -19,10 +19,11 @@ const BAR_WIDTH = 8;
 
 interface Props {
   summary: YearSummary;
+  note: string | null;
   onShowBreakdown: ShowBreakdown;
 }
 
-export function MonthlyChartCard({summary, onShowBreakdown}: Props) {
+export function MonthlyChartCard({summary, note, onShowBreakdown}: Props) {
   const {t} = useTranslation();
   const {formatAmount, formatDate} = useFormatters();
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
@@ -34,7 +35,6 @@ export function MonthlyChartCard({summary, onShowBreakdown}: Props) {
   const selectedIndex = months.indexOf(selectedMonth);
   const monthName = capitalize(formatDate(selectedMonth.month, 'monthYear'));
   const figures = explainMonth(selectedMonth);
-  const hasOpeningFigures = summary.revenue.steps.some(step => step.label === 'openingRemainder');
   return (
     <Card>
       <Row gap={24}>
@@ -90,9 +90,9 @@ export function MonthlyChartCard({summary, onShowBreakdown}: Props) {
           />
         ))}
       </Row>
-      {hasOpeningFigures && (
+      {note !== null && (
         <AppText variant="caption" color="secondary">
-          {t('home.chart.openingFigures')}
+          {note}
         </AppText>
       )}
     </Card>

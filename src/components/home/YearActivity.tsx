@@ -18,11 +18,18 @@ interface Props {
 /** The year's monthly chart, or the ways to add a record while it has none. */
 export function YearActivity({summary, hasRecords, onShowBreakdown, onAdd, onImport}: Props) {
   const {t} = useTranslation();
+  const hasOpeningRevenue = summary.revenue.steps.some(step => step.label === 'openingRemainder');
+  const openingNote = hasOpeningRevenue ? t('home.chart.openingFigures') : null;
   if (findLatestActiveMonth(summary)) {
     return (
       <>
         <SectionHeader title={t('home.chart.title')} />
-        <MonthlyChartCard key={summary.year} summary={summary} onShowBreakdown={onShowBreakdown} />
+        <MonthlyChartCard
+          key={summary.year}
+          summary={summary}
+          note={openingNote}
+          onShowBreakdown={onShowBreakdown}
+        />
       </>
     );
   }
@@ -30,7 +37,7 @@ export function YearActivity({summary, hasRecords, onShowBreakdown, onAdd, onImp
     <EmptyState
       icon="file-plus"
       title={hasRecords ? t('home.empty.yearTitle', {year: summary.year}) : t('home.empty.title')}
-      message={t('home.empty.message')}
+      message={hasRecords && openingNote ? openingNote : t('home.empty.message')}
       action={{label: t('home.empty.add'), icon: 'plus', onPress: onAdd}}>
       <Button variant="link" icon="download" label={t('home.empty.import')} onPress={onImport} />
     </EmptyState>

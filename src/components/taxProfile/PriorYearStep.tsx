@@ -8,7 +8,8 @@ import {YearTotalsFields} from './YearTotalsFields';
 
 export function PriorYearStep(step: StepProps) {
   const {t} = useTranslation();
-  const year = getYear(step.questionnaire.cutoffDate) - 1;
+  const nextYear = getYear(step.questionnaire.cutoffDate);
+  const year = nextYear - 1;
   const regime = getAnsweredRegime(step.questionnaire, step.answers, year);
   return (
     <>
@@ -17,7 +18,7 @@ export function PriorYearStep(step: StepProps) {
         step={step}
         name="priorYear.lastQuarterVatCents"
         label={t('taxProfile.figures.lastQuarterVat')}
-        hint={t('taxProfile.figures.lastQuarterVatHint')}
+        hint={t('taxProfile.figures.lastQuarterVatHint', {nextYear})}
       />
       <AmountQuestion
         step={step}
@@ -29,7 +30,7 @@ export function PriorYearStep(step: StepProps) {
         step={step}
         name="priorYear.taxCents"
         label={t('taxProfile.figures.tax', {year})}
-        hint={t(`taxProfile.figures.taxHint.${regime}`, {filingYear: year + 1})}
+        hint={t(`taxProfile.figures.taxHint.${regime}`, {nextYear})}
         placeholder={t('taxProfile.figures.taxPlaceholder')}
       />
       <Notice message={t('taxProfile.figures.itemisedNotice')} />

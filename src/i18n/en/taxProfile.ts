@@ -180,19 +180,19 @@ export const taxProfile = {
     withholding: 'Ritenute d’acconto',
     withholdingHint: 'Tax that clients kept back from your invoices.',
     vat: 'VAT still to pay',
-    vatHint: 'VAT on sales minus VAT on purchases since 1 {{date}}.',
+    vatHint: 'VAT on sales minus VAT on purchases since 1 {{date}}; 0 if you are in credit.',
     lastQuarterVat: 'VAT for October to December',
     lastQuarterVatHint:
-      'VAT on sales minus VAT on purchases, before the acconto. It sets the acconto IVA of the next December.',
+      'VAT on sales minus VAT on purchases, before the acconto; 0 if you were in credit. It sets the acconto IVA of December {{nextYear}}.',
     vatAcconto: 'Acconto IVA paid',
     vatAccontoHint: 'Code 6035 on your F24 of December {{year}}.',
     tax: 'Tax for {{year}}',
     taxPlaceholder: 'Only if you know it',
     taxHint: {
       forfettario:
-        'The imposta sostitutiva on the return filed in {{filingYear}}, before acconti and without INPS. If blank, we work it out from your income.',
+        'The imposta sostitutiva on the return filed in {{nextYear}}, before acconti and without INPS. If blank, we work it out from your income.',
       ordinario:
-        'The IRPEF on the return filed in {{filingYear}}, after ritenute and before acconti, without addizionali or INPS. If blank, we work it out.',
+        'The IRPEF on the return filed in {{nextYear}}, after ritenute and before acconti, without addizionali or INPS. If blank, we work it out.',
     },
     balance: 'Already set aside',
     balanceHint: 'Money you have saved for tax and INPS, and not yet paid.',

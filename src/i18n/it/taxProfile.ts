@@ -184,19 +184,19 @@ export const taxProfile: typeof english = {
     withholding: 'Ritenute d’acconto',
     withholdingHint: 'L’imposta che i clienti hanno trattenuto dalle fatture.',
     vat: 'IVA ancora da versare',
-    vatHint: 'IVA sulle vendite meno IVA sugli acquisti dal 1° {{date}}.',
+    vatHint: 'IVA sulle vendite meno IVA sugli acquisti dal 1° {{date}}; 0 se sei a credito.',
     lastQuarterVat: 'IVA da ottobre a dicembre',
     lastQuarterVatHint:
-      'IVA sulle vendite meno IVA sugli acquisti, senza togliere l’acconto. Determina l’acconto IVA del dicembre successivo.',
+      'IVA sulle vendite meno IVA sugli acquisti, senza togliere l’acconto; 0 se eri a credito. Determina l’acconto IVA di dicembre {{nextYear}}.',
     vatAcconto: 'Acconto IVA versato',
     vatAccontoHint: 'Codice 6035 nell’F24 di dicembre {{year}}.',
     tax: 'Imposta del {{year}}',
     taxPlaceholder: 'Solo se la conosci',
     taxHint: {
       forfettario:
-        'L’imposta sostitutiva della dichiarazione presentata nel {{filingYear}}, al lordo degli acconti e senza INPS. Se lasci vuoto la calcoliamo dagli incassi.',
+        'L’imposta sostitutiva della dichiarazione presentata nel {{nextYear}}, al lordo degli acconti e senza INPS. Se lasci vuoto la calcoliamo dagli incassi.',
       ordinario:
-        'L’IRPEF della dichiarazione presentata nel {{filingYear}}, al netto delle ritenute e al lordo degli acconti, senza addizionali né INPS. Se lasci vuoto la calcoliamo noi.',
+        'L’IRPEF della dichiarazione presentata nel {{nextYear}}, al netto delle ritenute e al lordo degli acconti, senza addizionali né INPS. Se lasci vuoto la calcoliamo noi.',
     },
     balance: 'Già messo da parte',
     balanceHint: 'I soldi accantonati per imposte e INPS e non ancora versati.',

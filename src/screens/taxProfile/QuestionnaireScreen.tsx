@@ -1,7 +1,8 @@
-import {useState} from 'react';
+import {Fragment, useState} from 'react';
 import {getInitialAnswers} from '../../../domain/taxProfile/initialAnswers';
 import type {Questionnaire} from '../../../domain/taxProfile/questionnaire';
 import {asksFromYear} from '../../../domain/taxProfile/steps';
+import {DoubleTapGuard} from '../../components/taxProfile/DoubleTapGuard';
 import {StepProgress} from '../../components/taxProfile/StepProgress';
 import {useQuestionnairePages} from '../../components/taxProfile/useQuestionnairePages';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -33,23 +34,27 @@ export function QuestionnaireScreen({questionnaire, onSave, firstStepHeader}: Pr
     ...(isFirstPage ? firstStepHeader : {onBack: goBack}),
   };
 
-  return page !== 'result' ? (
-    <QuestionStepScreen
-      key={page}
-      header={header}
-      step={page}
-      questionnaire={questionnaire}
-      answers={answers}
-      showsFromYear={isFirstPage && asksFromYear(questionnaire)}
-      onChange={setAnswers}
-      onContinue={goForward}
-    />
-  ) : (
-    <ResultStepScreen
-      header={header}
-      questionnaire={questionnaire}
-      answers={answers}
-      onSave={(change, options) => runUnguarded(() => onSave(change, options))}
-    />
+  return (
+    <Fragment key={page}>
+      {page !== 'result' ? (
+        <QuestionStepScreen
+          header={header}
+          step={page}
+          questionnaire={questionnaire}
+          answers={answers}
+          showsFromYear={isFirstPage && asksFromYear(questionnaire)}
+          onChange={setAnswers}
+          onContinue={goForward}
+        />
+      ) : (
+        <ResultStepScreen
+          header={header}
+          questionnaire={questionnaire}
+          answers={answers}
+          onSave={(change, options) => runUnguarded(() => onSave(change, options))}
+        />
+      )}
+      <DoubleTapGuard />
+    </Fragment>
   );
 }
