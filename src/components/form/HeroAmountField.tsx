@@ -1,4 +1,5 @@
 import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, useWindowDimensions, View, type TextInputProps} from 'react-native';
 import {useTheme} from '../../contexts/ThemeContext';
 import {TYPOGRAPHY} from '../../styles/typography';
@@ -24,6 +25,7 @@ export function HeroAmountField<Values extends FieldValues, Output>({
   hint,
   ...inputProps
 }: Props<Values, Output>) {
+  const {t} = useTranslation();
   const {colors} = useTheme();
   const {ref, value, onChange, onBlur, error} = useField({control, name});
   const text: string = value || PLACEHOLDER;
@@ -57,7 +59,7 @@ export function HeroAmountField<Values extends FieldValues, Output>({
           allowFontScaling={false}
           placeholder={PLACEHOLDER}
           placeholderTextColor={colors.controlBorder}
-          selectionColor={colors.progress}
+          inputAccessoryViewButtonLabel={t('common.done')}
           value={value}
           style={[
             TYPOGRAPHY.hero,

@@ -1,4 +1,5 @@
 import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {FieldFrame} from './FieldFrame';
 import {InputBox, type InputBoxProps} from './InputBox';
 import {ParsedAmountCaption} from './ParsedAmountCaption';
@@ -27,6 +28,7 @@ export function TextField<Values extends FieldValues, Output>({
   kind = 'text',
   ...inputProps
 }: Props<Values, Output>) {
+  const {t} = useTranslation();
   const {ref, value, onChange, onBlur, error} = useField({control, name});
   return (
     <FieldFrame label={label} hint={hint} error={error}>
@@ -34,6 +36,10 @@ export function TextField<Values extends FieldValues, Output>({
         ref={ref}
         aria-label={label}
         returnKeyType={inputProps.multiline ? undefined : 'done'}
+        // iOS shows it above a number pad, in English by default.
+        inputAccessoryViewButtonLabel={t(
+          inputProps.returnKeyType === 'next' ? 'common.continue' : 'common.done',
+        )}
         value={value}
         isInvalid={error !== null}
         onChangeText={onChange}
