@@ -1,8 +1,6 @@
-import {listAmounts, sumAmounts, type AmountRow} from './amountRows';
+import {isTotal, listAmounts, sumAmounts, type AmountRow} from './amountRows';
 
-function isTotal({kind}: AmountRow): boolean {
-  return kind === 'grandTotal' || kind === 'total' || kind === 'price';
-}
+const SMALLEST_BANKNOTE_CENTS = 5_00;
 
 /**
  * Curled paper, and layouts that print a value below its label, leave the total alone on an
@@ -32,12 +30,28 @@ function ignoreAdjustedTotal(row: AmountRow, index: number, rows: AmountRow[]): 
     : row;
 }
 
-/** Ticket machines print the cash inserted as `PAGATO`, with the change below it. */
+/** The change can have any label, but it equals the banknotes above it less the amount due. */
+function classifyChange(row: AmountRow, index: number, rows: AmountRow[]): AmountRow {
+  const tenderedRow = rows[index - 1];
+  if (row.kind !== null || !row.amountCents || !tenderedRow?.amountCents || isTotal(tenderedRow)) {
+    return row;
+  }
+  const tenderedCents = tenderedRow.amountCents;
+  const dueCents = Math.max(...listAmounts(rows.slice(0, index - 1)));
+  const isChange =
+    row.amountCents > 0 &&
+    tenderedCents % SMALLEST_BANKNOTE_CENTS === 0 &&
+    tenderedCents - dueCents === row.amountCents;
+  return isChange ? {...row, kind: 'change'} : row;
+}
+
+/** The cash tendered precedes the change, also where a ticket machine labels it `PAGATO`. */
 function classifyTenderedCash(row: AmountRow, index: number, rows: AmountRow[]): AmountRow {
   const nextRow = rows[index + 1];
   const precedesChange = nextRow?.kind === 'change' && Boolean(nextRow.amountCents);
   const hasCashRow = rows.some(({kind}) => kind === 'cash');
-  return row.kind === 'paid' && precedesChange && !hasCashRow ? {...row, kind: 'cash'} : row;
+  const canBeCash = row.kind === 'paid' || row.kind === null;
+  return canBeCash && precedesChange && !hasCashRow ? {...row, kind: 'cash'} : row;
 }
 
 /** A voucher or gift card can have any label, but it equals the total less the amount paid. */
@@ -55,6 +69,7 @@ export function applyRowContext(rows: AmountRow[]): AmountRow[] {
   return rows
     .map(attachDetachedTotal)
     .map(ignoreAdjustedTotal)
+    .map(classifyChange)
     .map(classifyTenderedCash)
     .map(classifyVoucher);
 }

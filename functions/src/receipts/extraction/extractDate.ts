@@ -47,7 +47,11 @@ function parseDate(text: string): IsoDate | undefined {
 
 function getVote({boxes}: Row): Vote<IsoDate> | null {
   const legibleBoxes = boxes.filter(box => box.confidence >= MIN_CONFIDENCE);
-  const text = legibleBoxes.map(box => restoreDigits(box.text).toUpperCase()).join(' ');
+  const text = legibleBoxes
+    .map(box => restoreDigits(box.text).toUpperCase())
+    .join(' ')
+    // The O of `ORA`, read as a zero, would extend the year before it.
+    .replace(/0(?=R[AE])/g, 'O');
   const date = parseDate(text);
   if (!date || OTHER_CONTEXT_PATTERN.test(text)) {
     return null;

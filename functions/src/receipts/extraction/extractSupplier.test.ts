@@ -89,6 +89,15 @@ it('returns null when the header is outside the photo', () => {
   ).toBeNull();
 });
 
+it('keeps a centred name above a short left-aligned amount', () => {
+  const rows = groupRows([
+    buildTextBox('AUTOSTRADA DEI LAGHI', {center: {x: 200, y: 0}}),
+    buildTextBox('PEDAGGIO 4,20', {center: {x: 0, y: 24}}),
+  ]);
+
+  expect(extractSupplier(rows)).toBe('Autostrada dei Laghi');
+});
+
 it('does not take the table of a bill for its supplier', () => {
   expect(extractSupplier(buildRows(['PRECONTO', 'TAVOLO 4', 'PIZZA|9,00']))).toBeNull();
 });

@@ -22,9 +22,10 @@ const OWNER_PREFIX_PATTERN = /^DI\b/i;
 const TRAILING_PREPOSITION_PATTERN = / (?:D[AI]|DE[IL]|DELL[AEO]|DEGLI|AL|ALLA)$/i;
 const TRAILING_ADDRESS_PATTERN = /(?<=\w{3}\.?)[ ,-]+(?:VIA|VIALE|PIAZZA|CORSO|P\. ?IVA)\b.*\d.*$/i;
 
-function hasLabelAndAmount(row: Row): boolean {
+/** An amount that shares a box with its label is not aligned with the paper's right edge. */
+function hasAmountColumn(row: Row): boolean {
   const {hasLabel, amountCents} = parseAmountRow(row);
-  return hasLabel && amountCents !== null;
+  return hasLabel && amountCents !== null && row.boxes.length > 1;
 }
 
 function startsBody(row: Row): boolean {
@@ -52,7 +53,7 @@ function isNameText(text: string): boolean {
 
 /** Drops the boxes beside the paper, whose width the rows with a label and an amount span. */
 function removeBackgroundText(rows: readonly Row[]): readonly Row[] {
-  const bodyBoxes = rows.filter(hasLabelAndAmount).flatMap(row => row.boxes);
+  const bodyBoxes = rows.filter(hasAmountColumn).flatMap(row => row.boxes);
   if (bodyBoxes.length === 0) {
     return rows;
   }

@@ -1,5 +1,6 @@
-import {buildRows} from '../../../../test/factories/textBoxes';
+import {buildRows, buildTextBox, buildTextBoxes} from '../../../../test/factories/textBoxes';
 import {extractTotal} from './extractTotal';
+import {groupRows} from './groupRows';
 
 it.each([
   ['a documento commerciale', ['TOTALE COMPLESSIVO|12,40', 'di cui IVA|1,13'], 1240],
@@ -41,6 +42,31 @@ it('tolerates recognition errors in the label', () => {
 
 it('identifies a total with an illegible label by the payment below it', () => {
   expect(extractTotal(buildRows(['IUIAIF|18,00', 'CONTANTI|50,00', 'RESTO|32,00']))).toBe(1800);
+});
+
+it.each([
+  ['the sum of the items', ['Primo|12,00', 'Dolce|6,50', 'Da saldare|18,50'], 1850],
+  ['a subtotal and a charge', ['SUBTOTALE|24,00', 'Servizio|2,40', 'Conto|26,40'], 2640],
+  ['the taxable amount and its VAT', ['Imponibile|50,00', 'IVA|11,00', 'Lordo|61,00'], 6100],
+  ['the included VAT below it', ['Pranzo|9,00', 'Conto|22,00', 'Tassa|2,00'], 2200],
+  ['the card payment', ['Pranzo|9,00', 'Conto|22,00', 'Bancomat|22,00'], 2200],
+  ['the banknotes less the change', ['Sosta|6,40', 'Banconote|10,00', 'Credito|3,60'], 640],
+  ['its currency', ['Litri|20,00', 'EURO|35,18'], 3518],
+  ['a discount without a sign', ['Cena|30,00', 'Sconto soci|3,00', 'Conto EUR|27,00'], 2700],
+  ['a discount with a trailing sign', ['Cena|30,00', 'Promo|3,00-', 'Conto EUR|27,00'], 2700],
+])('identifies a total with an unknown label by %s', (_evidence, lines, expectedCents) => {
+  expect(extractTotal(buildRows(lines))).toBe(expectedCents);
+});
+
+it('identifies a total without a label by its tall print', () => {
+  const tallAmount = buildTextBox('35,10', {center: {x: 0, y: 60}, height: 36});
+  const rows = groupRows([...buildTextBoxes(['Contactless', 'VENDITA']), tallAmount]);
+
+  expect(extractTotal(rows)).toBe(3510);
+});
+
+it('does not mistake a time for an amount', () => {
+  expect(extractTotal(buildRows(['12/03/2025 18.25', 'EUR 4,20']))).toBe(420);
 });
 
 it('prefers the total to the subtotal before a discount', () => {
@@ -127,6 +153,8 @@ it('finds the total when curled paper shifts the amounts by a row', () => {
 
 it.each([
   ['no amount has a label', ['PANE|2,00', 'LATTE|1,50']],
+  ['only a repeated item is legible', ['PIZZA|8,00', 'PIZZA|8,00']],
+  ['only items priced in euros are legible', ['PANE|EUR 2,00', 'LATTE|EUR 1,50']],
   ['only the cash tendered is legible', ['CONTANTI|50,00']],
   ['only the subtotal is legible', ['SUBTOTALE|64,50']],
   ['the only figure is a percentage', ['TOTALE|10,00%']],

@@ -1,8 +1,9 @@
 import type {LabelKind} from './amountLabels';
-import {listAmounts, parseAmountRow, sumAmounts, type AmountRow} from './amountRows';
+import {listAmounts, parseAmountRows, sumAmounts, sumPayments, type AmountRow} from './amountRows';
 import {applyRowContext} from './applyRowContext';
 import {hasForeignCurrency, isReversal} from './documentKind';
 import type {Row} from './groupRows';
+import {inferTotalRow} from './inferTotalRow';
 import {selectByVote, type Vote} from './selectByVote';
 
 /** In descending order of authority. */
@@ -11,30 +12,23 @@ const LABEL_WEIGHTS: [LabelKind, number][] = [
   ['total', 4],
   ['paid', 4],
   ['price', 2],
-  ['subtotal', 1],
 ];
 const PAYMENT_WEIGHT = 2;
 const ITEM_SUM_WEIGHT = 1;
-const POSITION_WEIGHT = 1;
+const SUBTOTAL_WEIGHT = 1;
+const STRUCTURE_WEIGHT = 2;
 const MIN_VOTE_MARGIN = 2;
-
-function sumPayments(rows: AmountRow[]): number {
-  // A footer can repeat a payment, and some printers show the change as a negative amount.
-  const getCents = (kind: LabelKind) =>
-    Math.abs(listAmounts(rows.filter(row => row.kind === kind))[0] ?? 0);
-  return getCents('cash') + getCents('card') + getCents('uncollected') - getCents('change');
-}
-
-/** The total is printed directly above the payments, which identifies it if its label is misread. */
-function findAmountAbovePayments(rows: AmountRow[]): number {
-  const row = rows[rows.findIndex(({kind}) => kind === 'cash' || kind === 'card') - 1];
-  return row?.kind === null ? (row.amountCents ?? 0) : 0;
-}
 
 function sumItems(rows: AmountRow[]): number {
   const totalIndex = rows.findIndex(row => row.kind === 'grandTotal' || row.kind === 'total');
   const itemRows = rows.filter((row, index) => index < totalIndex && row.hasLabel && !row.kind);
   return sumAmounts(itemRows);
+}
+
+/** A row with a total's label has voted already, and a misread amount must not count twice. */
+function findUnlabelledTotal(rows: AmountRow[]): number {
+  const row = inferTotalRow(rows);
+  return row?.kind === null ? (row.amountCents ?? 0) : 0;
 }
 
 /** A label can repeat with different amounts, so a matching inference selects one. */
@@ -47,17 +41,18 @@ function listVotes(rows: AmountRow[]): Vote<number>[] {
   const inferred = [
     {value: sumPayments(rows), weight: PAYMENT_WEIGHT},
     {value: sumItems(rows), weight: ITEM_SUM_WEIGHT},
-    {value: findAmountAbovePayments(rows), weight: POSITION_WEIGHT},
+    {value: selectAmount(rows, 'subtotal', []), weight: SUBTOTAL_WEIGHT},
   ];
   const labelled = LABEL_WEIGHTS.map(([kind, weight]) => ({
     value: selectAmount(rows, kind, inferred),
     weight,
   }));
+  const printed = [...labelled, {value: findUnlabelledTotal(rows), weight: STRUCTURE_WEIGHT}];
   // An inference is wrong as soon as one row is missed, so it counts only if another vote agrees.
   const confirmed = inferred.filter(vote =>
-    [...labelled, ...inferred].some(other => other !== vote && other.value === vote.value),
+    [...printed, ...inferred].some(other => other !== vote && other.value === vote.value),
   );
-  return [...labelled, ...confirmed].filter(({value}) => value > 0);
+  return [...printed, ...confirmed].filter(({value}) => value > 0);
 }
 
 /** Cash payments are rounded to five cents, so a rounded amount supports the exact one. */
@@ -75,6 +70,6 @@ export function extractTotal(rows: readonly Row[]): number | null {
   if (isReversal(rows) || hasForeignCurrency(rows)) {
     return null;
   }
-  const amountRows = applyRowContext(rows.map(parseAmountRow));
+  const amountRows = applyRowContext(parseAmountRows(rows));
   return selectByVote(undoCashRounding(listVotes(amountRows)), MIN_VOTE_MARGIN);
 }
