@@ -1,4 +1,5 @@
-import {ensureString} from 'ensure-string';
+import {isUtf8} from 'node:buffer';
+import {decodeBuffer} from 'encoding-sniffer';
 import Papa from 'papaparse';
 import {AppError} from '../../../../domain/errors/AppError';
 import {assertWithinLimit} from '../../../../domain/imports/limits';
@@ -22,8 +23,9 @@ function chooseDelimiter(text: string): string | undefined {
 }
 
 export function readCsvGrid(bytes: Buffer): Grid {
+  const defaultEncoding = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
   // Papa Parse accepts one line ending per file, and would merge the rows that use another.
-  const text = ensureString(bytes).replace(/\r+\n?/g, '\n');
+  const text = decodeBuffer(bytes, {defaultEncoding}).replace(/\r+\n?/g, '\n');
   const grid: Grid = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {

@@ -143,6 +143,14 @@ describe('saved forms of a CSV file', () => {
     });
   });
 
+  it('reads the apostrophe and the euro sign of Windows-1252', () => {
+    const text = 'Data;Descrizione;Importo\n23/05/2026;Bar dell\x92Orso;-1,50 \x80';
+
+    expect(readBytes(Buffer.from(text, 'latin1'))).toMatchObject({
+      rows: [{description: 'Bar dell’Orso', amountCents: -150, currency: 'EUR'}],
+    });
+  });
+
   it('refuses an unclosed quote, naming its row', () => {
     expect(() => readLines([HEADER, '23/05/2026;"Bar;-1,50', '24/05/2026;Bar;-2,00'])).toThrow(
       'row 2 has an unbalanced quote',
@@ -157,6 +165,7 @@ describe('skipped rows', () => {
     ['zeroAmount', '23/05/2026;Bar;0,00'],
     ['extraCells', '23/05/2026;Fattura;12;-1,50'],
     ['balance', '31/05/2026;Saldo finale al 31/05/2026;900,00'],
+    ['balance', '01/05/2026;Saldo iniziale del periodo;900,00'],
     ['notTransaction', 'Dati aggiornati alle 06:47;;'],
   ])('reports %s with the row number', (reason, line) => {
     expect(readLines([HEADER, '', '22/05/2026;Bar;-2,00', line])).toMatchObject({

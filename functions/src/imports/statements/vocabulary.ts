@@ -94,7 +94,7 @@ export const PENDING_TITLE_PATTERN =
 
 /** Matches a whole description, because "saldo finale fattura 12" describes a real payment. */
 export const BALANCE_DESCRIPTION_PATTERN =
-  /^(saldo( contabile| disponibile| iniziale| finale| al)+( in euro)?|(opening|closing) balance)[\d ]*$/;
+  /^(saldo( contabile| disponibile| iniziale| finale| liquido| al)+( del| periodo| conto| corrente| al| in| euro?)*|(opening|closing) balance)[\d ]*$/;
 
 /** Identifies a summary among rows that lack a date or an amount. */
 export const SUMMARY_PATTERN = /\b(saldo|totale|totali|total|balance)\b/;
