@@ -10,6 +10,11 @@ export interface AmountFormat {
   hasPlusSign?: boolean;
 }
 
+/** Returns "10,000" in English and "10.000" in Italian. */
+export function formatCount(count: number, locale: Locale): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, SEPARATORS[locale].group);
+}
+
 /** Splits a formatted amount before its decimal separator, for two font sizes. */
 export function formatAmountParts(
   amountCents: number,
@@ -19,8 +24,8 @@ export function formatAmountParts(
   assertCents(amountCents);
   const roundedCents = precision === 'euro' ? roundToEuro(amountCents) : amountCents;
   const digits = String(Math.abs(roundedCents)).padStart(3, '0');
-  const {group, decimal} = SEPARATORS[locale];
-  const integerPart = digits.slice(0, -2).replace(/\B(?=(\d{3})+$)/g, group);
+  const {decimal} = SEPARATORS[locale];
+  const integerPart = formatCount(Number(digits.slice(0, -2)), locale);
   const decimalPart = precision === 'euro' ? '' : decimal + digits.slice(-2);
   const plusSign = hasPlusSign && roundedCents > 0 ? '+' : '';
   const sign = roundedCents < 0 ? '−' : plusSign;

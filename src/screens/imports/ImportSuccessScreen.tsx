@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {ImportPreview} from '../../../domain/imports/plan/previewImport';
+import {formatCount} from '../../../domain/money/formatAmount';
 import {AmountRow} from '../../components/common/AmountRow';
 import {AppText} from '../../components/common/AppText';
 import {Button} from '../../components/common/Button';
@@ -8,6 +9,7 @@ import {Column} from '../../components/common/Stack';
 import {Illustration} from '../../components/feedback/Illustration';
 import {ImportSummaryCard} from '../../components/imports/ImportSummaryCard';
 import {StackScreen} from '../../components/layout/StackScreen';
+import {useFormatters} from '../../hooks/useFormatters';
 
 const COUNT_ROWS = [
   {labelKey: 'imports.success.transactions', field: 'transactionCount'},
@@ -24,6 +26,7 @@ interface Props {
 
 export function ImportSuccessScreen({result, onOpenSetAside, onClose}: Props) {
   const {t} = useTranslation();
+  const {locale} = useFormatters();
   return (
     <StackScreen
       title={null}
@@ -44,7 +47,7 @@ export function ImportSuccessScreen({result, onOpenSetAside, onClose}: Props) {
       <ImportSummaryCard label={t('imports.summary.target')} preview={result} />
       <Card gap={0}>
         {COUNT_ROWS.filter(({field}) => result[field] > 0).map(({labelKey, field}) => (
-          <AmountRow key={field} label={t(labelKey)} value={String(result[field])} />
+          <AmountRow key={field} label={t(labelKey)} value={formatCount(result[field], locale)} />
         ))}
       </Card>
     </StackScreen>
