@@ -2,6 +2,7 @@ import {groupBy} from '../../calendar/ordering';
 import type {IsoDate} from '../../dates/isoDate';
 import {getNameWords} from '../../receipts/counterpartyName';
 import {normalizeText} from '../normalizeText';
+import {findCombination} from './findCombination';
 import {sortByDate, type CashFlow} from './matchPayments';
 
 /** An amount of the issued invoice `id` that a payment from `firstDate` to `lastDate` can explain. */
@@ -26,8 +27,6 @@ export interface Allocation extends Pick<Receivable, 'number' | 'recordedPayment
 
 /** Banks truncate long names. */
 const COMPARED_WORD_COUNT = 3;
-/** The search for a combination is exponential in this number. */
-const MAX_COMBINED_COUNT = 10;
 const INVOICE_REFERENCE_PATTERN = /\b(?:fatt[a-z]*|ft|invoice|inv) ?(?:n|nr|no|num|numero)? ?(\d+)/;
 
 export function createAllocation(
@@ -46,6 +45,10 @@ export function createAllocation(
   };
 }
 
+export function isPayableOn({cashCents, firstDate, lastDate}: Receivable, date: IsoDate): boolean {
+  return cashCents > 0 && firstDate <= date && date <= lastDate;
+}
+
 /** Returns a lookup of the receivables whose number or client a payment's text states. */
 function createReceivableLookup(receivables: readonly Receivable[]) {
   const receivablesByNumber = groupBy(receivables, ({sequenceNumber}) => String(sequenceNumber));
@@ -58,8 +61,7 @@ function createReceivableLookup(receivables: readonly Receivable[]) {
     const text = `${counterparty} ${description}`;
     const words = new Set(getNameWords(text));
     const citedNumber = Number(INVOICE_REFERENCE_PATTERN.exec(normalizeText(text))?.[1]);
-    const isPayable = ({cashCents, firstDate, lastDate}: Receivable) =>
-      cashCents > 0 && firstDate <= date && date <= lastDate;
+    const isPayable = (receivable: Receivable) => isPayableOn(receivable, date);
     const named = [...words]
       .flatMap(word => namesByFirstWord.get(word) ?? [])
       .filter(name => name.split(' ').every(word => words.has(word)))
@@ -71,19 +73,6 @@ function createReceivableLookup(receivables: readonly Receivable[]) {
   };
 }
 
-/** Returns receivables that add up to exactly `cashCents`, preferring the first ones. */
-function findCombination(receivables: Receivable[], cashCents: number): Receivable[] | null {
-  if (cashCents === 0) {
-    return [];
-  }
-  const [first, ...others] = receivables;
-  if (!first || cashCents < 0) {
-    return null;
-  }
-  const rest = findCombination(others, cashCents - first.cashCents);
-  return rest ? [first, ...rest] : findCombination(others, cashCents);
-}
-
 /** Prefers one exact amount, then an exact combination, then whatever was issued by that day. */
 function selectTargets(payment: CashFlow, cited: Receivable[], named: Receivable[]): Receivable[] {
   const issued = [...new Set([...cited, ...named.filter(({date}) => date <= payment.date)])];
@@ -91,7 +80,7 @@ function selectTargets(payment: CashFlow, cited: Receivable[], named: Receivable
   if (exactMatch) {
     return [exactMatch];
   }
-  return findCombination(issued.slice(0, MAX_COMBINED_COUNT), payment.cashCents) ?? issued;
+  return findCombination(issued, payment.cashCents) ?? issued;
 }
 
 /**

@@ -32,6 +32,7 @@ export type Suggestion =
   | {kind: 'ownTransfer'}
   /** An F24 whose amount matches no unpaid deadline. */
   | {kind: 'taxPayment'}
+  | {kind: 'taxRefund'}
   // Initially linked.
   | {kind: 'paysInvoice'; allocations: Allocation[]}
   | {kind: 'paysDeadline'; entryId: string; dueDate: IsoDate}

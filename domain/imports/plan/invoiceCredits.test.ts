@@ -154,6 +154,84 @@ describe('a part payment', () => {
   });
 });
 
+describe.each([
+  {
+    title: 'two instalments from another name',
+    invoices: INVOICE,
+    credits: [
+      buildCredit('2026-03-20', 400_00, 'Mario Bianchi acconto'),
+      buildCredit('2026-04-09', 600_00, 'Mario Bianchi saldo'),
+    ],
+    expected: {incomeCents: 1000_00, paidCents: {'7/2026': 1000_00}},
+  },
+  {
+    title: 'a named and an unnamed instalment',
+    invoices: INVOICE,
+    credits: [
+      buildCredit('2026-03-20', 400_00),
+      buildCredit('2026-04-09', 600_00, 'Mario Bianchi'),
+    ],
+    expected: {incomeCents: 1000_00, paidCents: {'7/2026': 1000_00}},
+  },
+  {
+    title: 'one credit from another name for two invoices',
+    invoices: TWO_INVOICES,
+    credits: [buildCredit('2026-04-09', 1500_00, 'Mario Bianchi')],
+    expected: {incomeCents: 1500_00, paidCents: {'7/2026': 1000_00, '8/2026': 500_00}},
+  },
+])('the income of $title', ({invoices, credits, expected}) => {
+  const statement = buildStatementFile(credits);
+
+  it.each(listImportOrders(invoices, statement))(
+    'counts once when imported %s',
+    (_order, batches) => {
+      expect(summarizeIncome(importInTurn(batches))).toEqual(expected);
+    },
+  );
+
+  it('counts once when it was marked paid by hand', () => {
+    expect(summarizeIncome(importFiles([statement], markPaidByHand(invoices)))).toEqual(expected);
+  });
+});
+
+describe('a part payment that names nobody', () => {
+  const statement = buildStatementFile([buildCredit('2026-04-09', 400_00, 'Versamento assegno')]);
+
+  it('leaves the rest of the invoice open', () => {
+    expect(summarizeIncome(importFiles([INVOICE, statement]))).toEqual({
+      incomeCents: 400_00,
+      paidCents: {'7/2026': 400_00},
+    });
+  });
+
+  it('replaces its share of an assumed payment', () => {
+    expect(summarizeIncome(importInTurn([[INVOICE], [statement]])).incomeCents).toBe(1000_00);
+  });
+
+  it('adds nothing when the invoice was marked paid by hand', () => {
+    expect(importFiles([statement], markPaidByHand(INVOICE)).transactions).toHaveLength(1);
+  });
+});
+
+it('does not combine the credits of two payers that happen to add up to an invoice', () => {
+  const statement = buildStatementFile([
+    buildCredit('2026-03-20', 400_00, 'Mario Bianchi'),
+    buildCredit('2026-04-09', 600_00, 'Studio Giallo'),
+  ]);
+
+  expect(summarizeIncome(importFiles([INVOICE, statement])).incomeCents).toBe(2000_00);
+});
+
+it('does not take a card terminal’s daily credits for instalments', () => {
+  const credits = ['11', '12', '13', '16', '17'].map(day =>
+    buildCredit(`2026-03-${day}`, 250_00, 'Incasso POS'),
+  );
+
+  expect(summarizeIncome(importFiles([INVOICE, buildStatementFile(credits)])).incomeCents).toBe(
+    2250_00,
+  );
+});
+
 it('adds a client’s credit that comes weeks after their invoice was marked paid', () => {
   const statement = buildStatementFile([buildCredit('2026-05-09', 400_00)]);
 

@@ -20,6 +20,7 @@ const SUGGESTED_ACTIONS: Record<Suggestion['kind'], ItemAction> = {
   duplicate: 'exclude',
   ownTransfer: 'exclude',
   taxPayment: 'exclude',
+  taxRefund: 'exclude',
   paysInvoice: 'link',
   paysDeadline: 'link',
   correctsDate: 'link',

@@ -21,6 +21,7 @@ import {
   toCashFlow,
   type CashFlow,
 } from './matchPayments';
+import {addUnnamedAllocations} from './unnamedPayments';
 
 function toReceivable(invoice: Invoice, cashCents: number): Receivable {
   const {id, date, number, sequenceNumber, client} = invoice;
@@ -134,11 +135,12 @@ export function matchOpenInvoices(
     {allocate: allocateByAmount, receivables: likelyPaid},
     {allocate: allocateByAmount, receivables: grossReceivables},
   ];
-  return steps.reduce<Allocation[]>((allocations, {allocate, receivables}) => {
+  const priorAllocations = steps.reduce<Allocation[]>((allocations, {allocate, receivables}) => {
     const usedIds = new Set(
       allocations.flatMap(({paymentId, invoiceId}) => [paymentId, invoiceId]),
     );
     const isUnused = ({id}: CashFlow) => !usedIds.has(id);
     return [...allocations, ...allocate(payments.filter(isUnused), receivables.filter(isUnused))];
   }, []);
+  return addUnnamedAllocations(priorAllocations, payments, allReceivables);
 }

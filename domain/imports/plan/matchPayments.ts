@@ -26,7 +26,7 @@ export const BOOKING_WINDOW: DateWindow = {daysBefore: 4, daysAfter: 4};
 
 /** An invoice may be issued up to 12 days after its payment. */
 export const NAMED_INVOICE_WINDOW: DateWindow = {daysBefore: 15, daysAfter: 180};
-const UNNAMED_INVOICE_WINDOW: DateWindow = {daysBefore: 15, daysAfter: 75};
+export const UNNAMED_INVOICE_WINDOW: DateWindow = {daysBefore: 15, daysAfter: 75};
 
 export function toCashFlow(transaction: Transaction): CashFlow {
   const {id, date, counterparty, note} = transaction;

@@ -23,14 +23,32 @@ it.each(['Rimborso POS Amazon', 'STORNO PAGAMENTO CARTA', 'Refund from Adobe'])(
   },
 );
 
-it.each(['Rimborso spese trasferta', 'Saldo fattura 7 e rimborso bollo'])(
-  'imports "%s" as income',
-  description => {
-    expect(importFiles([buildCreditFile(description)]).transactions).toMatchObject([
-      {type: 'income', amountCents: 122_00},
-    ]);
-  },
-);
+it.each([
+  'Rimborso IRPEF 2024',
+  'RIMB. CREDITO IVA',
+  'Bonifico da Agenzia delle Entrate per rimborso anno 2024',
+  'INPS rimborso gestione separata',
+  'Storno delega F24',
+])('excludes "%s" as a tax refund', description => {
+  expect(buildImportPlan([buildCreditFile(description)], buildImportContext()).items).toMatchObject(
+    [{action: 'exclude', suggestion: {kind: 'taxRefund'}}],
+  );
+});
+
+it('does not import the redemption of a bond', () => {
+  expect(importFiles([buildCreditFile('Rimborso titoli BTP')]).transactions).toEqual([]);
+});
+
+it.each([
+  'Rimborso spese trasferta',
+  'Saldo fattura 7 e rimborso bollo',
+  'Compenso e rimborso contributi',
+  'Bonifico da Agenzia delle Entrate',
+])('imports "%s" as income', description => {
+  expect(importFiles([buildCreditFile(description)]).transactions).toMatchObject([
+    {type: 'income', amountCents: 122_00},
+  ]);
+});
 
 it.each([
   ['a refund when the same shop', 'Zalando', 'expense'],

@@ -4,14 +4,11 @@ import {normalizeText} from '../normalizeText';
 import type {RowItem} from './importPlan';
 import {changeRowType} from './itemActions';
 import {matchPayments, memoizeByText, toCashFlow, type DateWindow} from './matchPayments';
-import {listUnexplainedRows} from './rowSuggestions';
+import {listUnexplainedRows, REVENUE_PATTERN} from './rowSuggestions';
 
 const REFUND_WINDOW: DateWindow = {daysBefore: 0, daysAfter: 90};
 
 const REFUND_PATTERN = /\b(rimborso|storno|reso|refund(ed)?|reversal|chargeback|cashback)\b/;
-/** What a client pays is revenue, even when it reimburses the user's costs. */
-const REVENUE_PATTERN =
-  /\b(fatt(ur[ae])?|ft|invoice|compenso|parcella|servizio reso|rimborso (delle )?(spese|km|trasfert[ae]))\b/;
 
 /** Turns into a negative expense each credit that is called a refund, or that mirrors a purchase. */
 export function markRefunds(

@@ -18,9 +18,15 @@ import {
 const DEADLINE_WINDOW: DateWindow = {daysBefore: 45, daysAfter: 45};
 
 const F24_PATTERN = /\b([fi]24|delega unificata|deleghe fisco)\b/;
+const TAX_REFUND_PATTERN =
+  /\brimb(ors[oi])? ((credito|di|del|da|mod|modello) )*(irpef|iva|730|redditi|impost[ae](?! (di )?bollo)|tasse|tributi|contributi|fiscal[ei])\b|\btax refund\b/;
+const TAX_AUTHORITY_PATTERN = /\b(ag(enzia)? (delle )?entrate|(da|ord|ordinante) inps)\b|^inps\b/;
 const OWN_TRANSFER_PATTERN =
-  /\b(giroconto|girofondi|top(ped)? up|ricarica (carta|postepay|conto)|saldo e c carta|(to|from) (eur )?(pocket|vault|savings)|exchanged to)\b/;
+  /\b(giroconto|girofondi|top(ped)? up|ricarica (carta|postepay|conto)|saldo e c carta|rimborso (titoli|obbligazioni|bot|btp)|(to|from) (eur )?(pocket|vault|savings)|exchanged to)\b/;
 const FEE_PATTERN = /^commission[ei]\b/;
+/** What a client pays is revenue, even when it reimburses the user's costs. */
+export const REVENUE_PATTERN =
+  /\b(fatt(ur[ae])?|ft|invoice|compenso|parcella|servizio reso|rimborso (delle )?(spese|km|trasfert[ae]))\b/;
 
 export function listUnexplainedRows(rows: readonly RowItem[]): RowItem[] {
   return rows.filter(row => row.suggestion === null);
@@ -51,6 +57,15 @@ function createOwnNameTest(issuer: Issuer | null): (row: RowItem, text: string) 
   return (row, text) => patterns[row.type].test(text);
 }
 
+/** An authority's name alone is no evidence, because it can also be the user's client. */
+function isTaxRefund(text: string): boolean {
+  const isFromAuthority = TAX_AUTHORITY_PATTERN.test(text) && /\brimb/.test(text);
+  return (
+    (isFromAuthority || TAX_REFUND_PATTERN.test(text) || F24_PATTERN.test(text)) &&
+    !REVENUE_PATTERN.test(text)
+  );
+}
+
 /** Marks the rows whose text shows that they are neither income nor expense. */
 export function suggestFromText(rows: readonly RowItem[], issuer: Issuer | null): RowItem[] {
   const namesUser = createOwnNameTest(issuer);
@@ -61,6 +76,9 @@ export function suggestFromText(rows: readonly RowItem[], issuer: Issuer | null)
     }
     if (row.type === 'expense' && F24_PATTERN.test(text)) {
       return applySuggestion(row, {kind: 'taxPayment'});
+    }
+    if (row.type === 'income' && isTaxRefund(text)) {
+      return applySuggestion(row, {kind: 'taxRefund'});
     }
     return OWN_TRANSFER_PATTERN.test(text) || namesUser(row, text)
       ? applySuggestion(row, {kind: 'ownTransfer'})

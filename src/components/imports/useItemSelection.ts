@@ -1,22 +1,12 @@
-import {useCallback, useEffect, useState} from 'react';
-import {BackHandler} from 'react-native';
+import {useCallback, useState} from 'react';
 import type {PlanItem} from '../../../domain/imports/plan/importPlan';
+import {useBackPress} from '../../hooks/useBackPress';
 
 /** `selectedIds` is null outside selection mode. Android's back button ends the mode. */
 export function useItemSelection() {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const isSelecting = selectedIds !== null;
-
-  useEffect(() => {
-    if (!isSelecting) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setSelectedIds(null);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isSelecting]);
+  const endSelection = () => setSelectedIds(null);
+  useBackPress(endSelection, selectedIds !== null);
 
   const toggleItem = useCallback((id: string) => {
     setSelectedIds(previousIds => {
@@ -32,6 +22,6 @@ export function useItemSelection() {
     selectedIds,
     toggleItem,
     selectItems: (items: readonly PlanItem[]) => setSelectedIds(new Set(items.map(({id}) => id))),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
   };
 }

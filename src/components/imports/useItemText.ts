@@ -35,6 +35,7 @@ function getSuggestionWording(suggestion: Suggestion): SuggestionWording {
   switch (suggestion.kind) {
     case 'ownTransfer':
     case 'taxPayment':
+    case 'taxRefund':
       return {key: suggestion.kind};
     case 'duplicate':
       return {key: 'duplicate', date: suggestion.date, name: suggestion.counterparty};

@@ -7,7 +7,6 @@ export function useVisibleItems(items: readonly PlanItem[]) {
   const [filterItems] = useState(createItemFilter);
   const [filter, setFilter] = useState<ReviewFilter>('all');
   const [query, setQuery] = useState<string | null>(null);
-  // Not deferred: FlashList renders undefined items if a render that changes `data` is interrupted.
   const visibleItems = useMemo(
     () => filterItems(items, filter, query ?? ''),
     [filterItems, items, filter, query],

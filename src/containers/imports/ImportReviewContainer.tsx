@@ -1,5 +1,6 @@
 import {useDeferredValue, useMemo, useState} from 'react';
 import {commitImportContract, type Upload} from '../../../domain/imports/contracts';
+import {hasIdPrefix} from '../../../domain/imports/importIds';
 import type {ParsedFile} from '../../../domain/imports/parsedFile';
 import {buildImportPlan} from '../../../domain/imports/plan/buildImportPlan';
 import {usesPaidDate} from '../../../domain/imports/plan/itemActions';
@@ -61,6 +62,7 @@ export function ImportReviewContainer({uploads, files, navigation}: Props) {
       return (
         <PaidDatesScreen
           review={review}
+          hasStatement={[...items, ...context.transactions].some(({id}) => hasIdPrefix(id, 'bank'))}
           onContinue={() => setStep('review')}
           onClose={navigation.goBack}
         />

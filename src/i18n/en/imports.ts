@@ -170,6 +170,10 @@ export const imports = {
       message:
         'An F24 is not an expense. No open deadline has this amount, so mark it paid in Calendar if you need to.',
     },
+    taxRefund: {
+      label: 'tax refund',
+      message: 'This looks like tax paid back to you: neither income nor an expense.',
+    },
     paysInvoice: {
       label: 'Pays invoice {{number}}',
       message:

@@ -119,11 +119,11 @@ export const imports: typeof english = {
     action_one: 'Importa {{count}} voce',
     action_other: 'Importa {{count}} voci',
     search: 'Cerca tra le voci',
-    filters: {all: 'Tutte', income: 'Entrate', expense: 'Spese', suggested: 'Da vedere'},
+    filters: {all: 'Tutte', income: 'Incassi', expense: 'Spese', suggested: 'Da vedere'},
     noResults: 'Nessuna voce',
     noResultsMessage: 'Prova un altro filtro o altre parole.',
     openingReplaced:
-      '{{amount}} di queste entrate fanno già parte dei totali che hai indicato all’inizio: contano una volta sola.',
+      '{{amount}} di questi incassi fanno già parte dei totali che hai indicato all’inizio: contano una volta sola.',
     failedFiles_one: '{{count}} file non leggibile',
     failedFiles_other: '{{count}} file non leggibili',
     skipped_one: '{{count}} voce saltata',
@@ -140,7 +140,7 @@ export const imports: typeof english = {
     target: 'Da mettere da parte',
     change: 'Stima · {{amount}} con questi dati',
     unchanged: 'Stima · invariata con questi dati',
-    income: 'Entrate',
+    income: 'Incassi',
     expenses: 'Spese',
   },
   item: {
@@ -151,7 +151,7 @@ export const imports: typeof english = {
     excludedAs: 'Esclusa · {{reason}}',
     refund: 'Rimborso',
     refundSwitch: 'Rimborso di un acquisto',
-    refundHint: 'Riduce le spese invece di contare come entrata.',
+    refundHint: 'Riduce le spese invece di contare come incasso.',
     category: 'Categoria',
     selectSimilar: 'Seleziona tutte con questo nome',
     actionLabel: 'Cosa fare',
@@ -164,12 +164,16 @@ export const imports: typeof english = {
     },
     ownTransfer: {
       label: 'giroconto',
-      message: 'Sembra un trasferimento tra i tuoi conti: non è un’entrata né una spesa.',
+      message: 'Sembra un trasferimento tra i tuoi conti: non è un incasso né una spesa.',
     },
     taxPayment: {
       label: 'F24',
       message:
         'Un F24 non è una spesa. Nessuna scadenza aperta ha questo importo: se serve, segnala come pagata nel Calendario.',
+    },
+    taxRefund: {
+      label: 'rimborso fiscale',
+      message: 'Sembra un rimborso di imposte o contributi: non è un incasso né una spesa.',
     },
     paysInvoice: {
       label: 'Salda la fattura {{number}}',

@@ -15,16 +15,17 @@ import {StackScreen} from '../../components/layout/StackScreen';
 
 interface Props {
   review: ImportReview;
+  /** Whether a bank statement is part of this import or of an earlier one. */
+  hasStatement: boolean;
   onContinue: () => void;
   onClose: () => void;
 }
 
 /** Asks when the issued invoices were paid, for those whose payment was not found. */
-export function PaidDatesScreen({review, onContinue, onClose}: Props) {
+export function PaidDatesScreen({review, hasStatement, onContinue, onClose}: Props) {
   const {t} = useTranslation();
   const [request, setRequest] = useState<EditRequest | null>(null);
   const invoices = useMemo(() => review.items.filter(usesPaidDate), [review.items]);
-  const hasStatement = review.items.some(({kind}) => kind === 'row');
   const editInvoice = useCallback(
     (id: string) => setRequest({sheet: 'paidDate', ids: new Set([id])}),
     [],
