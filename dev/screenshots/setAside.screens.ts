@@ -80,8 +80,10 @@ test('ordinario', async ({page, app, seedAccount}) => {
   await captureScreen(page, 'setAside-ordinario', {isFullHeight: true});
 });
 
-test('artigiano', async ({page, app, seedAccount}) => {
+test('artigiano', async ({page, app, t, seedAccount}) => {
   await app.signIn(await seedAccount('artigiano', {today}));
   await app.openTab('Taxes');
   await captureScreen(page, 'setAside-artigiano', {isFullHeight: true});
+  await page.getByRole('button', {name: t('setAside.whatIf.subtitle', {year: 2026})}).click();
+  await captureScreen(page, 'setAside-what-if-artigiano', {isFullHeight: true});
 });

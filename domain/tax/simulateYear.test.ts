@@ -44,3 +44,9 @@ test('counts the whole year’s fixed contribution in the simulated net income',
 
   expect(simulateYear(position, 0).summary.netIncome.amountCents).toBe(-4_521_36);
 });
+
+test('counts four quarters of fixed INPS in next year’s payments', () => {
+  const position = createPosition({profile: createTaxProfile({inpsFund: 'artcom'})});
+
+  expect(simulateYear(position, 0).nextYearTotal.amountCents).toBe(4_521_36);
+});

@@ -10,9 +10,11 @@ import type {Calculation} from './calculation/calculation';
 import {CalculationBuilder} from './calculation/CalculationBuilder';
 import type {TaxPosition} from './computeTaxPosition';
 import type {YearEstimate} from './estimate/estimateYear';
+import {getYearRules} from './estimate/yearRules';
 import {computeSchedule} from './schedule/computeSchedule';
+import {buildFixedInpsRows} from './schedule/fixedInpsRows';
 import type {Settlement} from './schedule/saldoRows';
-import {addDeadlines, type HypotheticalIncome} from './taxContext';
+import {addDeadlines, type HypotheticalIncome, type TaxContext} from './taxContext';
 import {summarizeYear, type YearSummary} from './yearSummary';
 
 export interface YearSimulation {
@@ -21,6 +23,7 @@ export interface YearSimulation {
   settlements: Settlement[];
   /** Next year's saldo and acconti deadlines. */
   nextYearEntries: CalendarEntry[];
+  nextYearFixedInps: Calculation;
   nextYearTotal: Calculation;
 }
 
@@ -69,6 +72,17 @@ function computeMissingIncome(
   };
 }
 
+/** Sums the quarters that fall due next year: this year's last, and next year's first three. */
+function computeNextYearFixedInps(context: TaxContext): Calculation {
+  const year = context.currentYear + 1;
+  const rows = [year - 1, year]
+    .flatMap(taxYear => buildFixedInpsRows(getYearRules(context, taxYear)))
+    .filter(row => getYear(row.dueDate) === year);
+  return new CalculationBuilder({year})
+    .addResults(rows.map(row => row.amount))
+    .build('fixedInpsDue');
+}
+
 /**
  * Returns this year as it would close with `totalRevenueCents`: every deadline of the year paid,
  * expenses as recorded, and ritenute at their share of the revenue so far. `amounts` replaces
@@ -94,13 +108,16 @@ export function simulateYear(
     ({date, rows}) =>
       date > yearEnd && rows.some(row => row.amount.amountCents > 0 && isReturnLevy(row.key.levy)),
   );
+  const nextYearFixedInps = computeNextYearFixedInps(context);
   return {
     summary: summarizeYear(context, currentYear, schedule.currentEstimate),
     estimate: schedule.currentEstimate,
     settlements: schedule.settlements.filter(({taxYear}) => taxYear === currentYear),
     nextYearEntries,
+    nextYearFixedInps,
     nextYearTotal: new CalculationBuilder({year: currentYear + 1})
       .addResults(nextYearEntries.map(entry => entry.total))
+      .addResult(nextYearFixedInps)
       .build('yearPayments'),
   };
 }

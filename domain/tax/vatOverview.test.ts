@@ -48,6 +48,14 @@ test('shows the credit that a quarter carries forward', () => {
   });
 });
 
+test('announces no credit while the quarter is running', () => {
+  const transactions = [createExpense('2026-02-10', 244_00, {vatCents: 44_00})];
+
+  expect(getFirstQuarter(createVatInput({transactions, today: '2026-02-10'}))?.state).toBe(
+    'running',
+  );
+});
+
 test('keeps an unpaid quarter of the previous year', () => {
   const position = createPosition(createVatInput({today: '2027-01-08'}));
 

@@ -4,6 +4,7 @@ import type {Calculation} from './calculation/calculation';
 import {CalculationBuilder} from './calculation/CalculationBuilder';
 import type {TaxPosition} from './computeTaxPosition';
 import {explainOpenAmount, listRowPayments} from './schedule/resolveRow';
+import {isQuarterRunning} from './schedule/taxRow';
 import type {VatQuarter} from './schedule/vatQuarter';
 import type {TaxContext} from './taxContext';
 
@@ -39,6 +40,9 @@ function getSettlement(
       state: 'paid',
       amount: new CalculationBuilder(payable.params).addResults(payments).build('row'),
     };
+  }
+  if (isQuarterRunning(context, vatQuarter.taxYear, vatQuarter.quarter)) {
+    return {state: 'running', amount: row?.amount ?? payable};
   }
   if (carriedForwardCents !== 0) {
     return {state: carriedForwardCents < 0 ? 'creditCarried' : 'debitCarried', amount: payable};

@@ -3,6 +3,7 @@ import {createPayment} from '../factories/tax';
 import type {AppDriver} from './support/AppDriver';
 import {expect, test as base} from './support/fixtures';
 import {seedIncome} from './support/taxRecords';
+import {swipeRow} from './support/transactionSteps';
 
 const today = '2026-10-15';
 
@@ -49,6 +50,19 @@ test('the target follows a transfer as it is logged, edited, deleted and restore
 
   await app.pressButton('Undo');
   await expectTarget(app, '€1,423.00');
+});
+
+test('a transfer that is already spent cannot be deleted', async ({app, account}) => {
+  await account.saveRecords('setAsides', [
+    transfer,
+    {...transfer, id: 'withdrawal', kind: 'withdrawal'},
+  ]);
+  await openSetAside(app, account);
+
+  const deleteButton = await swipeRow(app.getButton(/^Transfer 15 Oct/));
+  await deleteButton.last().click();
+
+  await expect(app.getText('Hai già usato questa somma')).toBeVisible();
 });
 
 test('a figure leads to the transaction behind it, and follows its correction', async ({

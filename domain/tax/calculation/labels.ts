@@ -67,6 +67,7 @@ type InpsLabel =
   | 'inps'
   | 'variableInps'
   | 'fixedInps'
+  | 'fixedInpsDue'
   | 'fixedInpsOfLaterMonths'
   | 'minimale'
   | 'massimale'

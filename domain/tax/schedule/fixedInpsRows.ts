@@ -2,13 +2,14 @@ import {getQuarterDueDate, QUARTERS} from '../../calendar/dueDates';
 import {createRowKey} from '../../calendar/rowKey';
 import {sumCents} from '../../money/cents';
 import {CalculationBuilder, citeRule} from '../calculation/CalculationBuilder';
-import type {YearEstimate} from '../estimate/estimateYear';
-import {countActiveMonths} from '../estimate/inps';
+import {computeFixedInps, countActiveMonths} from '../estimate/inps';
+import type {YearRules} from '../estimate/yearRules';
 import {buildRow, type ScheduledRow} from './taxRow';
 
 /** Each quarter carries its active months. The last takes the rounding remainder. */
-export function buildFixedInpsRows(estimate: YearEstimate): ScheduledRow[] {
-  const {taxYear, fixedInps} = estimate;
+export function buildFixedInpsRows(rules: YearRules): ScheduledRow[] {
+  const {taxYear} = rules;
+  const fixedInps = computeFixedInps(rules);
   const rows: ScheduledRow[] = [];
   if (fixedInps.amountCents === 0) {
     return rows;
@@ -16,8 +17,8 @@ export function buildFixedInpsRows(estimate: YearEstimate): ScheduledRow[] {
   for (const quarter of QUARTERS) {
     const builder = new CalculationBuilder({year: taxYear, quarter}).addResult(fixedInps);
     if (quarter < 4) {
-      const count = Math.min(3, countActiveMonths(estimate, quarter * 3));
-      const share = count / countActiveMonths(estimate);
+      const count = Math.min(3, countActiveMonths(rules, quarter * 3));
+      const share = count / countActiveMonths(rules);
       builder.multiplyBy('activeMonthShare', share, 'artigianiCommercianti', {count});
     } else {
       const earlierCents = sumCents(rows, row => row.amount.amountCents);

@@ -8,6 +8,7 @@ import {Column} from '../common/Stack';
 import {Notice} from '../feedback/Notice';
 import {F24SectionCard} from './F24SectionCard';
 import {RowAmounts} from './RowAmounts';
+import {useF24Text} from './useF24Text';
 
 interface Props {
   form: F24Form;
@@ -16,6 +17,7 @@ interface Props {
 
 export function F24FormCards({form, onShowBreakdown}: Props) {
   const {t} = useTranslation();
+  const {getTotalLabel} = useF24Text();
   const {sections, reverseChargeRows, total, hasCredit} = form;
   return (
     <>
@@ -48,7 +50,7 @@ export function F24FormCards({form, onShowBreakdown}: Props) {
       {sections.length > 0 && (
         <ListCard>
           <FigureRow
-            label={t('calendar.f24.total')}
+            label={getTotalLabel(form)}
             calculation={total}
             isTotal
             onShowBreakdown={onShowBreakdown}

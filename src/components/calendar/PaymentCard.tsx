@@ -11,7 +11,8 @@ import {RowAmounts} from './RowAmounts';
 interface Props {
   payment: EntryPayment;
   onShowBreakdown: ShowBreakdown;
-  onUndo: () => void;
+  /** Null for all but a deadline's last payment, which would keep the undone rows closed. */
+  onUndo: (() => void) | null;
 }
 
 export function PaymentCard({
@@ -39,12 +40,14 @@ export function PaymentCard({
         }
       />
       {taxRows.length > 0 && <RowAmounts rows={taxRows} onShowBreakdown={onShowBreakdown} />}
-      <Button
-        variant="link"
-        icon={isAssumed ? 'edit-3' : 'rotate-ccw'}
-        label={t(isAssumed ? 'calendar.payment.review' : 'calendar.undo.action')}
-        onPress={onUndo}
-      />
+      {onUndo && (
+        <Button
+          variant="link"
+          icon={isAssumed ? 'edit-3' : 'rotate-ccw'}
+          label={t(isAssumed ? 'calendar.payment.review' : 'calendar.undo.action')}
+          onPress={onUndo}
+        />
+      )}
     </ListCard>
   );
 }

@@ -1,6 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import type {DeadlineDetails} from '../../../domain/calendar/deadlineDetails';
-import {listF24Values, type F24Line, type F24Section} from '../../../domain/calendar/f24Form';
+import {
+  listF24Values,
+  type F24Form,
+  type F24Line,
+  type F24Section,
+} from '../../../domain/calendar/f24Form';
 import {useToday} from '../../contexts/TodayContext';
 import {useDeadlineNames} from '../../hooks/useDeadlineNames';
 import {useFormatters} from '../../hooks/useFormatters';
@@ -14,6 +19,11 @@ export function useF24Text() {
 
   function getLineName({key, lateCharge}: F24Line): string {
     return lateCharge ? t(`calendar.rowNames.${lateCharge}`) : getRowName(key);
+  }
+
+  /** Reverse-charge VAT has no row to copy, so the total differs from the one that a bank shows. */
+  function getTotalLabel({reverseChargeRows}: F24Form): string {
+    return t(`calendar.f24.${reverseChargeRows.length > 0 ? 'totalWithReverseCharge' : 'total'}`);
   }
 
   function formatLine(line: F24Line): string {
@@ -34,12 +44,12 @@ export function useF24Text() {
       ...form.reverseChargeRows.map(
         ({key, amount}) => `${getRowName(key)}: ${formatAmount(amount.amountCents)}`,
       ),
-      `${t('calendar.f24.total')}: ${formatAmount(form.total.amountCents)}`,
+      `${getTotalLabel(form)}: ${formatAmount(form.total.amountCents)}`,
       ravvedimento && t('calendar.ravvedimento.validOn', {date: formatDate(today)}),
       entry.isEstimate && t('calendar.detail.estimateNotice'),
     ];
     return paragraphs.filter(Boolean).join('\n\n');
   }
 
-  return {getLineName, formatSection, formatForm};
+  return {getLineName, getTotalLabel, formatSection, formatForm};
 }

@@ -29,6 +29,7 @@ export function NextYearCard({nextYear: {acconti, fixedInps, vatAcconto}, onShow
           <FigureRow
             key={calculation.label}
             calculation={calculation}
+            caption={t('setAside.nextYear.unsavedHint')}
             onShowBreakdown={onShowBreakdown}
           />
         ))}

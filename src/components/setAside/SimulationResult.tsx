@@ -18,12 +18,13 @@ interface Props {
 }
 
 function NextYearPayments({
-  simulation: {summary, nextYearEntries, nextYearTotal},
+  simulation: {summary, nextYearEntries, nextYearFixedInps, nextYearTotal},
   onShowBreakdown,
 }: Props) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const {getEntryTitle} = useDeadlineNames();
+  const hasFixedInps = nextYearFixedInps.amountCents > 0;
   return (
     <Card gap={2}>
       <AppText role="heading" variant="bodyStrong">
@@ -38,7 +39,15 @@ function NextYearPayments({
           onShowBreakdown={onShowBreakdown}
         />
       ))}
-      {nextYearEntries.length > 0 ? (
+      {hasFixedInps && (
+        <FigureRow
+          label={t('calendar.topics.inpsFixed')}
+          caption={t('setAside.whatIf.quarterly')}
+          calculation={nextYearFixedInps}
+          onShowBreakdown={onShowBreakdown}
+        />
+      )}
+      {nextYearEntries.length > 0 || hasFixedInps ? (
         <>
           <Divider />
           <FigureRow isTotal calculation={nextYearTotal} onShowBreakdown={onShowBreakdown} />

@@ -44,6 +44,7 @@ export const labels: Record<Label, string> = {
   inps: 'INPS',
   variableInps: 'INPS above the minimale',
   fixedInps: 'Fixed INPS for {{year}}',
+  fixedInpsDue: 'Fixed INPS due in {{year}}',
   fixedInpsOfLaterMonths: 'Fixed INPS for the months ahead',
   minimale: 'Minimale',
   massimale: 'Limited to the massimale',

@@ -107,6 +107,7 @@ export const calendar = {
     title: 'Copy these rows into your F24',
     hint: 'Tap a box to copy it, ready to paste.',
     total: 'F24 total',
+    totalWithReverseCharge: 'Total with reverse-charge VAT',
     share: 'Share this F24',
     creditTitle: 'Your bank cannot take this one',
     zeroTitle: 'Send it even though it totals zero',

@@ -25,7 +25,8 @@ export const setAside = {
   nextYear: {
     title: 'Joins your target on 1 January',
     accontiHint: 'Already in your monthly saving',
-    noAccontiHint: 'None so far. They grow with your income',
+    noAccontiHint: 'They grow with your income',
+    unsavedHint: 'Not yet in your monthly saving',
   },
   limits: {
     title: 'Regime forfettario limit',
@@ -132,8 +133,9 @@ export const setAside = {
     limit: 'At the limit',
     netIncome: 'Yours at the end of {{year}}',
     nextYear: 'What you would pay in {{year}}',
+    quarterly: 'Four quarterly payments',
     noPayments: 'No saldo or acconti would be due.',
     assumptions:
-      'This assumes no further expenses, and that you pay this year’s deadlines. Nothing is saved.',
+      'This assumes no further expenses, and that you pay this year’s deadlines. VAT is left out, and nothing is saved.',
   },
 };

@@ -44,6 +44,7 @@ export const labels: typeof english = {
   inps: 'INPS',
   variableInps: 'INPS oltre il minimale',
   fixedInps: 'Contributi fissi {{year}}',
+  fixedInpsDue: 'Contributi fissi INPS nel {{year}}',
   fixedInpsOfLaterMonths: 'Contributi fissi dei prossimi mesi',
   minimale: 'Minimale',
   massimale: 'Entro il massimale',

@@ -109,6 +109,7 @@ export const calendar: typeof english = {
     title: 'Copia queste righe nel tuo F24',
     hint: 'Tocca una casella per copiarla.',
     total: 'Totale F24',
+    totalWithReverseCharge: 'Totale con l’IVA in reverse charge',
     share: 'Condividi questo F24',
     creditTitle: 'Non puoi pagarlo in banca',
     zeroTitle: 'Va inviato anche se il totale è zero',

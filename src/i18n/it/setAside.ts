@@ -27,7 +27,8 @@ export const setAside: typeof english = {
   nextYear: {
     title: 'Nell’obiettivo dal 1º gennaio',
     accontiHint: 'Già nella quota mensile',
-    noAccontiHint: 'Per ora nessuno. Crescono con gli incassi',
+    noAccontiHint: 'Crescono con gli incassi',
+    unsavedHint: 'Non ancora nella quota mensile',
   },
   limits: {
     title: 'Limite forfettario',
@@ -139,8 +140,9 @@ export const setAside: typeof english = {
     limit: 'Al limite',
     netIncome: 'Resta a te a fine {{year}}',
     nextYear: 'Che cosa pagheresti nel {{year}}',
+    quarterly: 'Quattro rate trimestrali',
     noPayments: 'Non ci sarebbero saldo né acconti da versare.',
     assumptions:
-      'La simulazione non prevede altre spese e considera pagate le scadenze di quest’anno. Non viene salvato nulla.',
+      'La simulazione non prevede altre spese e considera pagate le scadenze di quest’anno. L’IVA è esclusa e non viene salvato nulla.',
   },
 };

@@ -80,6 +80,26 @@ test('names the tax practice that prepares the F24', async () => {
   expect(screen.getByText(/Studio Bianchi prepares this F24/)).toBeOnTheScreen();
 });
 
+test('opens the breakdown of a paid total', async () => {
+  const onShowBreakdown = jest.fn();
+  await renderDeadline(payEntry(createSecondYearInput(), JUNE), JUNE, {onShowBreakdown});
+
+  await userEvent.press(screen.getByRole('button', {name: '€13,727.54'}));
+
+  expect(onShowBreakdown).toHaveBeenCalledWith(expect.objectContaining({label: 'paidTotal'}));
+});
+
+test('undoes only the last of two payments', async () => {
+  const onUndoPayment = jest.fn();
+  const partialPayment = {amounts: {'2026-incomeTax-saldo': 1_000_00}, isFinal: false};
+  const input = payEntry(payEntry(createSecondYearInput(), JUNE, partialPayment), JUNE);
+  await renderDeadline(input, JUNE, {onUndoPayment});
+
+  await userEvent.press(screen.getByRole('button', {name: 'Undo payment'}));
+
+  expect(onUndoPayment).toHaveBeenCalledWith(expect.objectContaining({id: 'payment-2027-06-30-2'}));
+});
+
 test('retries a payment that the server refused', async () => {
   const sync = createSync(
     new Map([

@@ -91,12 +91,12 @@ export function DeadlineScreen({
         />
       )}
       <F24FormCards form={form} onShowBreakdown={onShowBreakdown} />
-      {entry.payments.map(payment => (
+      {entry.payments.map((payment, index) => (
         <PaymentCard
           key={payment.record.id}
           payment={payment}
           onShowBreakdown={onShowBreakdown}
-          onUndo={() => onUndoPayment(payment.record)}
+          onUndo={index === entry.payments.length - 1 ? () => onUndoPayment(payment.record) : null}
         />
       ))}
       {entry.filings.map(filing => (
