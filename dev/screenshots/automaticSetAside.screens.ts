@@ -89,7 +89,15 @@ test('open transfers', async ({page, app, t, seedAccount}) => {
 
   await page.getByRole('button', {name: t('billing.transfer.statuses.pending')}).click();
   await captureScreen(page, 'automatic-transfer-offline', FULL_HEIGHT);
+  await seedIncome(account, 100_000, {counterparty: LONG_NAME});
   await app.goOnline();
+  await expect(app.getText(t('billing.transfer.warnings.aboveTarget.title'))).toBeVisible();
+  await captureScreen(page, 'automatic-transfer-above-target');
+
+  await seedTransferSettings(account, {savingsIban: FAKE_TRANSFER_IBANS.failed});
+  await app.goOnline();
+  await expect(app.getText(t('billing.transfer.warnings.previousAccount.title'))).toBeVisible();
+  await captureScreen(page, 'automatic-transfer-previous-account');
   await app.pressButton(t('common.back'));
 
   await page.getByRole('button', {name: t('billing.transfer.statuses.failed')}).click();

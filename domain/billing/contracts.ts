@@ -21,12 +21,14 @@ export const setBillingEnabledContract = defineCallable({
 /** A transfer is a SetAside record whose `source` is `auto`. */
 const transferIdSchema = z.object({setAsideId: idSchema});
 
+const transferAmountSchema = transferIdSchema.extend({amountCents: centsSchema.positive()});
+
 const transferStatusSchema = setAsideRecord.schema.pick({status: true});
 
 /** The app generates `setAsideId`, so that a repeated call creates no second transfer. */
 export const startTransferContract = defineCallable({
   name: 'startTransfer',
-  inputSchema: transferIdSchema.extend({amountCents: centsSchema.positive()}),
+  inputSchema: transferAmountSchema,
   outputSchema: transferStatusSchema,
 });
 
@@ -36,9 +38,10 @@ export const retryTransferContract = defineCallable({
   outputSchema: transferStatusSchema,
 });
 
+/** `amountCents` is the amount that the user saw, which an edit of the income may have changed. */
 export const confirmTransferContract = defineCallable({
   name: 'confirmTransfer',
-  inputSchema: transferIdSchema,
+  inputSchema: transferAmountSchema,
   outputSchema: z.null(),
 });
 

@@ -6,5 +6,6 @@ export type BillingErrorCode =
   | 'ibanOutsideSepa'
   | 'savingsAccountRequired'
   | 'transferAboveTarget'
+  | 'transferAmountChanged'
   | 'transferDeclined'
   | 'transferStatusChanged';

@@ -4,10 +4,12 @@ import {confirmTransfer} from './confirmTransfer';
 
 const {dependencies, createSaver, createUser} = setUpTransfers();
 
+const amountCents = 50_000;
+
 async function confirmStoredTransfer(status: SetAside['status'], overrides?: SaverOverrides) {
   const {userId, setAsides, addTransfer} = await createSaver(overrides);
-  const setAsideId = await addTransfer({status, date: '2026-10-01'});
-  await confirmTransfer(dependencies, userId, {setAsideId});
+  const setAsideId = await addTransfer({status, amountCents, date: '2026-10-01'});
+  await confirmTransfer(dependencies, userId, {setAsideId, amountCents});
   return setAsides.getRecord(setAsideId);
 }
 
@@ -34,10 +36,19 @@ test('refuses a failed transfer', async () => {
   });
 });
 
+test('refuses an amount that differs from the stored one', async () => {
+  const {userId, addTransfer} = await createSaver();
+  const setAsideId = await addTransfer({status: 'pending', amountCents: 242_300});
+
+  await expect(
+    confirmTransfer(dependencies, userId, {setAsideId, amountCents: 24_200}),
+  ).rejects.toMatchObject({code: 'transferAmountChanged'});
+});
+
 test('refuses the transfer of another user', async () => {
   const setAsideId = await (await createSaver()).addTransfer({status: 'pending'});
 
   await expect(
-    confirmTransfer(dependencies, await createUser(), {setAsideId}),
+    confirmTransfer(dependencies, await createUser(), {setAsideId, amountCents}),
   ).rejects.toMatchObject({code: 'notFound'});
 });

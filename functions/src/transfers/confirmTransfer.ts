@@ -7,15 +7,21 @@ import {openCollection} from '../core/records';
 export async function confirmTransfer(
   {firestore, getNowMs}: CoreDependencies,
   userId: string,
-  {setAsideId}: {setAsideId: string},
+  {setAsideId, amountCents}: {setAsideId: string; amountCents: number},
 ): Promise<null> {
   const setAsides = openCollection(firestore, userId, 'setAsides');
   await firestore.runTransaction(async transaction => {
-    const {status} = await setAsides.getRecord(setAsideId, transaction);
-    if (status === 'failed') {
+    const transfer = await setAsides.getRecord(setAsideId, transaction);
+    if (transfer.status === 'failed') {
       throw new AppError('transferStatusChanged', 'status must be pending, received failed');
     }
-    if (status === 'pending') {
+    if (transfer.amountCents !== amountCents) {
+      throw new AppError(
+        'transferAmountChanged',
+        `amountCents must be ${transfer.amountCents}, received ${amountCents}`,
+      );
+    }
+    if (transfer.status === 'pending') {
       const update = setAsides.buildUpdate({status: 'done', date: getRomeDate(getNowMs())});
       transaction.update(setAsides.reference.doc(setAsideId), update);
     }

@@ -57,6 +57,20 @@ describe('the amount', () => {
 
     expect(listSubmittedAmounts()).toEqual([242_300]);
   });
+
+  test('follows an edit made while the transfer is reserved', async () => {
+    const {transactions, addIncome} = await createSaver();
+    const income = await addIncome({amountCents: 1_000_000});
+    const {firestore} = dependencies;
+    jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async updateFunction => {
+      await transactions.updateRecord(income.id, {amountCents: 100_000});
+      return firestore.runTransaction(updateFunction);
+    });
+
+    await handleTransactionCreated(dependencies, income);
+
+    expect(listSubmittedAmounts()).toEqual([24_200]);
+  });
 });
 
 describe('no transfer starts', () => {

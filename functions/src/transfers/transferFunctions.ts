@@ -1,4 +1,4 @@
-import {onDocumentCreated} from 'firebase-functions/firestore';
+import {onDocumentCreated, onDocumentUpdated} from 'firebase-functions/firestore';
 import {
   cancelTransferContract,
   confirmTransferContract,
@@ -10,9 +10,16 @@ import {createCallable} from '../core/callable';
 import {cancelTransfer} from './cancelTransfer';
 import {confirmTransfer} from './confirmTransfer';
 import {handleTransactionCreated} from './handleTransactionCreated';
+import {handleTransactionUpdated} from './handleTransactionUpdated';
 import {retryTransfer} from './retryTransfer';
 import {startTransfer} from './startTransfer';
 import type {TransferDependencies} from './TransferGateway';
+
+const TRIGGER_OPTIONS = {
+  document: 'users/{userId}/transactions/{id}',
+  region: FUNCTIONS_REGION,
+  retry: true,
+};
 
 export function createTransferFunctions(getDependencies: () => TransferDependencies) {
   return {
@@ -20,9 +27,11 @@ export function createTransferFunctions(getDependencies: () => TransferDependenc
     retryTransfer: createCallable(getDependencies, retryTransferContract, retryTransfer),
     confirmTransfer: createCallable(getDependencies, confirmTransferContract, confirmTransfer),
     cancelTransfer: createCallable(getDependencies, cancelTransferContract, cancelTransfer),
-    setAsideIncome: onDocumentCreated(
-      {document: 'users/{userId}/transactions/{id}', region: FUNCTIONS_REGION, retry: true},
-      event => handleTransactionCreated(getDependencies(), event.data?.data()),
+    setAsideIncome: onDocumentCreated(TRIGGER_OPTIONS, ({data}) =>
+      handleTransactionCreated(getDependencies(), data?.data()),
+    ),
+    reviseIncomeTransfer: onDocumentUpdated(TRIGGER_OPTIONS, ({data}) =>
+      handleTransactionUpdated(getDependencies(), data?.before.data(), data?.after.data()),
     ),
   };
 }

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import type {TransferWarning} from '../../../domain/billing/transferWarning';
 import type {SetAside} from '../../../domain/setAside/setAside';
 import {useFormatters} from '../../hooks/useFormatters';
 import {toErrorCode} from '../../i18n/errors';
@@ -13,11 +14,23 @@ import {Illustration} from '../feedback/Illustration';
 import {Notice} from '../feedback/Notice';
 import {TRANSFER_STATUS_STYLES} from './transferStatusStyles';
 
-function StatusExplanation({transfer}: {transfer: SetAside}) {
+interface Props {
+  transfer: SetAside;
+  /** Replaces the instruction to send a pending transfer. */
+  warning: TransferWarning | null;
+}
+
+function StatusExplanation({transfer, warning}: Props) {
   const {t} = useTranslation();
   switch (transfer.status) {
     case 'pending':
-      return (
+      return warning ? (
+        <Notice
+          tone="warning"
+          title={t(`billing.transfer.warnings.${warning}.title`)}
+          message={t(`billing.transfer.warnings.${warning}.message`)}
+        />
+      ) : (
         <Notice
           icon="smartphone"
           title={t('billing.transfer.pending.title')}
@@ -39,7 +52,7 @@ function StatusExplanation({transfer}: {transfer: SetAside}) {
 }
 
 /** The amount and status of a transfer, and what that status means for the user's money. */
-export function TransferSummary({transfer}: {transfer: SetAside}) {
+export function TransferSummary({transfer, warning}: Props) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const {amountCents, date, status} = transfer;
@@ -56,7 +69,7 @@ export function TransferSummary({transfer}: {transfer: SetAside}) {
           label={t(`billing.transfer.statuses.${status}`)}
         />
       </Column>
-      <StatusExplanation transfer={transfer} />
+      <StatusExplanation transfer={transfer} warning={warning} />
     </>
   );
 }

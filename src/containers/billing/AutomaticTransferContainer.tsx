@@ -1,5 +1,7 @@
+import {getTransferWarning} from '../../../domain/billing/transferWarning';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useIsOnline, useRecord, useRecordsStore, useSingleton} from '../../hooks/useRecords';
+import {useTaxPosition} from '../../hooks/useTaxPosition';
 import type {RootScreenProps} from '../../navigation/types';
 import {AutomaticTransferScreen} from '../../screens/billing/AutomaticTransferScreen';
 import {CancelledTransferScreen} from '../../screens/billing/CancelledTransferScreen';
@@ -14,6 +16,7 @@ export function AutomaticTransferContainer({
   const transfer = useRecordsStore(state => state.tables.setAsides.get(route.params.setAsideId));
   const income = useRecord('transactions', transfer?.transactionId);
   const settings = useSingleton('transferSettings');
+  const position = useTaxPosition();
   const isOnline = useIsOnline();
   const refresh = usePullToRefresh();
   const {runAction, runningAction, actionError} = useTransferActions();
@@ -31,6 +34,10 @@ export function AutomaticTransferContainer({
       transfer={transfer}
       income={income}
       savingsAccount={settings}
+      warning={getTransferWarning(transfer, {
+        savingsIban: settings?.savingsIban,
+        targetCents: position.setAside.target.amountCents,
+      })}
       isOnline={isOnline}
       runningAction={runningAction}
       actionError={actionError}

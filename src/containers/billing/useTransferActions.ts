@@ -7,6 +7,7 @@ import {
 } from '../../../domain/billing/contracts';
 import type {SetAside} from '../../../domain/setAside/setAside';
 import type {TransferAction} from '../../components/billing/TransferFooter';
+import {useReportGuideAction} from '../../contexts/GuideContext';
 import {useOverlays} from '../../contexts/OverlayContext';
 import {useRepository} from '../../contexts/SessionContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -18,6 +19,7 @@ export function useTransferActions() {
   const {formatAmount} = useFormatters();
   const {requestConfirmation} = useOverlays();
   const {callFunction} = useRepository();
+  const reportGuideAction = useReportGuideAction();
   const [latestAction, setLatestAction] = useState<TransferAction | null>(null);
 
   async function confirmTransfer({id, amountCents}: SetAside) {
@@ -28,7 +30,8 @@ export function useTransferActions() {
       cancelLabel: t('billing.transfer.confirm.dismiss'),
     });
     if (isConfirmed) {
-      await callFunction(confirmTransferContract, {setAsideId: id});
+      await callFunction(confirmTransferContract, {setAsideId: id, amountCents});
+      reportGuideAction('saveTransfer');
     }
   }
 
@@ -46,7 +49,10 @@ export function useTransferActions() {
   }
 
   async function retryTransfer({id}: SetAside) {
-    await callFunction(retryTransferContract, {setAsideId: id});
+    const {status} = await callFunction(retryTransferContract, {setAsideId: id});
+    if (status === 'done') {
+      reportGuideAction('saveTransfer');
+    }
   }
 
   const handlers = {confirm: confirmTransfer, cancel: cancelTransfer, retry: retryTransfer};

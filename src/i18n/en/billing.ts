@@ -160,7 +160,16 @@ export const billing = {
     },
     done: 'This amount counts towards your target.',
     failed: 'No money moved, and your set-aside is unchanged.',
-    previousAccount: 'This transfer was prepared for your previous savings account.',
+    warnings: {
+      previousAccount: {
+        title: 'This goes to your previous account',
+        message: 'If you have not sent it yet, cancel it and start a new transfer.',
+      },
+      aboveTarget: {
+        title: 'This is more than you still need',
+        message: 'If you already logged it by hand, cancel it so that it is not counted twice.',
+      },
+    },
     offline: 'Connect to update this transfer.',
     recipient: 'Recipient',
     reference: 'Payment reference',

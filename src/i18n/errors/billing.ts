@@ -15,7 +15,7 @@ export const billingErrors: ErrorTable<BillingErrorCode> = {
     gloss: 'This subscription belongs to another Daparte account. Sign in with that account.',
   },
   billingDisabled: {
-    message: 'Gli addebiti sono disattivati. Attivali nella scheda Abbonamento.',
+    message: 'I pagamenti sono disattivati. Attivali nella scheda Abbonamento.',
     gloss: 'Billing is off. Turn it on in the Subscription tab.',
   },
   ibanOutsideSepa: {
@@ -29,6 +29,10 @@ export const billingErrors: ErrorTable<BillingErrorCode> = {
   transferAboveTarget: {
     message: 'L’importo supera quanto resta da accantonare, contando i bonifici in attesa.',
     gloss: 'The amount is more than what is left to set aside, counting pending transfers.',
+  },
+  transferAmountChanged: {
+    message: 'L’importo è cambiato insieme all’incasso. Controllalo prima di confermare.',
+    gloss: 'The amount changed when its income did. Check it before you confirm.',
   },
   transferDeclined: {
     message: 'Il bonifico è stato rifiutato. Controlla l’IBAN e riprova.',

@@ -33,7 +33,7 @@ export const billing: typeof english = {
         action: 'Apri lo store',
       },
       expired: {
-        title: 'Sei di nuovo sul piano Free',
+        title: 'Hai di nuovo il piano Free',
         message: 'Puoi ancora consultare ed esportare tutto, fatture comprese.',
       },
     },
@@ -42,7 +42,7 @@ export const billing: typeof english = {
     manage: 'Gestisci abbonamento',
   },
   features: {
-    invoicing: {title: 'Fatture elettroniche', description: 'Invio allo SdI e ogni esito'},
+    invoicing: {title: 'Fatture elettroniche', description: 'Invia allo SdI e segui l’esito'},
     automaticSetAside: {
       title: 'Da parte in automatico',
       description: 'Le tasse di ogni incasso',
@@ -90,17 +90,17 @@ export const billing: typeof english = {
     privacy: 'Privacy',
   },
   billingSwitch: {
-    label: 'Addebiti',
+    label: 'Pagamenti',
     hint: 'Consente i bonifici automatici',
     offlineHint: 'Collegati per modificare',
   },
   automatic: {
     title: 'Da parte in automatico',
     billingOff: {
-      title: 'Gli addebiti sono disattivati',
+      title: 'I pagamenti sono disattivati',
       message:
         'Attivali perché Daparte possa preparare i bonifici verso i tuoi risparmi. Non costa nulla in più.',
-      action: 'Attiva gli addebiti',
+      action: 'Attiva i pagamenti',
     },
     setup: {
       title: 'Le tasse, subito da parte',
@@ -156,7 +156,16 @@ export const billing: typeof english = {
     },
     done: 'Questo importo conta per il tuo obiettivo.',
     failed: 'Nessuna somma è stata spostata: quanto hai da parte non cambia.',
-    previousAccount: 'Questo bonifico è stato preparato per il tuo conto di risparmio precedente.',
+    warnings: {
+      previousAccount: {
+        title: 'È diretto al conto precedente',
+        message: 'Se non l’hai ancora inviato, annullalo e preparane uno nuovo.',
+      },
+      aboveTarget: {
+        title: 'È più di quanto ti manca',
+        message: 'Se l’hai già registrato a mano, annullalo per non contarlo due volte.',
+      },
+    },
     offline: 'Collegati per aggiornare il bonifico.',
     recipient: 'Beneficiario',
     reference: 'Causale',

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {SavingsAccount} from '../../../domain/billing/transferForms';
+import type {TransferWarning} from '../../../domain/billing/transferWarning';
 import type {ErrorDetails} from '../../../domain/errors/AppError';
 import type {SetAside} from '../../../domain/setAside/setAside';
 import type {Transaction} from '../../../domain/transactions/transaction';
@@ -10,7 +11,6 @@ import {TransferSummary} from '../../components/billing/TransferSummary';
 import {Button} from '../../components/common/Button';
 import {ListCard} from '../../components/common/Card';
 import {ListRow} from '../../components/common/ListRow';
-import {Notice} from '../../components/feedback/Notice';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {PullToRefresh} from '../../hooks/usePullToRefresh';
@@ -20,6 +20,7 @@ interface Props {
   /** The income from which the rule created the transfer. */
   income: Transaction | null;
   savingsAccount: SavingsAccount | null;
+  warning: TransferWarning | null;
   isOnline: boolean;
   runningAction: TransferAction | null;
   actionError: ErrorDetails | null;
@@ -34,6 +35,7 @@ export function AutomaticTransferScreen({
   transfer,
   income,
   savingsAccount,
+  warning,
   isOnline,
   runningAction,
   actionError,
@@ -60,10 +62,7 @@ export function AutomaticTransferScreen({
       refresh={refresh}
       footer={footer}
       onBack={actions.onBack}>
-      <TransferSummary transfer={transfer} />
-      {status === 'pending' && !isCurrentAccount && (
-        <Notice tone="warning" message={t('billing.transfer.previousAccount')} />
-      )}
+      <TransferSummary transfer={transfer} warning={warning} />
       <TransferDetailsCard
         transfer={transfer}
         accountHolder={isCurrentAccount ? savingsAccount.accountHolder : null}

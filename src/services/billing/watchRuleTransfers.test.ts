@@ -37,10 +37,11 @@ async function setUpWatcher({isRuleEnabled = true} = {}) {
   return {
     repository,
     pullChanges,
+    listener,
     stopWatching: watchRuleTransfers({store: repository.store, pullChanges}, listener),
     listReportedStatuses: () => listener.mock.calls.map(([transfer]) => transfer.status),
     saveIncome: () => repository.saveRecord('transactions', buildIncomeInput('income')),
-    writeTransfer: (status: SetAside['status']) =>
+    writeTransfer: (status: SetAside['status'], overrides: Partial<SetAside> = {}) =>
       writeOnServer('setAsides', {
         id: 'transfer',
         kind: 'transfer',
@@ -49,6 +50,7 @@ async function setUpWatcher({isRuleEnabled = true} = {}) {
         source: 'auto',
         transactionId: 'income',
         status,
+        ...overrides,
       }),
   };
 }
@@ -82,6 +84,34 @@ test('reports a pending transfer again when it settles', async () => {
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(listReportedStatuses()).toEqual(['pending', 'done']);
+});
+
+describe('after an edit of an income whose transfer is pending', () => {
+  async function editIncome() {
+    const watcher = await setUpWatcher({isRuleEnabled: false});
+    await watcher.writeTransfer('pending');
+    await watcher.repository.pullChanges();
+    await watcher.saveIncome();
+    return watcher;
+  }
+
+  test('reports the revised amount', async () => {
+    const {writeTransfer, listener} = await editIncome();
+
+    await writeTransfer('pending', {amountCents: 4840});
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(listener.mock.calls).toMatchObject([[{amountCents: 4840}]]);
+  });
+
+  test('does not report its deletion', async () => {
+    const {writeTransfer, listener} = await editIncome();
+
+    await writeTransfer('pending', {amountCents: 0, deletedAt: '2026-03-01T10:00:00.000Z'});
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+    expect(listener).not.toHaveBeenCalled();
+  });
 });
 
 test('does not pull before the income has reached the server', async () => {
