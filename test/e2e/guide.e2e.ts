@@ -1,5 +1,8 @@
+import {seedTransferSettings} from '../../dev/seed/billing';
+import {BILLING_ON} from './support/billingSteps';
 import {expect, test as base} from './support/fixtures';
 import {GuideDriver} from './support/GuideDriver';
+import {seedIncome} from './support/taxRecords';
 
 const test = base.extend<{guide: GuideDriver}>({
   guide: ({app, t}, provide) => provide(new GuideDriver(app, t)),
@@ -59,6 +62,28 @@ test('follows the billing switch during the set-aside step', async ({
 
   await page.getByRole('switch', {name: 'Billing'}).click();
   await expect(guide.getPanel()).toContainText(/Step 5 of 6.*Set some money aside/);
+});
+
+test('completes the set-aside step with a confirmed automatic transfer', async ({
+  app,
+  guide,
+  seedAccount,
+}) => {
+  const account = await seedAccount('empty', BILLING_ON);
+  await seedIncome(account, 500_000);
+  await seedTransferSettings(account);
+  await app.signIn(account);
+  await guide.open();
+  await guide.skipSteps(4);
+  await guide.openTaxesTab();
+  await app.pressButton('Automatic');
+  await app.pressButton('Transfer now');
+  await app.pressButton('Prepare transfer');
+
+  await app.pressButton('I have sent it');
+  await app.pressButton('Yes, it is sent');
+
+  await guide.expectPosition(6, 6);
 });
 
 test('keeps progress made offline across a restart', async ({page, app, guide, seedAccount}) => {

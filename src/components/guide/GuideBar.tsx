@@ -19,8 +19,8 @@ export function GuideBar({position: {stepNumber, stepCount}, message, children}:
   const {t} = useTranslation();
   return (
     <GuideDock>
-      <Row style={styles.bar}>
-        <Column flex={1}>
+      <Row wrap justify="flex-end" style={styles.bar}>
+        <Column style={styles.text}>
           <AppText variant="label" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('guide.position', {stepNumber, stepCount})}
           </AppText>
@@ -28,7 +28,7 @@ export function GuideBar({position: {stepNumber, stepCount}, message, children}:
             {message}
           </AppText>
         </Column>
-        {children}
+        <Row>{children}</Row>
       </Row>
     </GuideDock>
   );
@@ -36,5 +36,7 @@ export function GuideBar({position: {stepNumber, stepCount}, message, children}:
 
 const styles = StyleSheet.create({
   // Two lines of `message` fit, so that the form below stays still when it changes.
-  bar: {minHeight: 62, paddingVertical: 5, paddingHorizontal: 11},
+  bar: {minHeight: 62, paddingVertical: 5, paddingHorizontal: 11, alignContent: 'center'},
+  // Buttons with large text wrap below the message instead of squeezing it.
+  text: {flexGrow: 1, flexBasis: 110},
 });

@@ -87,6 +87,7 @@ function StepContent({
           rect={expandRect(rect, targetStyle.paddingX, targetStyle.paddingY)}
           radius={targetStyle.radius}
           hasBackdrop={!isDocked}
+          isOnHeader={targetStyle.isOnHeader}
         />
       )}
       {renderPrompt()}

@@ -22,6 +22,7 @@ interface Props {
   rect: Rect;
   radius: number;
   hasBackdrop: boolean;
+  isOnHeader?: boolean;
 }
 
 /** The style of a view whose border, `borderWidth` thick, surrounds `rect`. */
@@ -66,7 +67,7 @@ export function Spotlight(props: Props) {
   const ringOutline = useOutlineStyle(props, RING_WIDTH);
   const backdropStyle = useBackdropStyle(props.hasBackdrop);
   const haloStyle = useHaloStyle();
-  const ringColor = props.hasBackdrop ? styles.onBackdrop : styles.onContent;
+  const ringColor = props.hasBackdrop || props.isOnHeader ? styles.onDark : styles.onContent;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       <Animated.View style={[styles.outline, styles.backdrop, backdropOutline, backdropStyle]} />
@@ -82,7 +83,7 @@ const useStyles = createThemedStyles(({colors}) =>
     // Without clipping, iOS draws a border into a bitmap instead of using Core Animation.
     outline: {position: 'absolute', overflow: 'hidden'},
     backdrop: {borderColor: colors.backdrop},
-    onBackdrop: {borderColor: colors.onHeader},
+    onDark: {borderColor: colors.onHeader},
     onContent: {borderColor: colors.progress},
   }),
 );

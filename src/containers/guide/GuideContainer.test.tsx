@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {useState} from 'react';
-import {AccessibilityInfo, BackHandler, View} from 'react-native';
+import {AccessibilityInfo, BackHandler, Dimensions, View} from 'react-native';
 import {renderScreen} from '../../../test/app/renderScreen';
 import {openTestRepository} from '../../../test/factories/repository';
 import {FAKE_USER} from '../../../test/fakes/services';
@@ -61,7 +61,8 @@ function mockBackButton() {
   };
 }
 
-async function renderHome() {
+async function renderHome({fontScale = 1} = {}) {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({width: 390, height: 844, scale: 3, fontScale});
   const repository = await openTestRepository();
   const saveRecord = jest.spyOn(repository, 'saveRecord');
   const measureInWindow = jest
@@ -77,8 +78,8 @@ async function renderHome() {
   return {saveRecord, measureInWindow, pressBack};
 }
 
-async function openGuide() {
-  const home = await renderHome();
+async function openGuide(options?: {fontScale: number}) {
+  const home = await renderHome(options);
   await pressControl('Guide');
   return home;
 }
@@ -126,6 +127,16 @@ test('keeps Exit accessible to screen readers while a sheet is open', async () =
   await pressControl('Add');
 
   expect(screen.getByRole('button', {name: 'Exit the guide'})).toBeVisible();
+});
+
+test.each([
+  [1, 'card'],
+  [2, 'bar'],
+])('at a font scale of %d shows the %s', async (fontScale, expected) => {
+  await openGuide({fontScale});
+
+  const cardTitle = screen.queryByRole('heading', {name: 'Start with a payment'});
+  expect(cardTitle ? 'card' : 'bar').toBe(expected);
 });
 
 test('announces the step to screen readers', async () => {

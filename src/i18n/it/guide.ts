@@ -22,7 +22,7 @@ export const guide: typeof english = {
   instructions: {
     addButton: 'Tocca + per registrare un pagamento ricevuto. Non ne hai? Salta il passo.',
     incomeChoice: 'Scegli Incasso. Finirà nei tuoi conti, quindi usa un pagamento vero.',
-    incomeType: 'Per questo passo scegli Entrata.',
+    incomeType: 'Per questo passo scegli Incasso.',
     incomeAmount: 'Scrivi un importo che hai incassato davvero.',
     incomeSaveButton: 'Controlla i dati, poi tocca Salva.',
     yearButton: 'Per questo anno non c’è una stima. Toccalo e scegli quello in corso.',
