@@ -1,4 +1,5 @@
 import {isTotal, listAmounts, sumAmounts, type AmountRow} from './amountRows';
+import {inferTotalRow} from './inferTotalRow';
 
 const SMALLEST_BANKNOTE_CENTS = 5_00;
 
@@ -10,8 +11,12 @@ function attachDetachedTotal(row: AmountRow, index: number, rows: AmountRow[]): 
   if (!isTotal(row)) {
     return row;
   }
-  const detachedRows = [rows[index - 1], rows[index + 1]].filter(other => !other?.hasLabel);
-  return {...row, amountCents: Math.max(0, ...listAmounts([row, ...detachedRows]))};
+  // An item whose label was missed is also alone on its row, so the amount must be a likely total.
+  const likelyAmounts = [Math.max(...listAmounts(rows)), inferTotalRow(rows)?.amountCents];
+  const detachedAmounts = listAmounts(
+    [rows[index - 1], rows[index + 1]].filter(other => !other?.hasLabel && !other?.kind),
+  ).filter(amountCents => likelyAmounts.includes(amountCents));
+  return {...row, amountCents: Math.max(0, row.amountCents ?? 0, ...detachedAmounts)};
 }
 
 /** A total is not final if the discounts or charges below it account for the next total. */
@@ -67,9 +72,9 @@ function classifyVoucher(row: AmountRow, index: number, rows: AmountRow[]): Amou
 /** Corrects the rows whose amount or kind depends on the rows around them. */
 export function applyRowContext(rows: AmountRow[]): AmountRow[] {
   return rows
-    .map(attachDetachedTotal)
-    .map(ignoreAdjustedTotal)
     .map(classifyChange)
     .map(classifyTenderedCash)
+    .map(attachDetachedTotal)
+    .map(ignoreAdjustedTotal)
     .map(classifyVoucher);
 }

@@ -65,6 +65,10 @@ it('identifies a total without a label by its tall print', () => {
   expect(extractTotal(rows)).toBe(3510);
 });
 
+it('does not mistake unlabelled cash below the total for the total', () => {
+  expect(extractTotal(buildRows(['TOTALE|22,10', '30,00', 'RESTO|7,90']))).toBe(2210);
+});
+
 it('does not mistake a time for an amount', () => {
   expect(extractTotal(buildRows(['12/03/2025 18.25', 'EUR 4,20']))).toBe(420);
 });
@@ -155,6 +159,7 @@ it.each([
   ['no amount has a label', ['PANE|2,00', 'LATTE|1,50']],
   ['only a repeated item is legible', ['PIZZA|8,00', 'PIZZA|8,00']],
   ['only items priced in euros are legible', ['PANE|EUR 2,00', 'LATTE|EUR 1,50']],
+  ['only an item adjoins the total’s label', ['MENU|16,90', '1,50', 'TOTALE']],
   ['only the cash tendered is legible', ['CONTANTI|50,00']],
   ['only the subtotal is legible', ['SUBTOTALE|64,50']],
   ['the only figure is a percentage', ['TOTALE|10,00%']],

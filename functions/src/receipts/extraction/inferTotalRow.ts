@@ -27,19 +27,18 @@ const isLargestCharge: TotalCheck = (row, _index, rows) =>
   row.amountCents ===
   Math.max(...listAmounts(rows.filter(({kind}) => kind !== 'cash' && kind !== 'change')));
 
-const isOnlyAmountWithCurrency: TotalCheck = (row, _index, rows) =>
-  row.hasCurrency &&
-  rows.every(other => !other.hasCurrency || other.amountCents === row.amountCents);
-
-const isPrintedTall: TotalCheck = row => row.isTall;
+/** Height and currency are one check, because a coupon in the footer can have both. */
+const isEmphasized: TotalCheck = (row, _index, rows) => {
+  const amountsWithCurrency = new Set(listAmounts(rows.filter(other => other.hasCurrency)));
+  return row.isTall || (row.hasCurrency && amountsWithCurrency.size === 1);
+};
 
 const TOTAL_CHECKS = [
   equalsSumAbove,
   equalsPayments,
   precedesIncludedVat,
   isLargestCharge,
-  isOnlyAmountWithCurrency,
-  isPrintedTall,
+  isEmphasized,
 ];
 
 /** Finds the total by arithmetic and print alone. Returns null if two amounts are equally likely. */
