@@ -11,6 +11,24 @@ import {SectionHeader} from '../common/SectionHeader';
 import {TermText} from '../common/TermText';
 import {Notice} from '../feedback/Notice';
 import {RegimeNotice} from '../setAside/RegimeNotice';
+import {IncomeSplitCard} from '../transactions/IncomeSplitCard';
+
+const EXAMPLE_INCOME = {amountCents: 1000_00, vatCents: 0, withholdingCents: 0};
+
+/** Shows what the answers mean to a user who has nothing to pay yet. */
+function ExampleSplit({position}: {position: TaxPosition}) {
+  const {t} = useTranslation();
+  const amount = useFormatters().formatAmount(EXAMPLE_INCOME.amountCents, {precision: 'euro'});
+  return (
+    <>
+      <SectionHeader title={t('taxProfile.result.example', {amount})} />
+      <IncomeSplitCard
+        position={position}
+        income={{...EXAMPLE_INCOME, date: position.context.today}}
+      />
+    </>
+  );
+}
 
 /** The terms of the target, the first payment due, and what limits the estimate. */
 export function TargetDetails({position}: {position: TaxPosition}) {
@@ -53,13 +71,15 @@ export function TargetDetails({position}: {position: TaxPosition}) {
           )}
         </Card>
       )}
-      {nextEntry && (
+      {nextEntry ? (
         <>
           <SectionHeader title={t('taxProfile.result.nextPayment')} />
           <ListCard>
             <DeadlineRow entry={nextEntry} />
           </ListCard>
         </>
+      ) : (
+        <ExampleSplit position={position} />
       )}
     </>
   );

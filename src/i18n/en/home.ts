@@ -58,7 +58,7 @@ export const home = {
     missingVat: {
       title: 'Add your VAT figures',
       message:
-        'A VAT figure from before you joined is blank, so a payment may be missing from your deadlines. Enter 0 if there was none.',
+        'Without your VAT from before you joined, a deadline may be missing. Enter 0 if you had none.',
       action: 'Add opening figures',
     },
     assumedPayments: {

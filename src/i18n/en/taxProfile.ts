@@ -237,7 +237,7 @@ export const taxProfile = {
     target: 'Still to set aside',
     monthlySaving: '{{amount}} a month meets every deadline.',
     covered: 'What you have saved covers everything so far.',
-    nothingDue: 'Nothing yet. It grows as you record income.',
+    nothingDue: 'Nothing to set aside yet.',
     oldTarget: 'It was {{amount}} before this change.',
     unchanged: 'The same as before.',
     missingRevenue:
@@ -246,6 +246,7 @@ export const taxProfile = {
     missingVat:
       'You left a VAT figure blank, so a VAT payment may be missing. You can add it later in your tax profile.',
     nextYearAcconti: 'Next year’s acconti add {{amount}} on 1 January.',
+    example: 'Of the next {{amount}} you earn',
     nextPayment: 'Next payment',
     import: 'Import statements or invoices',
   },

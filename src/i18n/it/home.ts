@@ -61,7 +61,7 @@ export const home: typeof english = {
     missingVat: {
       title: 'Aggiungi i dati IVA',
       message:
-        'Un importo IVA precedente all’iscrizione è vuoto, quindi tra le scadenze può mancare un versamento. Se non c’era IVA, scrivi 0.',
+        'Senza l’IVA precedente all’iscrizione può mancare una scadenza. Se non ne avevi, scrivi\u00a00.',
       action: 'Aggiungi i dati iniziali',
     },
     assumedPayments: {

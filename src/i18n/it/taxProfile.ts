@@ -241,7 +241,7 @@ export const taxProfile: typeof english = {
     target: 'Ancora da accantonare',
     monthlySaving: 'Con {{amount}} al mese rispetti ogni scadenza.',
     covered: 'Quanto hai da parte copre tutto, finora.',
-    nothingDue: 'Per ora nulla. Cresce quando registri gli incassi.',
+    nothingDue: 'Per ora niente da mettere da parte.',
     oldTarget: 'Prima della modifica era {{amount}}.',
     unchanged: 'Come prima.',
     missingRevenue:
@@ -250,6 +250,7 @@ export const taxProfile: typeof english = {
     missingVat:
       'Hai lasciato vuoto un importo IVA, quindi può mancare un versamento. Puoi aggiungerlo poi nel profilo fiscale.',
     nextYearAcconti: 'Il 1° gennaio si aggiungono {{amount}} di acconti.',
+    example: 'Sui prossimi {{amount}} di incassi',
     nextPayment: 'Prossimo versamento',
     import: 'Importa estratti conto o fatture',
   },
