@@ -102,7 +102,8 @@ export function evaluateTransactionForm(
   values: TransactionFormValues,
   {position, savedTransaction}: TransactionFormContext,
 ) {
-  const {regime} = getYearRules(position.context, getYear(values.date));
+  // The date is blank while the user has yet to choose one for an unread receipt.
+  const {regime} = getYearRules(position.context, getYear(values.date || position.context.today));
   const applicableAmounts = getApplicableAmounts(values, regime, savedTransaction);
   const draft = buildDraft(values, applicableAmounts);
   const isDeducted = regime === 'ordinario' && draft.type === 'expense';
