@@ -6,7 +6,6 @@ const ESM_PACKAGES = [
   'asn1js',
   'bytestreamjs',
   'encoding-sniffer',
-  'ensure-string',
   'pkijs',
   'uuid',
 ];

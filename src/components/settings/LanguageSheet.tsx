@@ -6,7 +6,7 @@ import {OptionSheet} from '../sheets/OptionSheet';
 /** Each language is named in itself, whatever the interface language. */
 export const LANGUAGE_NAMES: Record<Locale, string> = {en: 'English', it: 'Italiano'};
 
-export const LANGUAGE_OPTIONS = LOCALES.map(locale => ({
+const LANGUAGE_OPTIONS = LOCALES.map(locale => ({
   value: locale,
   label: LANGUAGE_NAMES[locale],
 }));
