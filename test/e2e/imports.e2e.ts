@@ -1,6 +1,8 @@
+import type {SeededAccount} from '../../dev/seed/createAccount';
 import {buildFatturaPaXml, buildZip} from '../factories/importFiles';
 import {expect, test} from './support/fixtures';
 import {buildCsv, openImport, pickFiles} from './support/importSteps';
+import {seedIncome} from './support/taxRecords';
 
 /** €10,000 of income costs €390 of imposta sostitutiva and €2,033 of INPS. */
 const STATEMENT = buildCsv(
@@ -9,8 +11,11 @@ const STATEMENT = buildCsv(
   '22/04/2026;Regalo della nonna;200,00',
 );
 
+let account: SeededAccount;
+
 test.beforeEach(async ({app, t, seedAccount}) => {
-  await openImport(app, t, await seedAccount('empty', {today: '2026-10-15'}));
+  account = await seedAccount('empty', {today: '2026-10-15'});
+  await openImport(app, t, account);
 });
 
 test('raises the target by the rows of a statement that the user keeps', async ({page, app, t}) => {
@@ -25,6 +30,14 @@ test('raises the target by the rows of a statement that the user keeps', async (
 
   await expect(app.getTabBar()).toBeVisible();
   await expect(app.getText('€2,423.00').first()).toBeVisible();
+});
+
+test('excludes a payment that another device has just recorded', async ({app, t}) => {
+  await seedIncome(account, 10_000_00, {date: '2026-04-19'});
+
+  await pickFiles(app, t, {'conto.csv': STATEMENT});
+
+  await expect(app.getText('Excluded · already there')).toBeVisible();
 });
 
 test('undoes an import', async ({app, t}) => {

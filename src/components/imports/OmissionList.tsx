@@ -7,7 +7,7 @@ import {
   type OmissionEntry,
   type Omissions,
 } from '../../../domain/imports/plan/omissions';
-import {formatPlainAmount} from '../../../domain/money/formatAmount';
+import {formatCount, formatPlainAmount} from '../../../domain/money/formatAmount';
 import {useFormatters} from '../../hooks/useFormatters';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
@@ -19,14 +19,16 @@ import {RecordList} from '../layout/RecordList';
 
 function SkippedItemCard({item: {text, figures, fileName, rowNumber}}: {item: SkippedItem}) {
   const {t} = useTranslation();
-  const {locale, formatDate} = useFormatters();
+  const {locale, formatAmount, formatDate} = useFormatters();
   return (
     <Card gap={1}>
       {text !== '' && <AppText numberOfLines={3}>{text}</AppText>}
       {figures && (
         <AppText variant="caption">
-          {formatDate(figures.date, 'medium')} · {formatPlainAmount(figures.amountCents, locale)}{' '}
-          {figures.currency}
+          {formatDate(figures.date, 'medium')} ·{' '}
+          {figures.currency === 'EUR'
+            ? formatAmount(figures.amountCents)
+            : `${formatPlainAmount(figures.amountCents, locale)} ${figures.currency}`}
         </AppText>
       )}
       <AppText variant="caption" color="secondary">
@@ -38,6 +40,7 @@ function SkippedItemCard({item: {text, figures, fileName, rowNumber}}: {item: Sk
 
 function OmissionRow({entry}: {entry: OmissionEntry}) {
   const {t} = useTranslation();
+  const {locale} = useFormatters();
   switch (entry.kind) {
     case 'heading':
       return (
@@ -47,7 +50,7 @@ function OmissionRow({entry}: {entry: OmissionEntry}) {
           </TermText>
           <Chip
             tone={entry.reason === 'failedFile' ? 'error' : 'neutral'}
-            label={String(entry.count)}
+            label={formatCount(entry.count, locale)}
           />
         </Row>
       );

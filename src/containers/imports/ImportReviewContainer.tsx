@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 import {commitImportContract, type Upload} from '../../../domain/imports/contracts';
 import {hasIdPrefix} from '../../../domain/imports/importIds';
 import type {ParsedFile} from '../../../domain/imports/parsedFile';
@@ -37,6 +37,10 @@ export function ImportReviewContainer({uploads, files, navigation}: Props) {
   const preview = useMemo(() => previewImport(deferredItems, context), [deferredItems, context]);
   const review = {items, preview, setItems};
   const {failedFiles, skippedItems} = plan;
+  const showOmissions = useCallback(
+    () => navigation.navigate('ImportOmissions', {failedFiles, skippedItems}),
+    [navigation, failedFiles, skippedItems],
+  );
 
   const saving = useAsyncAction(async () => {
     // The progress screen appears before thousands of records are validated.
@@ -73,9 +77,7 @@ export function ImportReviewContainer({uploads, files, navigation}: Props) {
           review={review}
           omissions={plan}
           confirmError={saving.error}
-          onShowOmissions={() =>
-            navigation.navigate('ImportOmissions', {failedFiles, skippedItems})
-          }
+          onShowOmissions={showOmissions}
           onConfirm={saving.run}
           onClose={navigation.goBack}
         />

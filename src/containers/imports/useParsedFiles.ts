@@ -21,6 +21,8 @@ export function useParsedFiles(uploads: Upload[]) {
         files: uploads,
         answersByFileName,
       });
+      // Duplicates are found among the local records, which must include other devices' changes.
+      await repository.pullChanges();
       setFiles(result.files);
     },
   );

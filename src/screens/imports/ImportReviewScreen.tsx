@@ -3,22 +3,18 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ErrorDetails} from '../../../domain/errors/AppError';
 import type {Omissions} from '../../../domain/imports/plan/omissions';
-import {listSimilarItems, REVIEW_FILTERS} from '../../../domain/imports/plan/reviewList';
+import {listSimilarItems} from '../../../domain/imports/plan/reviewList';
 import {Button} from '../../components/common/Button';
 import {IconButton} from '../../components/common/IconButton';
-import {SegmentedControl} from '../../components/common/SegmentedControl';
-import {Column, Row} from '../../components/common/Stack';
-import {EmptyState} from '../../components/feedback/EmptyState';
+import {Row} from '../../components/common/Stack';
 import {SearchBox} from '../../components/form/SearchBox';
 import {ConfirmImportButton} from '../../components/imports/ConfirmImportButton';
 import type {EditRequest, ImportReview} from '../../components/imports/ImportReview';
 import {ItemSheets} from '../../components/imports/ItemSheets';
-import {PlanItemRow} from '../../components/imports/PlanItemRow';
-import {ReviewOverview} from '../../components/imports/ReviewOverview';
+import {ReviewList} from '../../components/imports/ReviewList';
 import {SelectionActions} from '../../components/imports/SelectionActions';
 import {useItemSelection} from '../../components/imports/useItemSelection';
 import {useVisibleItems} from '../../components/imports/useVisibleItems';
-import {RecordList} from '../../components/layout/RecordList';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {SIZE} from '../../styles/metrics';
 
@@ -122,47 +118,17 @@ export function ImportReviewScreen({
           />
         </View>
       )}
-      <RecordList
-        // A search starts at the top of its results.
-        key={String(isSearching)}
-        data={visibleItems}
-        keyExtractor={({id}) => id}
-        keyboardDismissMode="on-drag"
-        ListHeaderComponent={
-          <Column gap={SIZE.cardGap} style={styles.listHeader}>
-            {!isSearching && (
-              <ReviewOverview
-                preview={preview}
-                omissions={omissions}
-                onShowOmissions={onShowOmissions}
-              />
-            )}
-            <SegmentedControl
-              options={REVIEW_FILTERS.map(value => ({
-                value,
-                label: t(`imports.review.filters.${value}`),
-              }))}
-              value={filter}
-              onChange={setFilter}
-            />
-          </Column>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title={t('imports.review.noResults')}
-            message={t('imports.review.noResultsMessage')}
-          />
-        }
-        renderItem={({item}) => (
-          <PlanItemRow
-            item={item}
-            usesRates={preview.idsUsingRates.has(item.id)}
-            isSelected={selectedIds?.has(item.id)}
-            onPress={selectedIds ? toggleItem : openItem}
-            onLongPress={toggleItem}
-          />
-        )}
+      <ReviewList
+        items={visibleItems}
+        preview={preview}
+        omissions={omissions}
+        filter={filter}
+        isSearching={isSearching}
+        selectedIds={selectedIds}
+        onFilterChange={setFilter}
+        onShowOmissions={onShowOmissions}
+        onOpenItem={openItem}
+        onToggleItem={toggleItem}
       />
       <ItemSheets
         review={selectionReview}
@@ -177,5 +143,4 @@ export function ImportReviewScreen({
 const styles = StyleSheet.create({
   actions: {paddingRight: 10},
   search: {paddingHorizontal: SIZE.gutter, paddingVertical: 2},
-  listHeader: {paddingBottom: SIZE.cardGap},
 });
