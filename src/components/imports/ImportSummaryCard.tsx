@@ -56,7 +56,7 @@ export function ImportSummaryCard({label, preview}: {label: string; preview: Imp
               })}
         </AppText>
       </Column>
-      <Row justify="space-between" style={styles.totals}>
+      <Row align="flex-start" justify="space-between" style={styles.totals}>
         <Total align="left" label={t('imports.summary.income')} amountCents={incomeCents} />
         <Total align="right" label={t('imports.summary.expenses')} amountCents={expenseCents} />
       </Row>

@@ -1,10 +1,10 @@
 import {useCallback, useDeferredValue, useMemo, useState} from 'react';
-import {commitImportContract, type Upload} from '../../../domain/imports/contracts';
+import type {Upload} from '../../../domain/imports/contracts';
 import {hasIdPrefix} from '../../../domain/imports/importIds';
 import type {ParsedFile} from '../../../domain/imports/parsedFile';
 import {buildImportPlan} from '../../../domain/imports/plan/buildImportPlan';
 import {usesPaidDate} from '../../../domain/imports/plan/itemActions';
-import {buildImportChanges, previewImport} from '../../../domain/imports/plan/previewImport';
+import {previewImport} from '../../../domain/imports/plan/previewImport';
 import {useRepository} from '../../contexts/SessionContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -14,6 +14,7 @@ import {ImportProgressScreen} from '../../screens/imports/ImportProgressScreen';
 import {ImportReviewScreen} from '../../screens/imports/ImportReviewScreen';
 import {ImportSuccessScreen} from '../../screens/imports/ImportSuccessScreen';
 import {PaidDatesScreen} from '../../screens/imports/PaidDatesScreen';
+import {createImportCommitter} from './createImportCommitter';
 import {useImportContext} from './useImportContext';
 
 interface Props extends Pick<RootScreenProps<'ImportFiles'>, 'navigation'> {
@@ -42,15 +43,11 @@ export function ImportReviewContainer({uploads, files, navigation}: Props) {
     [navigation, failedFiles, skippedItems],
   );
 
+  const [commitItems] = useState(() => createImportCommitter(repository, uploads, context));
   const saving = useAsyncAction(async () => {
     // The progress screen appears before thousands of records are validated.
     await waitForNextFrame();
-    const changes = buildImportChanges(items, context);
-    await repository.callFunction(commitImportContract, {
-      importId: context.importId,
-      files: uploads,
-      changes,
-    });
+    await commitItems(items);
     setStep('done');
   });
   useDiscardGuard(items.length > 0 && step !== 'done' && !saving.isRunning);
