@@ -45,6 +45,13 @@ export function createAllocation(
   };
 }
 
+/** Allocates `cashCents` of `payment` to `receivable`, and lowers the latter by that amount. */
+export function settleCents(payment: CashFlow, receivable: Receivable, cashCents: number) {
+  const allocation = createAllocation(payment, receivable, cashCents);
+  receivable.cashCents -= cashCents;
+  return allocation;
+}
+
 export function isPayableOn({cashCents, firstDate, lastDate}: Receivable, date: IsoDate): boolean {
   return cashCents > 0 && firstDate <= date && date <= lastDate;
 }
@@ -100,11 +107,35 @@ export function allocatePayments(
     for (const target of selectTargets(payment, cited, named)) {
       const cashCents = Math.min(remainingCents, target.cashCents);
       if (cashCents > 0) {
-        allocations.push(createAllocation(payment, target, cashCents));
-        target.cashCents -= cashCents;
+        allocations.push(settleCents(payment, target, cashCents));
         remainingCents -= cashCents;
       }
     }
   }
   return allocations;
+}
+
+/** Gives each receivable the payments that name its client and add up to exactly its amount. */
+export function allocateNamedInstalments(
+  payments: readonly CashFlow[],
+  receivables: readonly Receivable[],
+): Allocation[] {
+  const findReceivables = createReceivableLookup(receivables);
+  const paymentsByReceivable = new Map<Receivable, CashFlow[]>(
+    receivables.map(entry => [entry, []]),
+  );
+  for (const payment of sortByDate(payments)) {
+    const {cited, named} = findReceivables(payment);
+    const targets = cited.length > 0 ? cited : named;
+    targets.forEach(target => paymentsByReceivable.get(target)?.push(payment));
+  }
+  const allocatedPayments = new Set<CashFlow>();
+  return [...paymentsByReceivable].flatMap(([receivable, candidates]) => {
+    const available = candidates.filter(payment => !allocatedPayments.has(payment));
+    const remainder = {...receivable};
+    return (findCombination(available, receivable.cashCents) ?? []).map(payment => {
+      allocatedPayments.add(payment);
+      return settleCents(payment, remainder, payment.cashCents);
+    });
+  });
 }

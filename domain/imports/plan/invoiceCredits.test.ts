@@ -262,3 +262,13 @@ it('keeps an invoice for its exact payment when an earlier credit pays something
     {amountCents: 700_00, invoiceId: null},
   ]);
 });
+
+it('gives a client’s instalments to the invoice that they add up to, not to the oldest', () => {
+  const statement = buildStatementFile([
+    buildCredit('2026-03-15', 1000_00, 'Versamento assegno'),
+    buildCredit('2026-03-25', 150_00),
+    buildCredit('2026-04-09', 350_00),
+  ]);
+
+  expect(summarizeIncome(importFiles([TWO_INVOICES, statement])).incomeCents).toBe(1500_00);
+});

@@ -7,6 +7,7 @@ import {sumCents} from '../../money/cents';
 import type {Transaction} from '../../transactions/transaction';
 import {hasIdPrefix} from '../importIds';
 import {
+  allocateNamedInstalments,
   allocatePayments,
   createAllocation,
   type Allocation,
@@ -130,6 +131,7 @@ export function matchOpenInvoices(
     {allocate: allocateByName, receivables: unpaid},
     {allocate: allocateByName, receivables: likelyPaid},
     {allocate: allocateByName, receivables: grossReceivables},
+    {allocate: allocateNamedInstalments, receivables: allReceivables},
     {allocate: allocatePayments, receivables: allReceivables},
     {allocate: allocateByAmount, receivables: unpaid},
     {allocate: allocateByAmount, receivables: likelyPaid},

@@ -5,7 +5,7 @@ import {addDays} from '../../dates/isoDate';
 import {sumCents} from '../../money/cents';
 import {hasIdPrefix} from '../importIds';
 import {normalizeText} from '../normalizeText';
-import {createAllocation, isPayableOn, type Allocation, type Receivable} from './allocatePayments';
+import {isPayableOn, settleCents, type Allocation, type Receivable} from './allocatePayments';
 import {findCombination} from './findCombination';
 import {sortByDate, UNNAMED_INVOICE_WINDOW, type CashFlow} from './matchPayments';
 
@@ -31,10 +31,8 @@ function getPayerKey({counterparty}: CashFlow): string {
 
 /** Allocates `cashCents` of `payment` to `receivable`, and lowers both by that amount. */
 function transferCents(payment: CashFlow, receivable: Receivable, cashCents: number): Allocation {
-  const allocation = createAllocation(payment, receivable, cashCents);
   payment.cashCents -= cashCents;
-  receivable.cashCents -= cashCents;
-  return allocation;
+  return settleCents(payment, receivable, cashCents);
 }
 
 /** One payment that equals the sum of one client's receivables. */
