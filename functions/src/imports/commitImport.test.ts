@@ -14,7 +14,7 @@ import {findInvoiceXml} from '../invoices/invoiceFiles';
 const {firestore, createAccount} = setUpImportAccounts();
 
 const STATEMENT = buildStatementFile([
-  buildRow('2026-04-20', 500_00),
+  buildRow('2026-04-20', 500_00, {counterparty: 'Studio Giallo'}),
   buildRow('2026-04-21', -9_00),
 ]);
 const INVOICE = buildInvoiceFile(buildIssuedDocument());
