@@ -22,7 +22,8 @@ function startMetro(registerCleanup: RegisterCleanup) {
     {
       name: 'metro',
       command: 'react-native',
-      args: ['start', '--no-interactive', '--host', LOOPBACK_HOST, '--port', String(PORTS.metro)],
+      // With --no-interactive, Metro would never print the line that `readyPattern` matches.
+      args: ['start', '--host', LOOPBACK_HOST, '--port', String(PORTS.metro)],
       cwd: ROOT_DIRECTORY,
       readyPattern: /Dev server ready/,
     },
@@ -43,6 +44,7 @@ async function startPreview(registerCleanup: RegisterCleanup) {
 runLauncher(async registerCleanup => {
   await requireFreePorts(['metro', 'preview']);
   await startBackend(registerCleanup, printMail);
+  console.log('Starting Metro and the preview, and creating the test logins…');
   await Promise.all([seedTestLogins(), startMetro(registerCleanup), startPreview(registerCleanup)]);
 
   console.log(`\nDaparte is running at ${getLocalUrl('preview')}`);
