@@ -1,10 +1,10 @@
 import type {Deadline} from '../calendar/deadline';
-import {compareText} from '../calendar/ordering';
 import type {IsoDate} from '../dates/isoDate';
 import {AppError} from '../errors/AppError';
 import {getClientName} from '../invoices/clients';
 import type {Invoice} from '../invoices/invoice';
 import {applySign, isIssued, isLocked} from '../invoices/invoiceStatus';
+import {compareText} from '../lists/ordering';
 import {sumCents} from '../money/cents';
 import type {Transaction} from '../transactions/transaction';
 import {MAX_DOCUMENT_COUNT, type AccountantRequest, type DocumentKind} from './accountantRequest';

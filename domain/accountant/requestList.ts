@@ -1,4 +1,4 @@
-import {compareText} from '../calendar/ordering';
+import {compareText} from '../lists/ordering';
 import type {AccountantRequest} from './accountantRequest';
 import type {TaxPractice} from './taxPractice';
 

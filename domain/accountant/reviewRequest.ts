@@ -1,7 +1,7 @@
 import type {CalendarEntry} from '../calendar/calendarEntry';
-import {compareText} from '../calendar/ordering';
 import {getRomeDate} from '../dates/romeTime';
 import {isIssued} from '../invoices/invoiceStatus';
+import {compareText} from '../lists/ordering';
 import type {Receipt} from '../receipts/receipt';
 import {DOCUMENT_KINDS, type AccountantRequest, type DocumentKind} from './accountantRequest';
 import {

@@ -1,8 +1,9 @@
 import {getYear, type IsoDate} from '../dates/isoDate';
+import {groupBy} from '../lists/groupBy';
+import {compareText} from '../lists/ordering';
 import type {Calculation} from '../tax/calculation/calculation';
 import {CalculationBuilder} from '../tax/calculation/CalculationBuilder';
 import type {Deadline, RecordedRow} from './deadline';
-import {compareText, groupBy} from './ordering';
 import {getRowId, getUnsplitRowId, toRowKey} from './rowKey';
 
 export interface PaidRow extends RecordedRow {

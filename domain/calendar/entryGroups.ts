@@ -6,8 +6,8 @@ import {
   type IsoDate,
   type IsoMonth,
 } from '../dates/isoDate';
+import {groupBy} from '../lists/groupBy';
 import {listPendingEntries, type CalendarEntry} from './calendarEntry';
-import {groupBy} from './ordering';
 
 /** The entries under one heading of the calendar. */
 export interface EntryGroup {

@@ -1,4 +1,6 @@
 import type {IsoDate} from '../dates/isoDate';
+import {groupBy} from '../lists/groupBy';
+import {compareText} from '../lists/ordering';
 import {sumCents} from '../money/cents';
 import type {Schedule} from '../tax/schedule/computeSchedule';
 import {sumOffsets} from '../tax/schedule/credits';
@@ -6,7 +8,6 @@ import type {TaxRow} from '../tax/schedule/taxRow';
 import {isBeforeSetup, type TaxContext} from '../tax/taxContext';
 import type {Deadline} from './deadline';
 import {listFilings, type Filing} from './filings';
-import {compareText, groupBy} from './ordering';
 
 /** The rows and records that make one calendar entry. */
 export interface EntrySources {

@@ -1,7 +1,7 @@
-import {groupBy} from '../calendar/ordering';
 import {AppError} from '../errors/AppError';
 import type {Invoice} from '../invoices/invoice';
 import type {Issuer} from '../invoices/issuer';
+import {groupBy} from '../lists/groupBy';
 import {getNumberKey} from './importedInvoice';
 import type {NumberRange} from './importRecord';
 

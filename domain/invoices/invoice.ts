@@ -8,6 +8,7 @@ import {
   signedCentsSchema,
   timestampSchema,
 } from '../records/fieldSchemas';
+import {STANDARD_VAT_RATE} from '../tax/vatRates';
 import {clientDetailsSchema} from './client';
 import {issuerSnapshotSchema} from './issuer';
 
@@ -35,7 +36,7 @@ export const invoiceLineSchema = z.object({
   /** Negative for a discount. */
   unitCents: signedCentsSchema.nullable().default(null),
   /** The requested rate. The calculation applies zero where the regime or client allows no VAT. */
-  vatRate: rateSchema.default(0.22),
+  vatRate: rateSchema.default(STANDARD_VAT_RATE),
 });
 
 const vatTreatmentShape = {

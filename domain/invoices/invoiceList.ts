@@ -1,4 +1,5 @@
 import type {IsoDate} from '../dates/isoDate';
+import {compareText} from '../lists/ordering';
 import {sumCents} from '../money/cents';
 import type {Transaction} from '../transactions/transaction';
 import {computeBalances, type InvoiceBalance} from './balances';
@@ -35,9 +36,10 @@ function getReceivableCents(balance: InvoiceBalance | null): number {
   return Math.max(0, balance?.outstandingCents ?? 0);
 }
 
-function compareNewestFirst(left: Invoice, right: Invoice): number {
+/** Newest first. Within one date, unnumbered invoices precede the numbered ones. */
+function compareInvoices(left: Invoice, right: Invoice): number {
   if (left.date !== right.date) {
-    return left.date < right.date ? 1 : -1;
+    return compareText(right.date, left.date);
   }
   if (left.sequenceNumber !== right.sequenceNumber) {
     return (right.sequenceNumber ?? Infinity) - (left.sequenceNumber ?? Infinity);
@@ -52,7 +54,7 @@ export function listInvoiceItems(
   today: IsoDate,
 ): InvoiceListItem[] {
   const balances = computeBalances(context.invoices, transactions);
-  return [...context.invoices].sort(compareNewestFirst).map(invoice => {
+  return [...context.invoices].sort(compareInvoices).map(invoice => {
     const balance = balances.get(invoice.id) ?? null;
     const isPastDueDate = invoice.dueDate !== null && invoice.dueDate < today;
     return {
@@ -89,7 +91,7 @@ export function findLatestSentInvoice(
   const sentInvoices = invoices.filter(
     invoice => invoice.clientId === clientId && invoice.type === 'invoice' && isLocked(invoice),
   );
-  return sentInvoices.sort(compareNewestFirst)[0] ?? null;
+  return sentInvoices.sort(compareInvoices)[0] ?? null;
 }
 
 /** `query` matches the client's name and the invoice number. */

@@ -1,3 +1,4 @@
+import {compareText} from '../lists/ordering';
 import {toSearchText} from '../text/toSearchText';
 
 /** Also drops apostrophes and full stops, so that "dangelo srl" finds "D’Angelo S.r.l.". */
@@ -28,12 +29,11 @@ export function sortByName<Item>(
   query: string,
 ): Item[] {
   const prefix = foldText(query);
-  // Keys avoid localeCompare, which makes a native call for each comparison on Hermes.
   return items
     .map(item => {
       const name = foldText(getName(item));
       return {item, key: `${name.startsWith(prefix) ? 0 : 1}${name}`};
     })
-    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
+    .sort((left, right) => compareText(left.key, right.key))
     .map(({item}) => item);
 }

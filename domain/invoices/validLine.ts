@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import {withErrorCode} from '../errors/AppError';
+import {VAT_RATES} from '../tax/vatRates';
 import {isLineTooLarge} from './calculateTotals';
 import {createRequiredLatinTextSchema} from './latinText';
-import {VAT_RATES} from './vatTreatment';
 
 const MAX_QUANTITY = 100_000;
 export const QUANTITY_DECIMAL_COUNT = 4;

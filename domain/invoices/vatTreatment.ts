@@ -4,9 +4,6 @@ import {normalizeCode} from './clients';
 import {isEuCountry} from './countries';
 import type {VatTreatment} from './invoice';
 
-/** Zero is an exempt service. */
-export const VAT_RATES = [0.22, 0.1, 0.05, 0.04, 0];
-
 export const NATURA = {
   disbursement: 'N1',
   suppliedAbroad: 'N2.1',

@@ -1,3 +1,5 @@
+import {toSearchText} from '../text/toSearchText';
+
 /** Legal forms, articles, and the words that banks put around a merchant's name. */
 const IGNORED_WORDS = new Set([
   ...['srl', 'srls', 'spa', 'snc', 'sas', 'sarl', 'gmbh', 'ltd', 'inc', 'llc'],
@@ -8,10 +10,7 @@ const IGNORED_WORDS = new Set([
 
 /** Returns the distinctive words of `name`, in lower case, without accents, digits or initials. */
 export function getNameWords(name: string): string[] {
-  return name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
+  return toSearchText(name)
     .split(/[^a-z0-9]+/)
     .filter(word => word.length > 1 && !/\d\d/.test(word) && !IGNORED_WORDS.has(word));
 }

@@ -1,3 +1,4 @@
+import {compareText} from '../lists/ordering';
 import type {RecordSyncState} from '../records/RecordSyncState';
 import {uploadMediaContract} from './contracts';
 import type {Receipt} from './receipt';
@@ -32,5 +33,5 @@ export function listPendingReceipts(
       receipt =>
         getReceiptStatus(receipt) !== 'filed' || syncStates.get(receipt.id)?.status === 'refused',
     )
-    .sort((first, second) => (first.capturedAt > second.capturedAt ? -1 : 1));
+    .sort((left, right) => compareText(right.capturedAt, left.capturedAt));
 }

@@ -1,4 +1,4 @@
-import {compareText} from '../calendar/ordering';
+import {compareNewestFirst} from '../lists/ordering';
 import {sumCents} from '../money/cents';
 import type {Calculation, StepSource} from '../tax/calculation/calculation';
 import {CalculationBuilder} from '../tax/calculation/CalculationBuilder';
@@ -18,7 +18,7 @@ export function listHistory({setAsides, deadlines}: TaxContext): SetAside[] {
   const paymentIds = new Set(deadlines.payments.map(payment => payment.id));
   return setAsides
     .filter(({deadlineId}) => deadlineId === null || paymentIds.has(deadlineId))
-    .sort((left, right) => compareText(right.date, left.date) || compareText(right.id, left.id));
+    .sort(compareNewestFirst);
 }
 
 export function sumSetAsides(

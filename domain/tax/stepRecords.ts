@@ -1,5 +1,5 @@
-import {compareText} from '../calendar/ordering';
 import {getQuarter, getYear, type IsoDate} from '../dates/isoDate';
+import {compareNewestFirst} from '../lists/ordering';
 import {sumCents} from '../money/cents';
 import {filterTransactions} from '../transactions/filterTransactions';
 import type {Transaction} from '../transactions/transaction';
@@ -89,7 +89,7 @@ function listSourceRecords(input: TaxInput, context: TaxContext, step: Step): St
 export function listStepRecords(input: TaxInput, context: TaxContext, step: Step): StepRecord[] {
   return listSourceRecords(input, context, step)
     .filter(record => record.amountCents !== 0)
-    .sort((left, right) => compareText(right.date, left.date) || compareText(right.id, left.id));
+    .sort(compareNewestFirst);
 }
 
 export function sumStepRecords(records: readonly StepRecord[]): number {

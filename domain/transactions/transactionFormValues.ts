@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import {createTextSchema, dateSchema} from '../records/fieldSchemas';
 import type {InputFormatters} from '../records/InputFormatters';
+import {COMMON_VAT_RATES, STANDARD_VAT_RATE} from '../tax/vatRates';
 import {
   DEFAULT_CATEGORIES,
   EXPENSE_CATEGORIES,
@@ -9,9 +10,6 @@ import {
 } from './categories';
 import {MAX_COUNTERPARTY_LENGTH, MAX_NOTE_LENGTH, type Transaction} from './transaction';
 import {computeStandardWithholding, extractVat} from './transactionAmounts';
-
-/** The rates that the form offers, with the standard one first. */
-export const COMMON_VAT_RATES = [0.22, 0.1, 0.04, 0] as const;
 
 /**
  * D.P.R. 633/1972: hotels, meals and passenger transport are reduced by tabella A, part III,
@@ -53,7 +51,7 @@ export type TransactionFormValues = z.input<typeof transactionFormValuesSchema>;
 /** Returns the user's choice, or else the usual rate of the category. */
 export function getVatRate({vatRate, type, expenseCategory}: TransactionFormValues) {
   const usualRate = type === 'expense' ? USUAL_VAT_RATES[expenseCategory] : undefined;
-  return vatRate ?? usualRate ?? COMMON_VAT_RATES[0];
+  return vatRate ?? usualRate ?? STANDARD_VAT_RATE;
 }
 
 export function buildBlankValues({

@@ -1,6 +1,8 @@
 import {getIsoMonth, type IsoDate, type IsoMonth} from '../dates/isoDate';
+import {compareNewestFirst} from '../lists/ordering';
 import {formatPlainAmount} from '../money/formatAmount';
 import {parseAmount} from '../money/parseAmount';
+import {memoizeByText} from '../text/memoizeByText';
 import {toSearchText} from '../text/toSearchText';
 import type {Category} from './categories';
 import type {Transaction} from './transaction';
@@ -8,12 +10,6 @@ import type {Transaction} from './transaction';
 export interface DayGroup {
   date: IsoDate;
   transactions: Transaction[];
-}
-
-/** Ids are time-ordered, so the transaction added last leads its day. */
-function compareNewestFirst(first: Transaction, second: Transaction): number {
-  const isNewer = first.date === second.date ? first.id > second.id : first.date > second.date;
-  return isNewer ? -1 : 1;
 }
 
 /** Returns the days newest first. */
@@ -44,12 +40,7 @@ export function createTransactionSearch(
   categoryLabels: Record<Category, string>,
 ) {
   // Names and labels repeat, and removing their accents is the slow step.
-  const searchTexts = new Map<string, string>();
-  function getSearchText(text: string): string {
-    const searchText = searchTexts.get(text) ?? toSearchText(text);
-    searchTexts.set(text, searchText);
-    return searchText;
-  }
+  const getSearchText = memoizeByText(toSearchText);
 
   const entries = transactions.map(transaction => {
     const {counterparty, note, category, amountCents} = transaction;

@@ -1,9 +1,10 @@
-import {groupBy} from '../../calendar/ordering';
 import type {IsoDate} from '../../dates/isoDate';
+import {groupBy} from '../../lists/groupBy';
+import {sortByDate} from '../../lists/ordering';
 import {getNameWords} from '../../receipts/counterpartyName';
 import {normalizeText} from '../normalizeText';
 import {findCombination} from './findCombination';
-import {sortByDate, type CashFlow} from './matchPayments';
+import {type CashFlow} from './matchPayments';
 
 /** An amount of the issued invoice `id` that a payment from `firstDate` to `lastDate` can explain. */
 export interface Receivable extends CashFlow {

@@ -2,16 +2,10 @@
 // date until a statement shows the real one.
 import {addDays, type IsoDate} from '../../dates/isoDate';
 import type {Invoice} from '../../invoices/invoice';
+import {sortByDate} from '../../lists/ordering';
 import type {Transaction} from '../../transactions/transaction';
 import {hasIdPrefix} from '../importIds';
-import {
-  matchInvoices,
-  matchPayments,
-  SAME_DAY,
-  sortByDate,
-  toCashFlow,
-  type CashFlow,
-} from './matchPayments';
+import {matchInvoices, matchPayments, SAME_DAY, toCashFlow, type CashFlow} from './matchPayments';
 
 const USUAL_DELAY_DAYS = 30;
 

@@ -1,4 +1,4 @@
-import {compareText} from '../../calendar/ordering';
+import {compareText} from '../../lists/ordering';
 import {createCategorySuggester} from '../../receipts/suggestCategory';
 import type {Transaction} from '../../transactions/transaction';
 import {getWholeId} from '../importIds';

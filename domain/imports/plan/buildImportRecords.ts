@@ -1,6 +1,6 @@
-import {compareText} from '../../calendar/ordering';
 import {buildPayment} from '../../calendar/payments';
 import type {Deadline} from '../../calendar/deadline';
+import {compareText} from '../../lists/ordering';
 import type {SetAside} from '../../setAside/setAside';
 import {isBeforeSetup} from '../../tax/taxContext';
 import {transactionRecord, type Transaction} from '../../transactions/transaction';

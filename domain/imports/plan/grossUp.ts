@@ -1,13 +1,19 @@
 import {getYear} from '../../dates/isoDate';
+import {DEFAULT_WITHHOLDING_TYPE, WITHHOLDING_TYPES} from '../../invoices/withholding';
 import {multiplyCents} from '../../money/cents';
+import {STANDARD_VAT_RATE} from '../../tax/vatRates';
 import type {TaxProfile} from '../../taxProfile/taxProfile';
 import {getYearSettings} from '../../taxProfile/yearSettings';
 import type {GrossUpRates, RowItem} from './importPlan';
 
-export const VAT_RATES = [0.22, 0.1, 0.05, 0.04, 0];
-/** For professionals, agents without and with staff, and contractors of a condominio. */
-export const WITHHOLDING_RATES = [0.2, 0.115, 0.046, 0.04, 0];
-export const STANDARD_RATES: GrossUpRates = {vatRate: 0.22, withholdingRate: 0.2};
+/** In descending order, ending with no ritenuta. */
+export const WITHHOLDING_RATES = [...WITHHOLDING_TYPES.map(({rate}) => rate), 0].sort(
+  (left, right) => right - left,
+);
+export const STANDARD_RATES: GrossUpRates = {
+  vatRate: STANDARD_VAT_RATE,
+  withholdingRate: DEFAULT_WITHHOLDING_TYPE.rate,
+};
 
 /** Under regime ordinario a bank credit includes VAT and is net of ritenuta d'acconto. */
 export function needsGrossUp({type, date}: RowItem, profile: TaxProfile): boolean {

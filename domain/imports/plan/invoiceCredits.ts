@@ -1,4 +1,4 @@
-import {groupBy} from '../../calendar/ordering';
+import {groupBy} from '../../lists/groupBy';
 import {sumCents} from '../../money/cents';
 import type {Transaction} from '../../transactions/transaction';
 import type {Allocation} from './allocatePayments';

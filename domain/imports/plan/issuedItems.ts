@@ -1,8 +1,9 @@
-import {compareText, groupBy} from '../../calendar/ordering';
 import {getYear} from '../../dates/isoDate';
 import {getClientKey, isSameClient} from '../../invoices/clients';
 import type {Invoice} from '../../invoices/invoice';
 import {applySign, isLocked} from '../../invoices/invoiceStatus';
+import {groupBy} from '../../lists/groupBy';
+import {compareText} from '../../lists/ordering';
 import {getYearSettings} from '../../taxProfile/yearSettings';
 import {DEFAULT_CATEGORIES} from '../../transactions/categories';
 import {buildImportedInvoice, getDocumentClient, type IssuedDocument} from '../importedInvoice';

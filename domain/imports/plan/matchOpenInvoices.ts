@@ -1,8 +1,9 @@
-import {groupBy} from '../../calendar/ordering';
 import {addDays} from '../../dates/isoDate';
 import {computeBalances} from '../../invoices/balances';
 import {getClientName} from '../../invoices/clients';
 import type {Invoice} from '../../invoices/invoice';
+import {groupBy} from '../../lists/groupBy';
+import {sortByDate} from '../../lists/ordering';
 import {sumCents} from '../../money/cents';
 import type {Transaction} from '../../transactions/transaction';
 import {hasIdPrefix} from '../importIds';
@@ -18,7 +19,6 @@ import {
   matchByAmount,
   matchByName,
   NAMED_INVOICE_WINDOW,
-  sortByDate,
   toCashFlow,
   type CashFlow,
 } from './matchPayments';

@@ -1,6 +1,8 @@
-import {compareText, groupBy} from '../../calendar/ordering';
 import {addDays, type IsoDate} from '../../dates/isoDate';
+import {groupBy} from '../../lists/groupBy';
+import {sortByDate} from '../../lists/ordering';
 import {getNameWords} from '../../receipts/counterpartyName';
+import {memoizeByText} from '../../text/memoizeByText';
 import type {Transaction} from '../../transactions/transaction';
 import {getCashFlowCents} from '../../transactions/transactionAmounts';
 
@@ -37,21 +39,6 @@ export function toCashFlow(transaction: Transaction): CashFlow {
     counterparty,
     description: note ?? '',
   };
-}
-
-export function memoizeByText<Value>(
-  computeValue: (text: string) => Value,
-): (text: string) => Value {
-  const valuesByText = new Map<string, Value>();
-  return text => {
-    const value = valuesByText.get(text) ?? computeValue(text);
-    valuesByText.set(text, value);
-    return value;
-  };
-}
-
-export function sortByDate<Flow extends CashFlow>(flows: readonly Flow[]): Flow[] {
-  return [...flows].sort((left, right) => compareText(left.date, right.date));
 }
 
 /** Caches the dates that a target may have, because many payments share one date. */

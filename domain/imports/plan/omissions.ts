@@ -1,4 +1,4 @@
-import {groupBy} from '../../calendar/ordering';
+import {groupBy} from '../../lists/groupBy';
 import type {FailedFile, ImportPlan, SkippedItem, SkipReason} from './importPlan';
 
 export type Omissions = Pick<ImportPlan, 'failedFiles' | 'skippedItems'>;

@@ -1,9 +1,10 @@
 import {getNameKey} from '../../receipts/counterpartyName';
+import {memoizeByText} from '../../text/memoizeByText';
 import type {Transaction} from '../../transactions/transaction';
 import {normalizeText} from '../normalizeText';
 import type {RowItem} from './importPlan';
 import {changeRowType} from './itemActions';
-import {matchPayments, memoizeByText, toCashFlow, type DateWindow} from './matchPayments';
+import {matchPayments, toCashFlow, type DateWindow} from './matchPayments';
 import {listUnexplainedRows, REVENUE_PATTERN} from './rowSuggestions';
 
 const REFUND_WINDOW: DateWindow = {daysBefore: 0, daysAfter: 90};

@@ -1,9 +1,9 @@
 import {getNameKey} from '../../receipts/counterpartyName';
+import {memoizeByText} from '../../text/memoizeByText';
 import {toSearchText} from '../../text/toSearchText';
 import {EXPENSE_CATEGORIES, INCOME_CATEGORIES, type Category} from '../../transactions/categories';
 import type {PlanItem} from './importPlan';
 import {isRefund, usesPaidDate} from './itemActions';
-import {memoizeByText} from './matchPayments';
 import type {ImportPreview} from './previewImport';
 
 export const REVIEW_FILTERS = ['all', 'income', 'expense', 'suggested'] as const;

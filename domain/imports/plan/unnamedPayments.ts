@@ -1,13 +1,14 @@
 // Matches the part and combined payments that name neither the client nor the invoice, such as a
 // cheque or a transfer from the personal account of the client's owner.
-import {groupBy} from '../../calendar/ordering';
 import {addDays} from '../../dates/isoDate';
+import {groupBy} from '../../lists/groupBy';
+import {sortByDate} from '../../lists/ordering';
 import {sumCents} from '../../money/cents';
 import {hasIdPrefix} from '../importIds';
 import {normalizeText} from '../normalizeText';
 import {isPayableOn, settleCents, type Allocation, type Receivable} from './allocatePayments';
 import {findCombination} from './findCombination';
-import {sortByDate, UNNAMED_INVOICE_WINDOW, type CashFlow} from './matchPayments';
+import {UNNAMED_INVOICE_WINDOW, type CashFlow} from './matchPayments';
 
 /** Words that describe a credit without identifying its payer. */
 const GENERIC_WORDS = new Set([
@@ -30,7 +31,7 @@ function getPayerKey({counterparty}: CashFlow): string {
 }
 
 /** Allocates `cashCents` of `payment` to `receivable`, and lowers both by that amount. */
-function transferCents(payment: CashFlow, receivable: Receivable, cashCents: number): Allocation {
+function allocateCents(payment: CashFlow, receivable: Receivable, cashCents: number): Allocation {
   payment.cashCents -= cashCents;
   return settleCents(payment, receivable, cashCents);
 }
@@ -42,7 +43,7 @@ function allocateCombinedPayments(payments: CashFlow[], receivables: Receivable[
     clientGroups.flatMap(group => {
       const candidates = group.filter(receivable => isPayableOn(receivable, payment.date));
       const targets = findCombination(candidates, payment.cashCents) ?? [];
-      return targets.map(target => transferCents(payment, target, target.cashCents));
+      return targets.map(target => allocateCents(payment, target, target.cashCents));
     }),
   );
 }
@@ -59,7 +60,7 @@ function allocateInstalments(payments: CashFlow[], receivables: Receivable[]): A
         return [];
       }
       const instalments = findCombination(candidates, receivable.cashCents) ?? [];
-      return instalments.map(payment => transferCents(payment, receivable, payment.cashCents));
+      return instalments.map(payment => allocateCents(payment, receivable, payment.cashCents));
     }),
   );
 }
@@ -74,7 +75,7 @@ function allocateAnonymousPayments(payments: CashFlow[], receivables: Receivable
       const target = receivables.find(
         entry => entry.cashCents >= cashCents && entry.date <= date && isPayableOn(entry, date),
       );
-      return target ? transferCents(payment, target, cashCents) : [];
+      return target ? allocateCents(payment, target, cashCents) : [];
     });
 }
 

@@ -1,4 +1,4 @@
-import {groupBy} from '../../calendar/ordering';
+import {groupBy} from '../../lists/groupBy';
 import {multiplyCents, sumCents} from '../../money/cents';
 import {EXPENSE_CATEGORIES, type Category} from '../../transactions/categories';
 import type {Calculation} from '../calculation/calculation';

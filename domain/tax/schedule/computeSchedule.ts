@@ -1,7 +1,7 @@
 import type {Deadline} from '../../calendar/deadline';
-import {compareText} from '../../calendar/ordering';
 import {createRowKey} from '../../calendar/rowKey';
 import {getYear} from '../../dates/isoDate';
+import {compareText} from '../../lists/ordering';
 import {CalculationBuilder} from '../calculation/CalculationBuilder';
 import {estimateYear, type YearEstimate} from '../estimate/estimateYear';
 import {listFinishedYears, type TaxContext} from '../taxContext';

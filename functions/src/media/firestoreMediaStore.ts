@@ -2,11 +2,9 @@ import {createHash} from 'node:crypto';
 import type {DocumentReference, Firestore} from 'firebase-admin/firestore';
 import * as z from 'zod';
 import {MEDIA_TYPES} from '../../../domain/receipts/media';
+import {CHUNK_BYTE_COUNT} from '../core/firestoreLimits';
 import type {MediaReference, MediaStore} from './MediaStore';
 import type {MediaUrlSigner} from './mediaUrlSigner';
-
-/** A Firestore document holds at most 1 MiB. */
-const CHUNK_BYTE_COUNT = 900_000;
 
 const manifestSchema = z.object({
   contentType: z.enum(MEDIA_TYPES),

@@ -1,8 +1,7 @@
 import {gunzipSync, gzipSync} from 'node:zlib';
 import type {DocumentReference} from 'firebase-admin/firestore';
+import {CHUNK_BYTE_COUNT} from '../core/firestoreLimits';
 
-/** A Firestore document holds at most 1 MiB. */
-const CHUNK_BYTE_COUNT = 900_000;
 const CHUNK_COLLECTION_ID = 'contentChunks';
 
 /** Stores `content` of any size as compressed JSON below `parent`, which must have none yet. */

@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {STANDARD_RATES, VAT_RATES, WITHHOLDING_RATES} from '../../../domain/imports/plan/grossUp';
+import {STANDARD_RATES, WITHHOLDING_RATES} from '../../../domain/imports/plan/grossUp';
 import type {GrossUpRates, PlanItem} from '../../../domain/imports/plan/importPlan';
+import {VAT_RATES} from '../../../domain/tax/vatRates';
 import {useFormatters} from '../../hooks/useFormatters';
 import {Button} from '../common/Button';
 import {TermText} from '../common/TermText';

@@ -1,7 +1,7 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {compareText} from '../../../domain/calendar/ordering';
 import {revertImportContract} from '../../../domain/imports/contracts';
+import {compareText} from '../../../domain/lists/ordering';
 import {showToast} from '../../components/feedback/toasts';
 import {useOverlays} from '../../contexts/OverlayContext';
 import {useServices} from '../../contexts/ServicesContext';

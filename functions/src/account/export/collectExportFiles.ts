@@ -1,7 +1,7 @@
-import {compareText} from '../../../../domain/calendar/ordering';
 import {getRomeDate} from '../../../../domain/dates/romeTime';
 import {isLocked} from '../../../../domain/invoices/invoiceStatus';
 import {listIssuedInvoiceFigures} from '../../../../domain/invoices/issuedFigures';
+import {sortByDate} from '../../../../domain/lists/ordering';
 import {
   COLLECTION_NAMES,
   type CollectionName,
@@ -17,10 +17,6 @@ import type {PackageDependencies, PackageFile} from '../../packages/packageFile'
 import {createRecordFiles} from './recordFiles';
 
 type AllRecords = {[Name in CollectionName]: RecordOf<Name>[]};
-
-function sortByDate<Item extends {date: string}>(items: readonly Item[]): Item[] {
-  return [...items].sort((left, right) => compareText(left.date, right.date));
-}
 
 async function loadAllRecords({firestore}: PackageDependencies, userId: string) {
   const entries = await Promise.all(

@@ -1,20 +1,19 @@
 import {buffer} from 'node:stream/consumers';
-import {DOCUMENT_COLORS} from '../../../../domain/invoices/document/colors';
 import {formatAmount} from '../../../../domain/money/formatAmount';
 import {
   CONTENT_WIDTH,
+  createPdf,
+  drawAccentBar,
   drawRow,
   drawRule,
   ensureSpace,
-  MARGINS,
-  registerFonts,
+  FULL_WIDTH,
   type Paragraph,
   type Pdf,
 } from '../../invoices/pdf/pdfLayout';
 import type {Sender, SummarySection, TaxSummary} from './ShareContent';
 
 const TITLE = 'Posizione fiscale';
-const FULL_WIDTH = {x: 0, width: CONTENT_WIDTH};
 const AMOUNT_WIDTH = 100;
 const ROW_HEIGHT = 26;
 const EMPHASIS_STYLES = {total: 'payableLabel', detail: 'detail'} as const;
@@ -42,10 +41,8 @@ function drawSection(pdf: Pdf, {heading, caption, rows}: SummarySection): void {
 }
 
 export async function renderSummaryPdf(sender: Sender, summary: TaxSummary): Promise<Buffer> {
-  const {default: PDFDocument} = await import('pdfkit');
-  const pdf = new PDFDocument({size: 'A4', margins: MARGINS, lang: 'it', info: {Title: TITLE}});
-  registerFonts(pdf);
-  pdf.rect(0, 0, pdf.page.width, 8).fill(DOCUMENT_COLORS.accent);
+  const pdf = await createPdf(TITLE, 'it');
+  drawAccentBar(pdf);
   drawParagraphs(pdf, [
     {text: TITLE.toUpperCase(), style: 'title'},
     {text: sender.name, style: 'number'},

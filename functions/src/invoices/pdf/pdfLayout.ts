@@ -1,11 +1,13 @@
 import {DOCUMENT_COLORS as COLORS} from '../../../../domain/invoices/document/colors';
 import {toLatinText} from '../../../../domain/invoices/latinText';
+import type {Locale} from '../../../../domain/locale';
 
 export type Pdf = PDFKit.PDFDocument;
 
 // All lengths are points on an A4 page.
 export const MARGINS = {top: 56, left: 52, right: 52, bottom: 76};
 export const CONTENT_WIDTH = 491;
+export const FULL_WIDTH = {x: 0, width: CONTENT_WIDTH};
 
 const TEXT_STYLES = {
   title: {font: '500Medium', size: 10, color: COLORS.accent, characterSpacing: 1},
@@ -40,10 +42,28 @@ export interface Column {
 }
 
 /** PDF's standard fonts cover only Western European letters, so Roboto is embedded. */
-export function registerFonts(pdf: Pdf): void {
+function registerFonts(pdf: Pdf): void {
   for (const {font} of Object.values(TEXT_STYLES)) {
     pdf.registerFont(font, require.resolve(`@expo-google-fonts/roboto/${font}/Roboto_${font}.ttf`));
   }
+}
+
+/** Pages are buffered, so that the caller can return to each one for its footer. */
+export async function createPdf(title: string, locale: Locale): Promise<Pdf> {
+  const {default: PDFDocument} = await import('pdfkit');
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margins: MARGINS,
+    bufferPages: true,
+    lang: locale,
+    info: {Title: title},
+  });
+  registerFonts(pdf);
+  return pdf;
+}
+
+export function drawAccentBar(pdf: Pdf): void {
+  pdf.rect(0, 0, pdf.page.width, 8).fill(COLORS.accent);
 }
 
 /** Selects the paragraph's style, and returns the arguments for measuring or drawing it. */

@@ -13,16 +13,17 @@ import {drawLineTable} from './drawLineTable';
 import {
   CONTENT_WIDTH,
   createLabel,
+  createPdf,
+  drawAccentBar,
   drawRow,
   drawRule,
   ensureSpace,
+  FULL_WIDTH,
   MARGINS,
-  registerFonts,
   type Paragraph,
   type Pdf,
 } from './pdfLayout';
 
-const FULL_WIDTH = {x: 0, width: CONTENT_WIDTH};
 const LEFT_HALF = {x: 0, width: 226};
 const RIGHT_HALF = {x: 246, width: 245};
 const TOTAL_ROW_HEIGHT = 20;
@@ -112,7 +113,7 @@ function decoratePages(pdf: Pdf, {footer}: InvoiceDocument): void {
   const pageCount = pdf.bufferedPageRange().count;
   for (let index = 0; index < pageCount; index++) {
     pdf.switchToPage(index);
-    pdf.rect(0, 0, pdf.page.width, 8).fill(DOCUMENT_COLORS.accent);
+    drawAccentBar(pdf);
     // The footer is inside the bottom margin, where text would otherwise start a new page.
     pdf.y = pdf.page.maxY() + 10;
     pdf.page.margins = {...MARGINS, bottom: 0};
@@ -133,17 +134,9 @@ export async function renderInvoicePdf(
   invoice: ResolvedInvoice,
   locale: Locale,
 ): Promise<InvoiceFile> {
-  const {default: PDFDocument} = await import('pdfkit');
   const model = buildInvoiceDocument(invoice, locale);
   const title = `${model.title} ${model.number}`;
-  const pdf = new PDFDocument({
-    size: 'A4',
-    margins: MARGINS,
-    bufferPages: true,
-    lang: locale,
-    info: {Title: title},
-  });
-  registerFonts(pdf);
+  const pdf = await createPdf(title, locale);
   drawHeader(pdf, model);
   drawLineTable(pdf, model);
   drawTotals(pdf, model);

@@ -1,6 +1,6 @@
 import type {Deadline, Levy, PaymentKind, RecordedRow} from '../../../../domain/calendar/deadline';
 import {getF24Fields} from '../../../../domain/calendar/f24Fields';
-import {groupBy} from '../../../../domain/calendar/ordering';
+import {groupBy} from '../../../../domain/lists/groupBy';
 import {getYearRules} from '../../../../domain/tax/estimate/yearRules';
 import type {TaxContext} from '../../../../domain/tax/taxContext';
 import type {Regime} from '../../../../domain/taxProfile/taxProfile';

@@ -1,4 +1,4 @@
-import {VAT_RATES} from '../../../../domain/invoices/vatTreatment';
+import {VAT_RATES} from '../../../../domain/tax/vatRates';
 import {extractVat} from '../../../../domain/transactions/transactionAmounts';
 import {isTotal, listAmounts, sumAmounts, sumPayments, type AmountRow} from './amountRows';
 

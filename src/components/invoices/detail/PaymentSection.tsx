@@ -3,6 +3,7 @@ import type {IsoDate} from '../../../../domain/dates/isoDate';
 import type {InvoiceBalance} from '../../../../domain/invoices/balances';
 import {applySign} from '../../../../domain/invoices/invoiceStatus';
 import {getSettlementCents} from '../../../../domain/invoices/payments';
+import {sortByDate} from '../../../../domain/lists/ordering';
 import {getCashFlowCents} from '../../../../domain/transactions/transactionAmounts';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {AppText} from '../../common/AppText';
@@ -24,7 +25,7 @@ export function PaymentSection({balance, dueDate, isOverdue, onOpenInvoice, onOp
   const {t} = useTranslation();
   const {formatAmount, formatDate} = useFormatters();
   const isRefundDue = balance.state === 'refundDue';
-  const payments = [...balance.payments].sort((left, right) => left.date.localeCompare(right.date));
+  const payments = sortByDate(balance.payments);
   if (payments.length === 0 && balance.creditNotes.length === 0 && dueDate === null) {
     return null;
   }

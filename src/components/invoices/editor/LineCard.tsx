@@ -2,7 +2,7 @@ import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {MAX_TEXT_LENGTH} from '../../../../domain/invoices/invoice';
 import type {InvoiceFormValues} from '../../../../domain/invoices/invoiceForm';
-import {VAT_RATES} from '../../../../domain/invoices/vatTreatment';
+import {VAT_RATES} from '../../../../domain/tax/vatRates';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {AppText} from '../../common/AppText';
 import {Card} from '../../common/Card';

@@ -1,8 +1,3 @@
-/** Orders ids and ISO dates by code unit. `localeCompare` would call the slow Intl on Hermes. */
-export function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
 /** Keeps the order of `items` within each group. */
 export function groupBy<Item>(
   items: readonly Item[],
