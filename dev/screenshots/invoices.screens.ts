@@ -8,6 +8,7 @@ import {
   fillNewInvoice,
   pressRow,
 } from '../../test/e2e/support/invoiceSteps';
+import {seedIncome} from '../../test/e2e/support/taxRecords';
 import {SAMPLE_CLIENTS} from '../seed/invoiceParties';
 import {buildFeeLine, seedDraft, seedIssuer, seedSentInvoice} from '../seed/invoiceRecords';
 import {seedInvoices} from '../seed/invoices';
@@ -173,4 +174,22 @@ test('payments and credit notes', async ({page, app, t, seedAccount}) => {
   await app.pressButton(t('common.close'));
   await chooseInvoiceAction(app, t, t('invoices.detail.duplicate'));
   await captureScreen(page, 'invoices-editor-above-limit');
+});
+
+test('income that matches an unpaid invoice', async ({page, app, t, seedAccount}) => {
+  const account = await seedAccount('empty', {plan: 'premium'});
+  await seedIssuer(account);
+  await seedSentInvoice(account);
+  await seedIncome(account, 2_502_00, {counterparty: 'Officina Blu'});
+  await app.signIn(account);
+  await app.pressButton(t('home.add.action'));
+  await pressRow(app, t('home.add.incomeHint'));
+  await app.fillField(t('transactions.form.amount'), '2502');
+  await captureScreen(page, 'invoices-match-by-amount');
+  await app.fillField(t('transactions.form.amount'), '2480');
+  await app.fillField(t('transactions.form.incoming.counterparty'), 'Officina Blu');
+  await captureScreen(page, 'invoices-match-by-client', FULL_HEIGHT);
+  await app.pressButton(t('transactions.form.invoiceMatch.action'));
+  await app.getButton(t('invoices.payment.incomeMatch.action')).waitFor();
+  await captureScreen(page, 'invoices-payment-already-recorded', FULL_HEIGHT);
 });

@@ -76,6 +76,22 @@ test('two part payments settle an invoice as linked income', async ({app, t, acc
     .toMatchObject([payment, payment]);
 });
 
+test('income added from Home is recorded on the invoice that it pays', async ({app, account}) => {
+  const invoice = await seedSentInvoice(account);
+  await app.signIn(account);
+  await app.pressButton('Add');
+  await app.pressButton(/^Income A payment/);
+  await app.fillField('Amount', '2502');
+
+  await app.pressButton('Record it on the invoice');
+  await expect(app.getField('Amount received')).toBeVisible();
+  await app.pressButton('Save');
+
+  await expect
+    .poll(() => account.getCollection('transactions').listRecords())
+    .toMatchObject([{invoiceId: invoice.id, amountCents: 250_200}]);
+});
+
 test('a partial credit note reduces the amount outstanding', async ({app, t, account}) => {
   await seedSentInvoice(account);
   await app.signIn(account);

@@ -1,3 +1,4 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getYear} from '../../../domain/dates/isoDate';
 import {findOpeningTotal} from '../../../domain/transactions/findOpeningTotal';
@@ -21,6 +22,8 @@ interface Props {
   /** Omit it when the screen shows the attachment itself. */
   attachment?: Attachment;
   autoFocus?: boolean;
+  /** Each goes below the field that causes it, so that the field stays still during typing. */
+  notices?: {amount?: ReactNode; counterparty?: ReactNode};
 }
 
 function selectAmountHint({applicableFields, draft, regime}: TransactionForm) {
@@ -34,7 +37,7 @@ function selectAmountHint({applicableFields, draft, regime}: TransactionForm) {
 }
 
 /** The body of the transaction form and of the receipt review. */
-export function TransactionFields({form, attachment, autoFocus}: Props) {
+export function TransactionFields({form, attachment, autoFocus, notices}: Props) {
   const {t} = useTranslation();
   const {formatAmount} = useFormatters();
   const {control, draft, regime, values} = form;
@@ -57,6 +60,7 @@ export function TransactionFields({form, attachment, autoFocus}: Props) {
           autoFocus={autoFocus}
         />
       </GuideTarget>
+      {notices?.amount}
       {isIncome && (
         <>
           <IncomeSplitCard
@@ -76,6 +80,7 @@ export function TransactionFields({form, attachment, autoFocus}: Props) {
         placeholder={t(`transactions.form.counterpartyPlaceholders.${draft.type}`)}
         maxLength={MAX_COUNTERPARTY_LENGTH}
       />
+      {notices?.counterparty}
       <CategoryField form={form} />
       <DateField
         control={control}

@@ -1,28 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo} from 'react';
-import {listInvoiceItems} from '../../../domain/invoices/invoiceList';
+import {useCallback} from 'react';
 import {isPending} from '../../../domain/invoices/invoiceStatus';
-import {useToday} from '../../contexts/TodayContext';
 import {useOpenSubscription} from '../../hooks/useOpenSubscription';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
-import {useIsPremium, useRecords, useSyncStates} from '../../hooks/useRecords';
+import {useIsPremium, useSyncStates} from '../../hooks/useRecords';
 import {useRefusalActions} from '../../hooks/useRefusalActions';
 import type {SectionProps} from '../../navigation/types';
 import {InvoiceListScreen} from '../../screens/invoices/InvoiceListScreen';
-import {useInvoiceContext} from './useInvoiceContext';
+import {useInvoiceItems} from './useInvoiceItems';
 import {useNoticePolling} from './useNoticePolling';
 
 const POLL_INTERVAL_MS = 15_000;
 
 export function InvoiceListContainer({sectionTabs}: SectionProps) {
   const navigation = useNavigation();
-  const context = useInvoiceContext();
-  const transactions = useRecords('transactions');
-  const today = useToday();
-  const items = useMemo(
-    () => listInvoiceItems(context, transactions, today),
-    [context, transactions, today],
-  );
+  const items = useInvoiceItems();
   const openInvoice = useCallback(
     (invoiceId: string) => navigation.navigate('Invoice', {invoiceId}),
     [navigation],

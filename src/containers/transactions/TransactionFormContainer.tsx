@@ -1,5 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {filterInvoiceItems} from '../../../domain/invoices/invoiceList';
 import type {TransactionDraft} from '../../../domain/transactions/transactionDraft';
 import {buildBlankValues, toFormValues} from '../../../domain/transactions/transactionFormValues';
 import {showToast} from '../../components/feedback/toasts';
@@ -14,6 +15,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {TransactionFormScreen} from '../../screens/transactions/TransactionFormScreen';
 import {saveTransaction} from '../../services/media/attachments';
 import {createId} from '../../utils/createId';
+import {useInvoiceItems} from '../invoices/useInvoiceItems';
 import {useAttachment} from '../receipts/useAttachment';
 import {useRevealInList} from './useRevealInList';
 
@@ -28,6 +30,7 @@ export function TransactionFormContainer({navigation, route}: RootScreenProps<'T
   // Includes a transaction that another device deletes meanwhile: saving restores it whole.
   const savedTransaction = useRecordsStore(state => state.tables.transactions.get(id) ?? null);
   const invoice = useRecord('invoices', savedTransaction?.invoiceId);
+  const unpaidItems = filterInvoiceItems(useInvoiceItems(), 'unpaid');
   const deleteWithUndo = useUndoableDelete('transactions', t('transactions.deleted'));
   const revealInList = useRevealInList();
   const attachment = useAttachment(
@@ -75,6 +78,10 @@ export function TransactionFormContainer({navigation, route}: RootScreenProps<'T
           number: invoice.number ?? '',
           onOpen: () => navigation.navigate('Invoice', {invoiceId: invoice.id}),
         }
+      }
+      unpaidItems={unpaidItems}
+      onRecordPayment={match =>
+        navigation.replace('InvoicePayment', {invoiceId: match.invoice.id, payment: match.payment})
       }
       onSubmit={saveDraft}
       onDelete={deleteTransaction}

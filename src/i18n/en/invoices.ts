@@ -114,7 +114,8 @@ export const invoices = {
     rivalsa: 'Add rivalsa INPS {{rate}}',
     rivalsaHint: 'Only if your client has agreed to it.',
     withholding: 'Ritenuta d’acconto {{rate}}',
-    withholdingHint: 'Your client keeps it and pays it towards your tax.',
+    withholdingHint:
+      'Your client keeps it and pays it towards your tax. Forfettario clients don’t.',
     withholdingType: 'Type of ritenuta',
     withholdingTypes: {
       professionalFee: {label: 'Professional fees', hint: 'For freelance work'},
@@ -206,6 +207,13 @@ export const invoices = {
     hint: '{{amount}} is outstanding. Enter less for a part payment.',
     date: 'Date received',
     dateHint: 'It counts as income on this day, and updates your tax estimate.',
+    bankFeesHint:
+      'Short because of bank or card fees? Enter the full amount, and add the fees as an expense.',
+    incomeMatch: {
+      title: 'Did you already record it?',
+      message: 'You have income that matches: {{details}}. Link it, so it counts once.',
+      action: 'Link that income',
+    },
     saved: 'Payment recorded',
   },
   refund: {

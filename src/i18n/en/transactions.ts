@@ -102,6 +102,11 @@ export const transactions = {
     openingTotal:
       'This date is before you set up Daparte, so it itemises the {{amount}} you entered for {{year}} instead of adding to it. The larger total counts.',
     paysInvoice: 'Linked to this payment',
+    invoiceMatch: {
+      title: 'Is this for invoice {{number}}?',
+      message: 'Your invoice to {{client}} is unpaid. Record its payment there, so it counts once.',
+      action: 'Record it on the invoice',
+    },
     note: 'Note',
     addNote: 'Add note',
     moreOptions: 'More',

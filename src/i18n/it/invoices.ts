@@ -122,7 +122,7 @@ export const invoices: typeof english = {
     rivalsa: 'Aggiungi rivalsa INPS {{rate}}',
     rivalsaHint: 'Solo se concordata con il cliente.',
     withholding: 'Ritenuta d’acconto {{rate}}',
-    withholdingHint: 'Il cliente la trattiene e la versa per le tue imposte.',
+    withholdingHint: 'Il cliente la trattiene e la versa per le tue imposte, se non è forfettario.',
     withholdingType: 'Tipo di ritenuta',
     withholdingTypes: {
       professionalFee: {label: 'Compensi', hint: 'Per il lavoro autonomo'},
@@ -211,6 +211,13 @@ export const invoices: typeof english = {
     hint: 'Restano {{amount}}. Inserisci meno per un incasso parziale.',
     date: 'Data di incasso',
     dateHint: 'L’incasso conta in questo giorno e aggiorna la stima delle tasse.',
+    bankFeesHint:
+      'Mancano solo le commissioni? Inserisci l’importo intero e aggiungi le commissioni come spesa.',
+    incomeMatch: {
+      title: 'L’hai già registrato?',
+      message: 'C’è un incasso che corrisponde: {{details}}. Collegalo, così conta una volta sola.',
+      action: 'Collega l’incasso',
+    },
     saved: 'Incasso registrato',
   },
   refund: {

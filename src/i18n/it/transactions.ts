@@ -84,6 +84,12 @@ export const transactions: typeof english = {
     openingTotal:
       'La data precede il tuo arrivo su Daparte: il movimento dettaglia il totale di {{amount}} indicato per il {{year}}, senza sommarsi. Conta il totale più alto.',
     paysInvoice: 'Collegata a questo pagamento',
+    invoiceMatch: {
+      title: 'È per la fattura {{number}}?',
+      message:
+        'La fattura a {{client}} è da incassare. Registra lì l’incasso, così conta una volta sola.',
+      action: 'Registra sulla fattura',
+    },
     note: 'Nota',
     addNote: 'Nota',
     moreOptions: 'Opzioni',

@@ -1,4 +1,5 @@
 import type {InvoiceContent} from '../../../domain/invoices/invoice';
+import type {Payment} from '../../../domain/invoices/payments';
 import {ClientFormContainer} from '../../containers/invoices/ClientFormContainer';
 import {CreditNoteContainer} from '../../containers/invoices/CreditNoteContainer';
 import {InvoiceContainer} from '../../containers/invoices/InvoiceContainer';
@@ -13,7 +14,8 @@ export type InvoiceParams = {
   /** `content` prefills a new draft, such as a duplicate or a credit note. */
   InvoiceEditor: {invoiceId?: string; content?: InvoiceContent} | undefined;
   InvoicePreview: {invoiceId: string};
-  InvoicePayment: {invoiceId: string};
+  /** `payment` prefills the form, which otherwise settles the invoice today. */
+  InvoicePayment: {invoiceId: string; payment?: Payment};
   CreditNote: {invoiceId: string};
   ClientForm: {clientId: string} | undefined;
   /** With `invoiceId`, saving continues to that invoice's preview. */

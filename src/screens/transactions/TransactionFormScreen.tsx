@@ -1,5 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {InvoiceListItem} from '../../../domain/invoices/invoiceList';
+import {findInvoiceForIncome, type PaymentMatch} from '../../../domain/invoices/paymentMatches';
 import type {
   TransactionDraft,
   TransactionFormContext,
@@ -14,6 +16,7 @@ import {SubmitButton} from '../../components/form/SubmitButton';
 import {GuideTarget} from '../../components/guide/GuideTarget';
 import {StackScreen} from '../../components/layout/StackScreen';
 import type {Attachment} from '../../components/receipts/Attachment';
+import {InvoiceMatchNotice} from '../../components/transactions/InvoiceMatchNotice';
 import {TransactionFields} from '../../components/transactions/TransactionFields';
 import {useTransactionForm} from '../../components/transactions/useTransactionForm';
 
@@ -26,6 +29,8 @@ interface Props {
   attachment: Attachment;
   /** The issued invoice that this income pays. */
   paidInvoice: {number: string; onOpen: () => void} | null;
+  unpaidItems: readonly InvoiceListItem[];
+  onRecordPayment: (match: PaymentMatch) => void;
   onSubmit: (draft: TransactionDraft) => Promise<void>;
   onDelete: () => Promise<void>;
   onBack: () => void;
@@ -35,6 +40,8 @@ export function TransactionFormScreen({
   isNew,
   attachment,
   paidInvoice,
+  unpaidItems,
+  onRecordPayment,
   onDelete,
   onBack,
   ...formOptions
@@ -43,6 +50,10 @@ export function TransactionFormScreen({
   const form = useTransactionForm(formOptions);
   const {setValue} = form;
   const hasIncomeAmount = isNew && form.values.type === 'income' && form.values.amount !== '';
+  const match = isNew ? findInvoiceForIncome(form.draft, unpaidItems) : null;
+  const matchNotice = match && (
+    <InvoiceMatchNotice form={form} match={match} onRecordPayment={onRecordPayment} />
+  );
 
   useEffect(() => {
     setValue('attachmentKey', attachment.mediaKey, {shouldDirty: true});
@@ -91,7 +102,12 @@ export function TransactionFormScreen({
           onChange={type => setValue('type', type, {shouldDirty: !isNew})}
         />
       )}
-      <TransactionFields form={form} attachment={attachment} autoFocus={isNew} />
+      <TransactionFields
+        form={form}
+        attachment={attachment}
+        autoFocus={isNew}
+        notices={match?.isFull ? {amount: matchNotice} : {counterparty: matchNotice}}
+      />
     </StackScreen>
   );
 }
