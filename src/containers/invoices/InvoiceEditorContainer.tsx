@@ -6,7 +6,9 @@ import type {Invoice} from '../../../domain/invoices/invoice';
 import {isEditable} from '../../../domain/invoices/invoiceStatus';
 import {linkClient} from '../../../domain/invoices/linkClient';
 import {needsIssuerForm} from '../../../domain/invoices/validIssuer';
+import {getDefaultWithholdingRate} from '../../../domain/invoices/withholding';
 import {parseRecord} from '../../../domain/records/collections';
+import {getYearSettings} from '../../../domain/taxProfile/yearSettings';
 import {showToast} from '../../components/feedback/toasts';
 import {useSession} from '../../contexts/SessionContext';
 import {useToday} from '../../contexts/TodayContext';
@@ -28,7 +30,11 @@ export function InvoiceEditorContainer({navigation, route}: RootScreenProps<'Inv
   const isPremium = useIsPremium();
   const [newDraft] = useState(() =>
     parseRecord('invoices', {
-      ...(route.params?.content ?? createBlankInvoice(today)),
+      ...createBlankInvoice(today),
+      withholdingRate: getDefaultWithholdingRate(
+        getYearSettings(context.taxProfile, getYear(today)),
+      ),
+      ...route.params?.content,
       id: route.params?.invoiceId ?? createId(),
       userId,
       version: createId(),

@@ -1,0 +1,12 @@
+import {getDefaultWithholdingRate} from './withholding';
+
+it.each([
+  ['ordinario', 'separata', 0.2],
+  ['ordinario', 'artigiano', null],
+  ['forfettario', 'separata', null],
+] as const)(
+  'a new invoice under %s and %s has the ritenuta rate %s',
+  (regime, inpsFund, expectedRate) => {
+    expect(getDefaultWithholdingRate({regime, inpsFund})).toBe(expectedRate);
+  },
+);
