@@ -5,6 +5,14 @@ describe('searchCountries', () => {
     expect(searchCountries('en', 'ger').map(({code}) => code)).toEqual(['DE', 'DZ', 'NE', 'NG']);
   });
 
+  it.each([
+    ['UK', 'GB'],
+    ['usa', 'US'],
+    ['United States', 'US'],
+  ])('lists the country known as %s first', (query, expectedCode) => {
+    expect(searchCountries('en', query)[0]?.code).toBe(expectedCode);
+  });
+
   it('finds a country by its name in the other language', () => {
     expect(searchCountries('en', 'svizzera')).toEqual([{code: 'CH', name: 'Switzerland'}]);
   });

@@ -19,17 +19,26 @@ export function isEuCountry(code: string): boolean {
   return EU_COUNTRY_CODES.includes(code);
 }
 
-export function getCountryName(code: string, locale: Locale): string {
-  const names = COUNTRY_NAMES[locale][code];
-  return (Array.isArray(names) ? names[0] : names) ?? code;
+/** The main name comes first, then aliases such as "UK". */
+function listCountryNames(code: string, locale: Locale): string[] {
+  return [COUNTRY_NAMES[locale][code] ?? []].flat();
 }
 
-/** Matches the name in either language. Sorted by the name in `locale`. */
+export function getCountryName(code: string, locale: Locale): string {
+  return listCountryNames(code, locale)[0] ?? code;
+}
+
+/** Matches every name in either language. Sorted by the name in `locale`, an exact alias first. */
 export function searchCountries(locale: Locale, query: string): {code: string; name: string}[] {
   const matches = filterByQuery(
     Object.keys(COUNTRY_NAMES[locale]),
-    code => `${getCountryName(code, 'en')} ${getCountryName(code, 'it')}`,
+    code => [...listCountryNames(code, 'en'), ...listCountryNames(code, 'it')].join(' '),
     query,
   ).map(code => ({code, name: getCountryName(code, locale)}));
-  return sortByName(matches, country => country.name, query);
+  const isQuery = (alias: string) => alias.toLowerCase() === query.toLowerCase();
+  return sortByName(
+    matches,
+    ({code, name}) => listCountryNames(code, 'en').find(isQuery) ?? name,
+    query,
+  );
 }
