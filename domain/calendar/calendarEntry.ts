@@ -53,6 +53,20 @@ export function listPendingEntries(
   );
 }
 
+/** Returns the first `count` pending entries. Filings never displace the next payment. */
+export function listNextEntries(
+  calendar: readonly CalendarEntry[],
+  today: IsoDate,
+  count: number,
+): CalendarEntry[] {
+  const pendingEntries = listPendingEntries(calendar, today);
+  const entries = pendingEntries.slice(0, count);
+  const nextPayment = pendingEntries.find(({total}) => total.amountCents > 0);
+  return nextPayment && !entries.includes(nextPayment)
+    ? [...entries.slice(0, -1), nextPayment]
+    : entries;
+}
+
 /** Returns what was paid for a paid entry, and what is left to pay for any other. */
 export function getEntryAmount({state, payments, total}: CalendarEntry): Calculation {
   if (state !== 'paid') {

@@ -65,6 +65,16 @@ test('keeps an unpaid quarter of the previous year', () => {
   ]);
 });
 
+test('keeps showing the credit that the previous year ended with', () => {
+  const transactions = [createExpense('2026-11-10', 244_00, {vatCents: 44_00})];
+
+  expect(getFirstQuarter(createVatInput({transactions, today: '2027-01-08'}))).toMatchObject({
+    taxYear: 2026,
+    quarter: 4,
+    carriedCents: 44_00,
+  });
+});
+
 test('lists no quarter for a forfettario', () => {
   expect(listVatQuarters(createPosition())).toEqual([]);
 });

@@ -50,14 +50,22 @@ function getSettlement(
   return {state: 'nothingDue', amount: row?.amount ?? payable};
 }
 
-/** Summarizes this year's quarters since setup, up to the running one, and unpaid earlier ones. */
+function carriesCreditInto(year: number, {taxYear, quarter, carriedForwardCents}: VatQuarter) {
+  return taxYear === year - 1 && quarter === 4 && carriedForwardCents < 0;
+}
+
+/**
+ * Summarizes this year's quarters since setup, up to the running one. An earlier quarter is listed
+ * if it is unpaid, or if this year began with its credit.
+ */
 export function listVatQuarters({context, schedule}: TaxPosition): VatQuarterSummary[] {
   return schedule.vatQuarters
     .filter(({levy, isSettledBeforeSetup}) => levy === 'vat' && !isSettledBeforeSetup)
-    .filter(({taxYear, quarter, rows}) =>
-      taxYear === context.currentYear
-        ? quarter <= getQuarter(context.today)
-        : rows.some(row => row.openCents > 0),
+    .filter(vatQuarter =>
+      vatQuarter.taxYear === context.currentYear
+        ? vatQuarter.quarter <= getQuarter(context.today)
+        : vatQuarter.rows.some(row => row.openCents > 0) ||
+          carriesCreditInto(context.currentYear, vatQuarter),
     )
     .map(vatQuarter => ({
       taxYear: vatQuarter.taxYear,

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {listPendingEntries, type CalendarEntry} from '../../../domain/calendar/calendarEntry';
+import {listNextEntries, type CalendarEntry} from '../../../domain/calendar/calendarEntry';
 import {useToday} from '../../contexts/TodayContext';
 import {DeadlineRow} from '../calendar/DeadlineRow';
 import {ListCard} from '../common/Card';
@@ -15,7 +15,7 @@ interface Props {
 
 export function NextDeadlines({calendar, onOpenCalendar, onOpenDeadline}: Props) {
   const {t} = useTranslation();
-  const entries = listPendingEntries(calendar, useToday()).slice(0, MAX_ROW_COUNT);
+  const entries = listNextEntries(calendar, useToday(), MAX_ROW_COUNT);
   return (
     entries.length > 0 && (
       <>

@@ -7,7 +7,8 @@ import type {TaxPosition} from '../../../../domain/tax/computeTaxPosition';
 import {buildYearSection} from './buildYearSection';
 import type {SummaryRow, SummarySection, TaxSummary} from './ShareContent';
 
-const UPCOMING_DEADLINE_COUNT = 4;
+/** Enough for a summary sent in January to reach the saldo of June. */
+const UPCOMING_DEADLINE_COUNT = 8;
 
 /** Filings have no amount, and a deadline that the user added has its own title. */
 const TOPIC_NAMES: Partial<Record<Topic, string>> = {
