@@ -1,56 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {create} from 'zustand';
 import {planReminders, type DeadlineReminder} from '../../domain/calendar/reminders';
-import {showErrorToast} from '../components/feedback/toasts';
 import {useServices} from '../contexts/ServicesContext';
 import {useRepository} from '../contexts/SessionContext';
 import {useToday} from '../contexts/TodayContext';
 import type {Reminder} from '../services/device/Notifications';
-import type {PermissionStatus} from '../services/device/Permission';
 import {selectTax} from '../stores/taxSelectors';
 import {useDeadlineNames} from './useDeadlineNames';
 import {useFormatters} from './useFormatters';
-import {useOnForeground} from './useOnForeground';
+import {useReminderPermission, useReminderPermissionRefresh} from './useReminderPermission';
 
 /** Lets the screen respond to a change first, and merges a burst of changes. */
 const RESCHEDULE_DELAY_MS = 600;
-
-export interface ReminderPermission {
-  status: PermissionStatus;
-  /** Shows the system prompt or, once that has been answered, the system settings. */
-  onChange: () => void;
-}
-
-/** The permission belongs to the device, so every screen and session shares it. */
-const usePermissionStore = create<{status: PermissionStatus}>(() => ({status: 'undetermined'}));
-
-function setPermissionStatus(status: PermissionStatus): void {
-  usePermissionStore.setState({status});
-}
-
-export function useReminderPermission(): ReminderPermission {
-  const {notifications, links} = useServices();
-  const status = usePermissionStore(state => state.status);
-  const changePermission = () =>
-    status === 'undetermined'
-      ? notifications.requestPermission().then(setPermissionStatus)
-      : links.openSystemSettings();
-  return {status, onChange: () => changePermission().catch(showErrorToast)};
-}
-
-/** Reads the permission at start, and on return from the system settings. */
-function usePermissionRefresh(): void {
-  const {notifications, crashReporter} = useServices();
-  const refreshStatus = useCallback(() => {
-    notifications
-      .getPermissionStatus()
-      .then(setPermissionStatus, error => crashReporter.reportError(error));
-  }, [notifications, crashReporter]);
-  useEffect(refreshStatus, [refreshStatus]);
-  useOnForeground(refreshStatus);
-}
 
 function useReminderFormatter() {
   const {t} = useTranslation();
@@ -84,7 +46,7 @@ function useReminderSchedule(): void {
   const today = useToday();
   const channelName = useTranslation().t('calendar.reminders.title');
   const formatReminder = useReminderFormatter();
-  const isGranted = usePermissionStore(state => state.status === 'granted');
+  const isGranted = useReminderPermission().status === 'granted';
 
   useEffect(() => {
     if (!isGranted) {
@@ -121,7 +83,7 @@ function useReminderSchedule(): void {
 export function useDeadlineReminders(): void {
   const {notifications} = useServices();
   const navigation = useNavigation();
-  usePermissionRefresh();
+  useReminderPermissionRefresh();
   useReminderSchedule();
   useEffect(
     () =>

@@ -18,6 +18,8 @@ export function useFormatters() {
       locale,
       formatAmount: (amountCents: number, format?: AmountFormat) =>
         formatAmount(amountCents, locale, format),
+      formatWholeEuros: (amountCents: number) =>
+        formatAmount(amountCents, locale, {precision: 'euro'}),
       /** Returns the initial text of an amount field. */
       formatAmountInput: (amountCents: number | null | undefined) =>
         typeof amountCents === 'number'

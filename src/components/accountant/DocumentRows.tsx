@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {RequestDocument} from '../../../domain/accountant/documents';
 import {useFormatters} from '../../hooks/useFormatters';
+import {joinCaption} from '../../utils/joinCaption';
 import {AppText} from '../common/AppText';
 import {ListCard} from '../common/Card';
 import {ListRow} from '../common/ListRow';
@@ -19,7 +20,7 @@ function useRowText({kind, name, date, invoiceNumber, amountCents}: RequestDocum
     subtitle: (
       <Row justify="space-between" gap={2} wrap>
         <AppText variant="caption" color="secondary">
-          {[formatDate(date, 'medium'), numberText].filter(Boolean).join(' · ')}
+          {joinCaption([formatDate(date, 'medium'), numberText])}
         </AppText>
         <AppText variant="detailStrong">
           {formatAmount(amountCents, {hasPlusSign: kind === 'transaction'})}

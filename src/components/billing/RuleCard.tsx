@@ -18,7 +18,7 @@ interface Props {
 
 export function RuleCard({isEnabled, exampleSplit, onChange}: Props) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatters();
+  const {formatWholeEuros} = useFormatters();
   return (
     <ListCard>
       <SwitchRow
@@ -33,8 +33,8 @@ export function RuleCard({isEnabled, exampleSplit, onChange}: Props) {
         />
         <TermText variant="caption" color="secondary">
           {t('billing.automatic.ruleExample', {
-            share: formatAmount(exampleSplit.setAsideCents, {precision: 'euro'}),
-            income: formatAmount(EXAMPLE_INCOME_CENTS, {precision: 'euro'}),
+            share: formatWholeEuros(exampleSplit.setAsideCents),
+            income: formatWholeEuros(EXAMPLE_INCOME_CENTS),
           })}
         </TermText>
       </Column>

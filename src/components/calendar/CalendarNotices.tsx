@@ -14,7 +14,7 @@ interface Props {
 
 export function CalendarNotices({position, onOpenEntry, onAddIncome}: Props) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatters();
+  const {formatWholeEuros} = useFormatters();
   const warning = useMemo(() => findPrevisionaleWarning(position), [position]);
   const overdueEntries = listOverdueEntries(position.calendar);
   const [oldestEntry] = overdueEntries;
@@ -37,7 +37,7 @@ export function CalendarNotices({position, onOpenEntry, onAddIncome}: Props) {
         <Notice
           icon="trending-down"
           message={t('calendar.previsionale.summary', {
-            amount: formatAmount(warning.reducibleCents, {precision: 'euro'}),
+            amount: formatWholeEuros(warning.reducibleCents),
           })}
           action={{
             label: t('calendar.previsionale.open'),

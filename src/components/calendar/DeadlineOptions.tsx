@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {Deadline} from '../../../domain/calendar/deadline';
 import type {DeadlineDetails} from '../../../domain/calendar/deadlineDetails';
 import {useToday} from '../../contexts/TodayContext';
-import type {ReminderPermission} from '../../hooks/useDeadlineReminders';
+import type {ReminderPermission} from '../../hooks/useReminderPermission';
 import {ListCard} from '../common/Card';
 import {ListRow} from '../common/ListRow';
 import {ReminderRow} from './ReminderRow';

@@ -13,6 +13,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {NARROW_WIDTH} from '../../styles/metrics';
 import type {ColorName, Tone} from '../../styles/theme';
 import {capitalize} from '../../utils/capitalize';
+import {joinCaption} from '../../utils/joinCaption';
 import {AppText} from '../common/AppText';
 import {ListRow} from '../common/ListRow';
 import {Column, Row} from '../common/Stack';
@@ -42,12 +43,12 @@ function useCaption(entry: CalendarEntry): string {
   const {date, state, isEstimate} = entry;
   const otherTopics = listOtherTopics(entry);
   const parts = [
-    hasCountdown(entry, today) ? capitalize(describeDistance(today, date)) : getYear(date),
+    hasCountdown(entry, today) ? capitalize(describeDistance(today, date)) : String(getYear(date)),
     isEstimate && t('calendar.states.estimate'),
     state === 'noAmount' && t('calendar.states.noAmount'),
     otherTopics.length > 0 && t('calendar.otherTopics', {topics: otherTopics.join(', ')}),
   ];
-  return parts.filter(Boolean).join(' · ');
+  return joinCaption(parts);
 }
 
 /** A deadline in a ListCard. On a narrow screen its amount goes below its title. */

@@ -17,15 +17,14 @@ interface Props {
 
 export function PrevisionaleCard({warning, onShowBreakdown, onEnterAmounts}: Props) {
   const {t} = useTranslation();
-  const {formatAmount, formatPercent} = useFormatters();
-  const formatEuro = (amountCents: number) => formatAmount(amountCents, {precision: 'euro'});
+  const {formatPercent, formatWholeEuros} = useFormatters();
   return (
     <Card>
       <CardHeading icon="trending-down" title={t('calendar.previsionale.title')} />
       <TermText variant="detail" color="secondary">
         {t('calendar.previsionale.explanation', {
-          revenue: formatEuro(warning.projectedRevenueCents),
-          amount: formatEuro(warning.reducibleCents),
+          revenue: formatWholeEuros(warning.projectedRevenueCents),
+          amount: formatWholeEuros(warning.reducibleCents),
         })}
       </TermText>
       <Column>
@@ -34,8 +33,8 @@ export function PrevisionaleCard({warning, onShowBreakdown, onEnterAmounts}: Pro
             key={levy}
             label={t('calendar.previsionale.reducible', {levy: t(`calendar.levies.${levy}`)})}
             caption={t('calendar.previsionale.comparison', {
-              acconti: formatEuro(accontiCents),
-              likely: formatEuro(likelyCents),
+              acconti: formatWholeEuros(accontiCents),
+              likely: formatWholeEuros(likelyCents),
             })}
             calculation={reducible}
             onShowBreakdown={onShowBreakdown}

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ReminderPermission} from '../../hooks/useDeadlineReminders';
+import type {ReminderPermission} from '../../hooks/useReminderPermission';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {ListRow} from '../common/ListRow';

@@ -3,6 +3,7 @@ import {getRomeDate} from '../../../domain/dates/romeTime';
 import type {ErrorDetails} from '../../../domain/errors/AppError';
 import type {ImportRecord} from '../../../domain/imports/importRecord';
 import {useFormatters} from '../../hooks/useFormatters';
+import {joinCaption} from '../../utils/joinCaption';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
@@ -20,7 +21,7 @@ interface Props {
 }
 
 function DetailLine({parts}: {parts: (string | false | null)[]}) {
-  const text = parts.filter(Boolean).join(' · ');
+  const text = joinCaption(parts);
   return (
     text !== '' && (
       <AppText variant="caption" color="secondary">

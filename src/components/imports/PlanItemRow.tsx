@@ -5,6 +5,7 @@ import type {PlanItem} from '../../../domain/imports/plan/importPlan';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {SIZE} from '../../styles/metrics';
+import {joinCaption} from '../../utils/joinCaption';
 import {AppText} from '../common/AppText';
 import {ListCard} from '../common/Card';
 import {Chip} from '../common/Chip';
@@ -92,7 +93,7 @@ function PlanItemRowView({item, usesRates = false, isSelected, onPress, onLongPr
             {!isNarrow && <ItemAmount item={item} />}
           </Row>
           <AppText variant="caption" color="secondary">
-            {details.filter(Boolean).join(' · ')}
+            {joinCaption(details)}
           </AppText>
           {status && (
             <Row style={styles.status}>

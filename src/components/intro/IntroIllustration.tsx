@@ -21,21 +21,20 @@ interface Badge {
 export function IntroIllustration({slideId, size}: {slideId: IntroSlideId; size: number}) {
   const styles = useStyles();
   const {t} = useTranslation();
-  const {formatAmount} = useFormatters();
-  const formatEuro = (amountCents: number) => formatAmount(amountCents, {precision: 'euro'});
+  const {formatWholeEuros} = useFormatters();
   const badgesBySlide: Record<IntroSlideId, Badge[]> = {
     overview: [
       {
         icon: 'arrow-down-left',
         tone: 'success',
         label: t('intro.overview.income'),
-        value: formatEuro(320_000),
+        value: formatWholeEuros(320_000),
       },
       {
         icon: 'shopping-bag',
         tone: 'pink',
         label: t('intro.overview.expenses'),
-        value: formatEuro(28_000),
+        value: formatWholeEuros(28_000),
       },
     ],
     setAside: [
@@ -43,9 +42,14 @@ export function IntroIllustration({slideId, size}: {slideId: IntroSlideId; size:
         icon: 'shield',
         tone: 'warning',
         label: t('intro.setAside.setAside'),
-        value: formatEuro(24_200),
+        value: formatWholeEuros(24_200),
       },
-      {icon: 'smile', tone: 'success', label: t('intro.setAside.yours'), value: formatEuro(75_800)},
+      {
+        icon: 'smile',
+        tone: 'success',
+        label: t('intro.setAside.yours'),
+        value: formatWholeEuros(75_800),
+      },
     ],
     invoicing: [
       {

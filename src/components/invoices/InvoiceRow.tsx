@@ -6,6 +6,7 @@ import type {InvoiceListItem} from '../../../domain/invoices/invoiceList';
 import type {RecordSyncState} from '../../../domain/records/RecordSyncState';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {RefusalActions} from '../../hooks/useRefusalActions';
+import {joinCaption} from '../../utils/joinCaption';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {Column, Row} from '../common/Stack';
@@ -43,7 +44,7 @@ function InvoiceRowContent({item, syncState, refusalActions, onOpen}: Props) {
         </Row>
         <Row gap={4} justify="space-between" wrap>
           <AppText variant="caption" color="secondary">
-            {captionParts.filter(Boolean).join(' · ')}
+            {joinCaption(captionParts)}
           </AppText>
           <InvoiceStatusChip status={status} />
         </Row>

@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {summarizeOutstanding, type InvoiceListItem} from '../../../domain/invoices/invoiceList';
 import {useFormatters} from '../../hooks/useFormatters';
+import {joinCaption} from '../../utils/joinCaption';
 import {AmountText} from '../common/AmountText';
 import {AppText} from '../common/AppText';
 import {HeaderPanel} from '../layout/HeaderPanel';
@@ -26,7 +27,7 @@ export function OutstandingPanel({items}: {items: readonly InvoiceListItem[]}) {
       </AppText>
       <AmountText variant="amount" color="onHeader" amountCents={outstandingCents} />
       <AppText variant="caption" color="onHeaderSecondary">
-        {captionParts.filter(Boolean).join(' · ')}
+        {joinCaption(captionParts)}
       </AppText>
     </HeaderPanel>
   );

@@ -1,5 +1,6 @@
 import type {ClientDetails} from '../../../domain/invoices/client';
 import {getClientName} from '../../../domain/invoices/clients';
+import {joinCaption} from '../../utils/joinCaption';
 
 const APPEARANCES = {
   business: {icon: 'briefcase', tone: 'accent'},
@@ -12,6 +13,6 @@ export function describeClient(client: ClientDetails) {
   return {
     ...APPEARANCES[client.country === 'IT' ? client.type : 'foreign'],
     title: getClientName(client),
-    subtitle: [client.city, client.vatOrCf || client.codiceFiscale].filter(Boolean).join(' · '),
+    subtitle: joinCaption([client.city, client.vatOrCf || client.codiceFiscale]),
   };
 }

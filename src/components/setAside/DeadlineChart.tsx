@@ -24,7 +24,7 @@ interface Props {
 /** The unpaid deadlines, each filled by the part that the balance covers. */
 export function DeadlineChart({entries, onShowBreakdown}: Props) {
   const {t} = useTranslation();
-  const {formatAmount, formatDate} = useFormatters();
+  const {formatAmount, formatDate, formatWholeEuros} = useFormatters();
   const {getEntryTitle} = useDeadlineNames();
   return (
     <>
@@ -39,7 +39,7 @@ export function DeadlineChart({entries, onShowBreakdown}: Props) {
             bars: [
               {value: entry.total.amountCents, color: 'progress', filledShare: entry.coveredShare},
             ],
-            valueLabel: formatAmount(entry.total.amountCents, {precision: 'euro'}),
+            valueLabel: formatWholeEuros(entry.total.amountCents),
             axisLabel: `${formatDate(entry.date, 'day')} ${formatDate(entry.date, 'shortMonth')}\n${getYear(entry.date)}`,
             accessibilityLabel: t('setAside.saving.column', {
               title: getEntryTitle(entry),

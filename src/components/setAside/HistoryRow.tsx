@@ -8,6 +8,7 @@ import {isEditableSetAside} from '../../../domain/setAside/transferForm';
 import {useFormatters} from '../../hooks/useFormatters';
 import type {RefusalActions} from '../../hooks/useRefusalActions';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
+import {joinCaption} from '../../utils/joinCaption';
 import {TRANSFER_STATUS_STYLES} from '../billing/transferStatusStyles';
 import {AppText} from '../common/AppText';
 import {ListCard} from '../common/Card';
@@ -66,7 +67,7 @@ function HistoryCard({record, syncState, ...rowProps}: CardProps) {
         subtitle={
           <>
             <AppText variant="caption" color="secondary" numberOfLines={2}>
-              {[formatDate(date, 'medium'), note].filter(Boolean).join(' · ')}
+              {joinCaption([formatDate(date, 'medium'), note])}
             </AppText>
             {isNarrow && (
               <Row gap={2} justify="space-between" wrap>

@@ -17,7 +17,7 @@ interface Props {
 
 function MonthProgress({plan, onShowBreakdown}: Props) {
   const {t} = useTranslation();
-  const {formatAmount, formatDate} = useFormatters();
+  const {formatAmount, formatDate, formatWholeEuros} = useFormatters();
   const today = useToday();
   const {monthlySaving, savedThisMonthCents, remainingThisMonthCents} = plan;
   return (
@@ -26,7 +26,7 @@ function MonthProgress({plan, onShowBreakdown}: Props) {
         <Row justify="space-between">
           <AppText variant="bodyStrong">
             {t('setAside.saving.title', {
-              amount: formatAmount(monthlySaving.amountCents, {precision: 'euro'}),
+              amount: formatWholeEuros(monthlySaving.amountCents),
             })}
           </AppText>
           <Icon name="chevron-right" size={16} color="controlBorder" />

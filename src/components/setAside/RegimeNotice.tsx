@@ -11,7 +11,7 @@ interface Props {
 /** Says why a forfettario's year is estimated under IRPEF, or why the next one will be. */
 export function RegimeNotice({summary: {year, estimate, revenueLimits}, onConfirmRegime}: Props) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatters();
+  const {formatWholeEuros} = useFormatters();
   const reason = estimate?.regimeChangeReason ?? revenueLimits?.state;
   if (!revenueLimits || !reason || reason === 'within') {
     return null;
@@ -20,8 +20,8 @@ export function RegimeNotice({summary: {year, estimate, revenueLimits}, onConfir
     year,
     priorYear: year - 1,
     nextYear: year + 1,
-    limit: formatAmount(revenueLimits.limitCents, {precision: 'euro'}),
-    exitLimit: formatAmount(revenueLimits.exitLimitCents, {precision: 'euro'}),
+    limit: formatWholeEuros(revenueLimits.limitCents),
+    exitLimit: formatWholeEuros(revenueLimits.exitLimitCents),
   };
   const canConfirmRegime = reason === 'priorYearAboveLimit' && onConfirmRegime;
   return (

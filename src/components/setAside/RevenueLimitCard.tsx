@@ -24,13 +24,12 @@ export function RevenueLimitCard({
   onShowBreakdown,
 }: Props) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatters();
+  const {formatWholeEuros} = useFormatters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!revenueLimits) {
     return null;
   }
   const {revenueCents, limitCents, remainingCents, activeDayCount, state} = revenueLimits;
-  const formatEuro = (amountCents: number) => formatAmount(amountCents, {precision: 'euro'});
   return (
     <Card gap={0}>
       <Row gap={4} justify="space-between" wrap>
@@ -40,7 +39,7 @@ export function RevenueLimitCard({
         {state === 'within' ? (
           <Chip
             tone="neutral"
-            label={t('setAside.limits.remaining', {amount: formatEuro(remainingCents)})}
+            label={t('setAside.limits.remaining', {amount: formatWholeEuros(remainingCents)})}
           />
         ) : (
           <Chip tone="warning" label={t('setAside.limits.exceeded')} />
@@ -55,7 +54,7 @@ export function RevenueLimitCard({
         <Row align="baseline">
           <AmountText variant="amount" amountCents={revenueCents} widthShare={0.5} />
           <AppText variant="caption" color="secondary">
-            {t('setAside.limits.ofLimit', {amount: formatEuro(limitCents)})}
+            {t('setAside.limits.ofLimit', {amount: formatWholeEuros(limitCents)})}
           </AppText>
         </Row>
       </FigureButton>

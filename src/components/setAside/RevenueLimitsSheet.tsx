@@ -14,9 +14,9 @@ interface Props {
 
 export function RevenueLimitsSheet({isOpen, year, limits, onClose}: Props) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatters();
+  const {formatWholeEuros} = useFormatters();
   const getTitle = (limitCents: number) =>
-    t('setAside.limits.above', {amount: formatAmount(limitCents, {precision: 'euro'})});
+    t('setAside.limits.above', {amount: formatWholeEuros(limitCents)});
   return (
     <Sheet isOpen={isOpen} title={t('setAside.limits.sheetTitle')} onClose={onClose}>
       <Notice

@@ -18,7 +18,7 @@ const EXAMPLE_INCOME = {amountCents: 1000_00, vatCents: 0, withholdingCents: 0};
 /** Shows what the answers mean to a user who has nothing to pay yet. */
 function ExampleSplit({position}: {position: TaxPosition}) {
   const {t} = useTranslation();
-  const amount = useFormatters().formatAmount(EXAMPLE_INCOME.amountCents, {precision: 'euro'});
+  const amount = useFormatters().formatWholeEuros(EXAMPLE_INCOME.amountCents);
   return (
     <>
       <SectionHeader title={t('taxProfile.result.example', {amount})} />

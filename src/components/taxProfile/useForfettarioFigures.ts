@@ -3,11 +3,11 @@ import {useFormatters} from '../../hooks/useFormatters';
 
 /** Returns this year's rates and limit of regime forfettario, formatted for use in a text. */
 export function useForfettarioFigures({schedule}: TaxPosition) {
-  const {formatAmount, formatPercent} = useFormatters();
+  const {formatPercent, formatWholeEuros} = useFormatters();
   const {forfettario} = schedule.currentEstimate.parameters;
   return {
     startupRate: formatPercent(forfettario.startupRate),
     standardRate: formatPercent(forfettario.standardRate),
-    limit: formatAmount(forfettario.revenueLimitCents, {precision: 'euro'}),
+    limit: formatWholeEuros(forfettario.revenueLimitCents),
   };
 }

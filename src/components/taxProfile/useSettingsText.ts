@@ -4,10 +4,7 @@ import {getFund} from '../../../domain/taxProfile/fund';
 import {findOccupation} from '../../../domain/taxProfile/occupations';
 import type {YearSettings} from '../../../domain/taxProfile/taxProfile';
 import {useFormatters} from '../../hooks/useFormatters';
-
-function joinParts(...parts: (string | false | null)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+import {joinCaption} from '../../utils/joinCaption';
 
 /** Describes a year's settings in the interface language. */
 export function useSettingsText() {
@@ -22,24 +19,24 @@ export function useSettingsText() {
   }
 
   function describeActivity(settings: YearSettings): string {
-    return joinParts(
+    return joinCaption([
       getActivityName(settings),
       settings.regime === 'forfettario' && formatPercent(settings.coefficient),
       t(`taxProfile.summary.split.${settings.hasIsa ? 'isa' : 'standard'}`),
-    );
+    ]);
   }
 
   function describePension(settings: YearSettings): string {
     const {regime, inpsFund, inpsReduction, hasOtherPensionCover} = settings;
     const fundName = t(`taxProfile.pension.funds.${getFund(settings)}.label`);
     if (inpsFund === 'separata') {
-      return joinParts(fundName, hasOtherPensionCover && t('taxProfile.summary.otherCover'));
+      return joinCaption([fundName, hasOtherPensionCover && t('taxProfile.summary.otherCover')]);
     }
     const isInForce = inpsReduction !== 'forfettario35' || regime === 'forfettario';
-    return joinParts(
+    return joinCaption([
       fundName,
       isInForce && inpsReduction && t(`taxProfile.pension.reductions.${inpsReduction}.label`),
-    );
+    ]);
   }
 
   return {

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useReminderPermission} from '../../hooks/useDeadlineReminders';
+import {useReminderPermission} from '../../hooks/useReminderPermission';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
 import type {SectionProps} from '../../navigation/types';

@@ -7,7 +7,7 @@ import type {Calculation} from '../../../domain/tax/calculation/calculation';
 import {showErrorToast} from '../../components/feedback/toasts';
 import {useReportGuideAction} from '../../contexts/GuideContext';
 import {useServices} from '../../contexts/ServicesContext';
-import {useReminderPermission} from '../../hooks/useDeadlineReminders';
+import {useReminderPermission} from '../../hooks/useReminderPermission';
 import {useSingleton} from '../../hooks/useRecords';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
 import {useUndoableDelete} from '../../hooks/useUndoableDelete';

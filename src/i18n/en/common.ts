@@ -27,7 +27,6 @@ export const common = {
   todayWithDate: 'Today, {{date}}',
   undo: 'Undo',
   waitingForConnection: 'Waiting for connection',
-  yes: 'Yes',
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered has not been saved.',

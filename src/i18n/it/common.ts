@@ -29,7 +29,6 @@ export const common: typeof english = {
   todayWithDate: 'Oggi, {{date}}',
   undo: 'Annulla',
   waitingForConnection: 'In attesa di connessione',
-  yes: 'Sì',
   discard: {
     title: 'Scartare le modifiche?',
     message: 'Quello che hai inserito non è stato salvato.',

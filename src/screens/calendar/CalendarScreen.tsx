@@ -24,7 +24,7 @@ import {RecordList} from '../../components/layout/RecordList';
 import {ListTabScreen} from '../../components/layout/TabScreen';
 import {ScrollViewContext, useIsGuideOpen} from '../../contexts/GuideContext';
 import {useToday} from '../../contexts/TodayContext';
-import type {ReminderPermission} from '../../hooks/useDeadlineReminders';
+import type {ReminderPermission} from '../../hooks/useReminderPermission';
 import type {PullToRefresh} from '../../hooks/usePullToRefresh';
 import {SIZE} from '../../styles/metrics';
 

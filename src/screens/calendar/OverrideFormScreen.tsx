@@ -13,6 +13,7 @@ import {StackScreen} from '../../components/layout/StackScreen';
 import {useDeadlineNames} from '../../hooks/useDeadlineNames';
 import {useFormatters} from '../../hooks/useFormatters';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {joinCaption} from '../../utils/joinCaption';
 
 interface Props {
   rows: readonly F24Row[];
@@ -37,7 +38,7 @@ export function OverrideFormScreen({rows, savedCentsByRowId, onSubmit, onRestore
 
   function getHint({id, amount, fields}: F24Row): string {
     const estimate = t('calendar.override.estimate', {amount: formatAmount(amount.amountCents)});
-    return [fields?.code, !savedCentsByRowId.has(id) && estimate].filter(Boolean).join(' · ');
+    return joinCaption([fields?.code, !savedCentsByRowId.has(id) && estimate]);
   }
 
   const form = useSchemaForm({

@@ -25,7 +25,7 @@ interface Props {
 /** Shows the target that the answers give, before anything is saved. */
 export function ResultStepScreen({header, questionnaire, answers, onSave}: Props) {
   const {t} = useTranslation();
-  const {formatAmount} = useFormatters();
+  const {formatAmount, formatWholeEuros} = useFormatters();
   const change = useMemo(
     () => buildProfileChange(questionnaire, answers),
     [questionnaire, answers],
@@ -42,7 +42,7 @@ export function ResultStepScreen({header, questionnaire, answers, onSave}: Props
         : t('taxProfile.result.oldTarget', {amount: formatAmount(oldTargetCents)});
     }
     if (monthlySaving.amountCents > 0) {
-      const amount = formatAmount(monthlySaving.amountCents, {precision: 'euro'});
+      const amount = formatWholeEuros(monthlySaving.amountCents);
       return t('taxProfile.result.monthlySaving', {amount});
     }
     return t(`taxProfile.result.${required.amountCents > 0 ? 'covered' : 'nothingDue'}`);

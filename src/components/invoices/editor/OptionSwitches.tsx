@@ -15,7 +15,7 @@ import {useEditedInvoice, type DraftProps} from './useEditedInvoice';
 /** The options that the regime, the client and the amount allow. */
 export function OptionSwitches(props: DraftProps) {
   const {t} = useTranslation();
-  const {formatAmount, formatPercent} = useFormatters();
+  const {formatPercent, formatWholeEuros} = useFormatters();
   const {control} = useFormContext<InvoiceFormValues>();
   const {canAddRivalsa, canWithhold, canRechargeBollo} = useEditedInvoice(props, getInvoiceOptions);
   const hasBolloSwitch = useEditedInvoice(props, getInvoiceTotals).hasBollo && canRechargeBollo;
@@ -57,7 +57,7 @@ export function OptionSwitches(props: DraftProps) {
             name="isBolloRecharged"
             label={t(`invoices.editor.bollo.${props.draft.type}`)}
             hint={t('invoices.editor.bolloHint', {
-              amount: formatAmount(BOLLO_CENTS, {precision: 'euro'}),
+              amount: formatWholeEuros(BOLLO_CENTS),
             })}
           />
         )}
