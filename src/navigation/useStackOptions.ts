@@ -7,6 +7,9 @@ export function useStackOptions(): StackNavigationOptions {
   const isMotionReduced = useReducedMotion();
   return {
     headerShown: false,
+    // A detached screen can get `display: 'none'`. FlashList then measures each of its rows as zero
+    // points tall, and mounts them all.
+    detachPreviousScreen: false,
     cardStyle: {flex: 1, backgroundColor: colors.page},
     ...(isMotionReduced && {animation: 'none'}),
   };
