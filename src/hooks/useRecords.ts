@@ -1,13 +1,15 @@
-import {useMemo} from 'react';
-import {useStore} from 'zustand';
+import {useContext, useMemo, useSyncExternalStore} from 'react';
 import type {CollectionName} from '../../domain/records/collections';
 import {SINGLETON_ID} from '../../domain/records/defineRecord';
+import {RecordsSubscriptionContext} from '../contexts/RecordsSubscriptionContext';
 import {useRepository} from '../contexts/SessionContext';
 import {selectRecord, selectRecords, selectSyncStates} from '../stores/recordSelectors';
 import type {RecordsState} from '../stores/recordsStore';
 
 export function useRecordsStore<Selection>(selector: (state: RecordsState) => Selection) {
-  return useStore(useRepository().store, selector);
+  const {store} = useRepository();
+  const subscribe = useContext(RecordsSubscriptionContext) ?? store.subscribe;
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
 
 /** Returns the records that are not deleted, in no particular order. */

@@ -14,6 +14,7 @@ import {usePurchaseUpdates} from '../hooks/usePurchaseUpdates';
 import {useRuleTransfers} from '../hooks/useRuleTransfers';
 import {createSectionedTab} from './createSectionedTab';
 import {TabBar} from './TabBar';
+import {TabLayout, type TabLayoutProps} from './TabLayout';
 import type {TabParams} from './types';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -39,6 +40,7 @@ const AccountTab = createSectionedTab({
 const TAB_OPTIONS = {headerShown: false};
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+const renderTabLayout = (props: TabLayoutProps) => <TabLayout {...props} />;
 
 export function MainTabs() {
   useDeadlineReminders();
@@ -46,7 +48,10 @@ export function MainTabs() {
   useRuleTransfers();
   return (
     <>
-      <Tabs.Navigator tabBar={renderTabBar} screenOptions={TAB_OPTIONS}>
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenLayout={renderTabLayout}
+        screenOptions={TAB_OPTIONS}>
         <Tabs.Screen name="Home" component={HomeContainer} />
         <Tabs.Screen name="Transactions" component={TransactionListContainer} />
         <Tabs.Screen

@@ -1,6 +1,6 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import type {StackNavigationProp} from '@react-navigation/stack';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import type {Calculation, Step} from '../../../domain/tax/calculation/calculation';
 import type {YearRules} from '../../../domain/tax/estimate/yearRules';
 import {BreakdownSheet} from '../../components/breakdown/BreakdownSheet';
@@ -32,13 +32,17 @@ export function BreakdownContainer({calculation, simulatedRules, entryId, onClos
     }
   }, [calculation, reportGuideAction]);
 
-  // An edit on the screen above makes `calculation` stale.
+  // An edit on another screen makes `calculation` stale. A hidden tab gets it as it regains focus.
+  const wasFocused = useRef(isFocused);
   const closeIfHidden = useEffectEvent(() => {
-    if (calculation && !isFocused) {
+    if (calculation && !wasFocused.current) {
       onClose();
     }
   });
   useEffect(() => closeIfHidden(), [position]);
+  useEffect(() => {
+    wasFocused.current = isFocused;
+  }, [isFocused]);
 
   function openScreen(step: Step) {
     switch (step.source?.kind) {
