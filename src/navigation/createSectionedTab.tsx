@@ -1,4 +1,4 @@
-import type {ComponentType} from 'react';
+import {memo, type ComponentType} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {GuideTargetId} from '../../domain/guide/guideSteps';
 import {SegmentedControl} from '../components/common/SegmentedControl';
@@ -16,7 +16,8 @@ export function createSectionedTab<Section extends keyof typeof common.sections>
   guideTargetIds: Partial<Record<NoInfer<Section>, GuideTargetId>> = {},
 ) {
   const sections = Object.keys(containers) as Section[];
-  return function SectionedTab({route, navigation}: Props<Section>) {
+
+  function SectionedTab({route, navigation}: Props<Section>) {
     const {t} = useTranslation();
     const labels = t('common.sections', {returnObjects: true});
     const Container: ComponentType<SectionProps> = containers[route.params.section];
@@ -36,5 +37,11 @@ export function createSectionedTab<Section extends keyof typeof common.sections>
         }
       />
     );
-  };
+  }
+
+  // Each tap on the tab creates a new `route`, also when its section stays the same.
+  return memo(
+    SectionedTab,
+    (previous, next) => previous.route.params.section === next.route.params.section,
+  );
 }

@@ -1,13 +1,11 @@
-import {useIsFocused} from '@react-navigation/native';
 import {refreshInvoicesContract} from '../../../domain/invoices/contracts';
 import {useRepository} from '../../contexts/SessionContext';
-import {usePolling} from '../../hooks/usePolling';
+import {useFocusedPolling} from '../../hooks/useFocusedPolling';
 import {useIsOnline} from '../../hooks/useRecords';
 
 /** Asks for SdI's notices while the visible screen shows a pending invoice. */
 export function useNoticePolling(hasPendingInvoice: boolean, intervalMs: number): void {
   const repository = useRepository();
-  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
 
   async function refreshInvoices() {
@@ -15,5 +13,5 @@ export function useNoticePolling(hasPendingInvoice: boolean, intervalMs: number)
     await repository.callFunction(refreshInvoicesContract, {}).catch(() => {});
   }
 
-  usePolling(refreshInvoices, intervalMs, hasPendingInvoice && isFocused && isOnline);
+  useFocusedPolling(refreshInvoices, intervalMs, hasPendingInvoice && isOnline);
 }

@@ -1,9 +1,9 @@
-import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import type {SetAside} from '../../../domain/setAside/setAside';
 import type {HistoryProps} from '../../components/setAside/RecentHistory';
 import {useRepository} from '../../contexts/SessionContext';
-import {usePolling} from '../../hooks/usePolling';
+import {useFocusedPolling} from '../../hooks/useFocusedPolling';
 import {useSyncStates} from '../../hooks/useRecords';
 import {useRefusalActions} from '../../hooks/useRefusalActions';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
@@ -14,17 +14,16 @@ const POLL_INTERVAL_MS = 5000;
 /** Returns the history and its row actions, and polls while an automatic transfer is pending. */
 export function useSetAsideHistory(): HistoryProps {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const repository = useRepository();
   const {setAside, calendar} = useTaxPosition();
   const syncStates = useSyncStates('setAsides');
   const refusalActions = useRefusalActions('setAsides');
   const deleteRecord = useDeleteSetAside();
 
-  usePolling(
+  useFocusedPolling(
     () => repository.pullChanges(['setAsides']),
     POLL_INTERVAL_MS,
-    isFocused && setAside.pendingCents > 0,
+    setAside.pendingCents > 0,
   );
 
   const actions = useMemo(() => {

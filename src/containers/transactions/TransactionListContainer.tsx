@@ -13,6 +13,12 @@ import type {TabScreenProps} from '../../navigation/types';
 import {TransactionListScreen} from '../../screens/transactions/TransactionListScreen';
 import {usePendingReceipts} from '../receipts/usePendingReceipts';
 
+/** Android's back button closes the search. As a component, it keeps focus renders from the list. */
+function SearchBackHandler({onClose}: {onClose: () => void}) {
+  useBackPress(onClose, useIsFocused());
+  return null;
+}
+
 export function TransactionListContainer({navigation, route}: TabScreenProps<'Transactions'>) {
   const {t} = useTranslation();
   const today = useToday();
@@ -38,25 +44,26 @@ export function TransactionListContainer({navigation, route}: TabScreenProps<'Tr
     [refusalActions, navigation, deleteWithUndo],
   );
 
-  // Android's back button closes the search before it leaves the tab.
-  const isFocused = useIsFocused();
-  useBackPress(() => navigation.setParams({isSearching: false}), isFocused && isSearching);
-
   return (
-    <TransactionListScreen
-      transactions={transactions}
-      syncStates={syncStates}
-      invoiceNumbersById={invoiceNumbersById}
-      pendingReceipts={pendingReceipts}
-      filters={{month, typeFilter, isSearching}}
-      actions={actions}
-      refresh={refresh}
-      onChangeFilters={navigation.setParams}
-      onAdd={() =>
-        navigation.navigate('TransactionForm', typeFilter === 'all' ? {} : {type: typeFilter})
-      }
-      onCapture={() => navigation.navigate('ReceiptCapture')}
-      onImport={() => navigation.navigate('Import')}
-    />
+    <>
+      <TransactionListScreen
+        transactions={transactions}
+        syncStates={syncStates}
+        invoiceNumbersById={invoiceNumbersById}
+        pendingReceipts={pendingReceipts}
+        filters={{month, typeFilter, isSearching}}
+        actions={actions}
+        refresh={refresh}
+        onChangeFilters={navigation.setParams}
+        onAdd={() =>
+          navigation.navigate('TransactionForm', typeFilter === 'all' ? {} : {type: typeFilter})
+        }
+        onCapture={() => navigation.navigate('ReceiptCapture')}
+        onImport={() => navigation.navigate('Import')}
+      />
+      {isSearching && (
+        <SearchBackHandler onClose={() => navigation.setParams({isSearching: false})} />
+      )}
+    </>
   );
 }
