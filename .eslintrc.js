@@ -79,7 +79,10 @@ module.exports = {
     {
       files: [...TEST_FILES, 'test/jest/**'],
       env: {jest: true},
-      rules: {'jest/expect-expect': ['error', {assertFunctionNames: ['expect*', 'assert*']}]},
+      rules: {
+        'jest/consistent-test-it': ['error', {fn: 'test', withinDescribe: 'test'}],
+        'jest/expect-expect': ['error', {assertFunctionNames: ['expect*', 'assert*']}],
+      },
     },
   ],
 };

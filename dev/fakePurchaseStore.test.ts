@@ -24,20 +24,20 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-it('issues an active token by default', async () => {
+test('issues an active token by default', async () => {
   expect(await createFakePurchaseStore(createStorage()).purchaseProduct(PRODUCT_ID)).toMatchObject({
     purchase: {purchaseToken: expect.stringMatching(/^dev-active-[\da-f-]{36}$/)},
   });
 });
 
-it('applies a preset outcome to one purchase only', async () => {
+test('applies a preset outcome to one purchase only', async () => {
   const store = createFakePurchaseStore(createStorage('cancelled'));
 
   expect(await store.purchaseProduct(PRODUCT_ID)).toEqual({status: 'cancelled'});
   expect(await store.purchaseProduct(PRODUCT_ID)).toMatchObject({status: 'purchased'});
 });
 
-it('restores a purchase after a restart', async () => {
+test('restores a purchase after a restart', async () => {
   const storage = createStorage();
   await createFakePurchaseStore(storage).purchaseProduct(PRODUCT_ID);
 
@@ -46,7 +46,7 @@ it('restores a purchase after a restart', async () => {
   ]);
 });
 
-it('completes a pending purchase through the subscription', async () => {
+test('completes a pending purchase through the subscription', async () => {
   jest.useFakeTimers();
   const store = createFakePurchaseStore(createStorage('pending'));
   const listener = jest.fn();

@@ -21,7 +21,7 @@ function inspectPhoto(photo: Buffer): unknown {
   return JSON.parse(execFileSync(process.execPath, commandArguments, {encoding: 'utf8'}));
 }
 
-it.each([
+test.each([
   ['a skewed', -17],
   ['a sideways', 90],
   ['an upside-down', 184],
@@ -31,20 +31,20 @@ it.each([
   expect(inspectPhoto(photo)).toEqual(EXPECTED_FIELDS);
 });
 
-it('reads a single-channel PNG scan', async () => {
+test('reads a single-channel PNG scan', async () => {
   const photo = await renderReceiptPhoto(RESTAURANT_RECEIPT);
   const scan = await sharp(photo).toColourspace('b-w').png().toBuffer();
 
   expect(inspectPhoto(scan)).toEqual(EXPECTED_FIELDS);
 });
 
-it('leaves every field empty for a photo without text', async () => {
+test('leaves every field empty for a photo without text', async () => {
   const photo = await createBlankImage('jpeg', 800, 600);
 
   expect(inspectPhoto(photo)).toEqual({date: null, totalCents: null, supplier: null});
 });
 
-it('refuses a file that is not an image', () => {
+test('refuses a file that is not an image', () => {
   expect(inspectPhoto(Buffer.from('text'))).toEqual({
     error: expect.stringMatching(/^mediaCorrupt/),
   });

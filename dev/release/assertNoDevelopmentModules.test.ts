@@ -2,16 +2,16 @@ import path from 'node:path';
 import {ROOT_DIRECTORY} from '../paths';
 import {assertNoDevelopmentModules} from './assertNoDevelopmentModules';
 
-it.each(['dev/config.ts', 'test/fakes/memoryMailer.ts'])('rejects %s', modulePath => {
+test.each(['dev/config.ts', 'test/fakes/memoryMailer.ts'])('rejects %s', modulePath => {
   expect(() => assertNoDevelopmentModules('ios', ['index.ts', modulePath])).toThrow(modulePath);
 });
 
-it('rejects an absolute path under dev/', () => {
+test('rejects an absolute path under dev/', () => {
   const modulePath = path.join(ROOT_DIRECTORY, 'dev/config.ts');
 
   expect(() => assertNoDevelopmentModules('ios', [modulePath])).toThrow('dev/config.ts');
 });
 
-it.each(['node_modules/library/dev/index.js', 'device.ts'])('accepts %s', modulePath => {
+test.each(['node_modules/library/dev/index.js', 'device.ts'])('accepts %s', modulePath => {
   expect(() => assertNoDevelopmentModules('ios', [modulePath])).not.toThrow();
 });

@@ -1,6 +1,6 @@
 import {codiceFiscaleSchema, personalCodiceFiscaleSchema} from './codiceFiscale';
 
-it.each([
+test.each([
   ['a man', 'RSSMRA80A01H501U'],
   ['a woman', 'BNCGLI85M41F205B'],
   ['a person born abroad', 'SMTJHN85C15Z114Z'],
@@ -11,7 +11,7 @@ it.each([
   expect(codiceFiscaleSchema.parse(code)).toBe(code);
 });
 
-it.each([
+test.each([
   ['rss mra 80a01 h501u', 'RSSMRA80A01H501U'],
   ['IT RSSMRA80A01H501U', 'RSSMRA80A01H501U'],
   ['it01234560587', '01234560587'],
@@ -19,11 +19,11 @@ it.each([
   expect(codiceFiscaleSchema.parse(text)).toBe(expectedCode);
 });
 
-it('keeps the letters IT when they belong to the surname', () => {
+test('keeps the letters IT when they belong to the surname', () => {
   expect(codiceFiscaleSchema.parse('itomra80a01h501f')).toBe('ITOMRA80A01H501F');
 });
 
-it.each([
+test.each([
   ['an incorrect check letter', 'BNCGLI85M41F205Z'],
   ['a birth on 30 February', 'RSSMRA80B30H501X'],
   ['15 characters', 'RSSMRA80A01H501'],
@@ -34,6 +34,6 @@ it.each([
   );
 });
 
-it('refuses the 11-digit form where a personal code is required', () => {
+test('refuses the 11-digit form where a personal code is required', () => {
   expect(personalCodiceFiscaleSchema.safeParse('01234560587').success).toBe(false);
 });

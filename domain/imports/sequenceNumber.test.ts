@@ -1,6 +1,6 @@
 import {parseSequenceNumber} from './sequenceNumber';
 
-it.each([
+test.each([
   ['12', 12],
   ['7/2026', 7],
   ['2026/301', 301],
@@ -12,6 +12,6 @@ it.each([
   expect(parseSequenceNumber(number, 2026)).toBe(expected);
 });
 
-it.each(['NC-9', 'A', '3-14-15', '260310001'])('finds no sequence number in %s', number => {
+test.each(['NC-9', 'A', '3-14-15', '260310001'])('finds no sequence number in %s', number => {
   expect(parseSequenceNumber(number, 2026)).toBeNull();
 });

@@ -10,7 +10,7 @@ import {computeBalances} from './balances';
 
 const INVOICE = buildIssuedInvoice({isBolloRecharged: false});
 
-it.each([
+test.each([
   [0, 'unpaid', 100_000],
   [40_000, 'partlyPaid', 60_000],
   [100_000, 'paid', 0],
@@ -20,17 +20,17 @@ it.each([
   expect(balances.get(INVOICE.id)).toMatchObject({state, outstandingCents});
 });
 
-it('ignores a deleted payment', () => {
+test('ignores a deleted payment', () => {
   const payment = buildInvoicePayment({deletedAt: '2026-11-03T10:00:00.000Z'});
   expect(computeBalances([INVOICE], [payment]).get(INVOICE.id)?.state).toBe('unpaid');
 });
 
-it('subtracts a credit note from its invoice', () => {
+test('subtracts a credit note from its invoice', () => {
   const balances = computeBalances([buildIssuedCreditNote(INVOICE, 30_000), INVOICE], []);
   expect([...balances]).toMatchObject([[INVOICE.id, {outstandingCents: 70_000}]]);
 });
 
-it('leaves no rounding difference after two credit notes for one half each', () => {
+test('leaves no rounding difference after two credit notes for one half each', () => {
   const invoice = buildIssuedInvoice(
     {lines: [buildLine({unitCents: 50})]},
     buildInvoiceContext({regime: 'ordinario'}),
@@ -40,6 +40,6 @@ it('leaves no rounding difference after two credit notes for one half each', () 
   expect(balances.get(invoice.id)).toMatchObject({state: 'credited', outstandingCents: 0});
 });
 
-it('has no entry for a draft', () => {
+test('has no entry for a draft', () => {
   expect(computeBalances([buildInvoice()], []).size).toBe(0);
 });

@@ -1,11 +1,11 @@
 import {searchCountries} from './countries';
 
 describe('searchCountries', () => {
-  it('lists a name that starts with the query first', () => {
+  test('lists a name that starts with the query first', () => {
     expect(searchCountries('en', 'ger').map(({code}) => code)).toEqual(['DE', 'DZ', 'NE', 'NG']);
   });
 
-  it.each([
+  test.each([
     ['UK', 'GB'],
     ['usa', 'US'],
     ['United States', 'US'],
@@ -13,7 +13,7 @@ describe('searchCountries', () => {
     expect(searchCountries('en', query)[0]?.code).toBe(expectedCode);
   });
 
-  it('finds a country by its name in the other language', () => {
+  test('finds a country by its name in the other language', () => {
     expect(searchCountries('en', 'svizzera')).toEqual([{code: 'CH', name: 'Switzerland'}]);
   });
 });

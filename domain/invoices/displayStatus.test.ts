@@ -11,17 +11,17 @@ import {getDisplayStatus, getTransmissionStatus} from './displayStatus';
 const QUEUED_SEND: RecordSyncState = {status: 'waiting', functionNames: ['sendInvoice']};
 
 describe('getTransmissionStatus', () => {
-  it('is waiting while a send is queued offline', () => {
+  test('is waiting while a send is queued offline', () => {
     expect(getTransmissionStatus(buildInvoice(), QUEUED_SEND)).toBe('waiting');
   });
 
-  it('stays draft while only an edit is queued', () => {
+  test('stays draft while only an edit is queued', () => {
     expect(getTransmissionStatus(buildInvoice(), {status: 'waiting', functionNames: []})).toBe(
       'draft',
     );
   });
 
-  it('returns to draft when the server refuses the send', () => {
+  test('returns to draft when the server refuses the send', () => {
     const syncState: RecordSyncState = {
       ...QUEUED_SEND,
       status: 'refused',
@@ -30,13 +30,13 @@ describe('getTransmissionStatus', () => {
     expect(getTransmissionStatus(buildInvoice(), syncState)).toBe('draft');
   });
 
-  it('prefers a known delivery to a queued replay', () => {
+  test('prefers a known delivery to a queued replay', () => {
     expect(getTransmissionStatus(buildIssuedInvoice(), QUEUED_SEND)).toBe('delivered');
   });
 });
 
 describe('getDisplayStatus', () => {
-  it.each([
+  test.each([
     ['delivered', 'an unpaid invoice', {}],
     ['undelivered', 'an unpaid invoice to a client abroad', {client: buildForeignDetails()}],
     ['overdue', 'an unpaid invoice past its due date', {dueDate: '2026-10-14'}],
@@ -48,7 +48,7 @@ describe('getDisplayStatus', () => {
     );
   });
 
-  it('is paid after a payment in full', () => {
+  test('is paid after a payment in full', () => {
     expect(
       getDisplayStatus(buildInvoiceItem(buildIssuedInvoice(), [buildInvoicePayment()]), undefined),
     ).toBe('paid');

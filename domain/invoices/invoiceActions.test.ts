@@ -8,17 +8,17 @@ import {
 import {findCopyReason, findPrimaryAction, listMenuActions} from './invoiceActions';
 
 describe('findPrimaryAction', () => {
-  it('offers no editing while a send is queued', () => {
+  test('offers no editing while a send is queued', () => {
     expect(findPrimaryAction(buildInvoiceItem(buildInvoice()), 'waiting')).toBeNull();
   });
 
-  it('offers a retry for a failed invoice', () => {
+  test('offers a retry for a failed invoice', () => {
     expect(
       findPrimaryAction(buildInvoiceItem(buildIssuedInvoice({status: 'failed'})), 'failed'),
     ).toBe('retry');
   });
 
-  it.each([
+  test.each([
     ['payment', 50_000],
     ['sharePdf', 100_200],
     ['refund', 120_000],
@@ -29,21 +29,21 @@ describe('findPrimaryAction', () => {
 });
 
 describe('listMenuActions', () => {
-  it('allows deleting a draft', () => {
+  test('allows deleting a draft', () => {
     expect(listMenuActions(buildInvoice(), 'draft', [])).toContain('delete');
   });
 
-  it('does not allow deleting a rejected invoice', () => {
+  test('does not allow deleting a rejected invoice', () => {
     expect(listMenuActions(buildInvoice({status: 'rejected'}), 'rejected', [])).not.toContain(
       'delete',
     );
   });
 
-  it('only allows duplicating a draft whose send is queued', () => {
+  test('only allows duplicating a draft whose send is queued', () => {
     expect(listMenuActions(buildInvoice(), 'waiting', [])).toEqual(['duplicate']);
   });
 
-  it('allows nothing that changes an imported invoice', () => {
+  test('allows nothing that changes an imported invoice', () => {
     const invoice = buildIssuedInvoice({importId: 'import-1'});
     expect(listMenuActions(invoice, 'delivered', [invoice])).toEqual([
       'sharePdf',
@@ -55,7 +55,7 @@ describe('listMenuActions', () => {
 });
 
 describe('findCopyReason', () => {
-  it.each([
+  test.each([
     [null, 'a delivered invoice', {}],
     ['undelivered', 'mancata consegna', {status: 'undelivered'}],
     ['foreignClient', 'a client abroad', {client: buildForeignDetails()}],
@@ -63,7 +63,7 @@ describe('findCopyReason', () => {
     expect(findCopyReason(buildInvoiceItem(buildIssuedInvoice(overrides)))).toBe(expected);
   });
 
-  it('is null once the client has paid', () => {
+  test('is null once the client has paid', () => {
     const invoice = buildIssuedInvoice({status: 'undelivered'});
     expect(findCopyReason(buildInvoiceItem(invoice, [buildInvoicePayment()]))).toBeNull();
   });

@@ -31,11 +31,11 @@ function listIds(filter: InvoiceFilter, query?: string) {
   return filterInvoiceItems(ITEMS, filter, query).map(item => item.invoice.id);
 }
 
-it('lists the newest invoice first', () => {
+test('lists the newest invoice first', () => {
   expect(listIds('all')).toEqual(['draft', 'rejected', 'open', 'overdue', 'paid']);
 });
 
-it.each<[InvoiceFilter, string[]]>([
+test.each<[InvoiceFilter, string[]]>([
   ['draft', ['draft']],
   ['unpaid', ['open', 'overdue']],
   ['paid', ['paid']],
@@ -44,11 +44,11 @@ it.each<[InvoiceFilter, string[]]>([
   expect(listIds(filter)).toEqual(expectedIds);
 });
 
-it('searches by client and number', () => {
+test('searches by client and number', () => {
   expect(listIds('all', 'officina 9/')).toEqual(['open']);
 });
 
-it('sums what clients still owe', () => {
+test('sums what clients still owe', () => {
   expect(summarizeOutstanding(ITEMS)).toEqual({
     unpaidCount: 2,
     outstandingCents: 200_400,
@@ -60,18 +60,18 @@ describe('findInvoiceItem', () => {
   const invoice = buildIssuedInvoice();
   const context = buildInvoiceContext({}, [invoice, buildIssuedCreditNote(invoice, 40_000)]);
 
-  it('deducts the credit notes of the invoice', () => {
+  test('deducts the credit notes of the invoice', () => {
     expect(findInvoiceItem('invoice-1', context, [], '2026-10-15')?.balance?.outstandingCents).toBe(
       60_200,
     );
   });
 
-  it('gives a credit note no balance of its own', () => {
+  test('gives a credit note no balance of its own', () => {
     expect(findInvoiceItem('note-1', context, [], '2026-10-15')?.balance).toBeNull();
   });
 });
 
-it('finds the latest invoice sent to a client, ignoring a newer draft', () => {
+test('finds the latest invoice sent to a client, ignoring a newer draft', () => {
   const invoices = [
     buildIssuedInvoice({id: 'older', clientId: 'client-1', date: '2026-08-01'}),
     buildIssuedInvoice({id: 'latest', clientId: 'client-1', date: '2026-09-01'}),

@@ -17,38 +17,38 @@ function getTotals(overrides: Partial<Invoice>, context = FORFETTARIO) {
 }
 
 describe('bollo', () => {
-  it('is added to a forfettario invoice of €100', () => {
+  test('is added to a forfettario invoice of €100', () => {
     expect(getTotals({lines: [buildLine({unitCents: 10_000})]}).totalCents).toBe(10_200);
   });
 
-  it.each([
+  test.each([
     [7747, false],
     [7748, true],
   ])('on %i cents is due: %s', (unitCents, isDue) => {
     expect(getTotals({lines: [buildLine({unitCents})]}).hasBollo).toBe(isDue);
   });
 
-  it('stays due when it is not recharged', () => {
+  test('stays due when it is not recharged', () => {
     expect(getTotals({isBolloRecharged: false})).toMatchObject({
       hasBollo: true,
       totalCents: 100_000,
     });
   });
 
-  it('counts the rivalsa towards its threshold', () => {
+  test('counts the rivalsa towards its threshold', () => {
     expect(getTotals({lines: [buildLine({unitCents: 7500})], hasRivalsa: true}).hasBollo).toBe(
       true,
     );
   });
 
-  it('is due on the exempt part of an invoice with VAT', () => {
+  test('is due on the exempt part of an invoice with VAT', () => {
     const lines = [buildLine(), buildLine({unitCents: 8000, vatRate: 0})];
     expect(getTotals({lines}, ORDINARIO).totalCents).toBe(130_200);
   });
 });
 
 describe('rivalsa and ritenuta', () => {
-  it('applies VAT and ritenuta to the rivalsa', () => {
+  test('applies VAT and ritenuta to the rivalsa', () => {
     expect(getTotals({hasRivalsa: true, withholdingRate: 0.2}, ORDINARIO)).toMatchObject({
       rivalsaCents: 4000,
       vatCents: 22_880,
@@ -57,17 +57,17 @@ describe('rivalsa and ritenuta', () => {
     });
   });
 
-  it('adds no rivalsa outside gestione separata', () => {
+  test('adds no rivalsa outside gestione separata', () => {
     expect(
       getTotals({hasRivalsa: true}, buildInvoiceContext({inpsFund: 'artcom'})).rivalsaCents,
     ).toBe(0);
   });
 
-  it('withholds nothing under regime forfettario', () => {
+  test('withholds nothing under regime forfettario', () => {
     expect(getTotals({withholdingRate: 0.2}).withholdingCents).toBe(0);
   });
 
-  it.each([
+  test.each([
     ['private', buildPersonDetails()],
     ['foreign', buildForeignDetails()],
   ])('withholds nothing for a %s client', (_label, client) => {
@@ -76,16 +76,16 @@ describe('rivalsa and ritenuta', () => {
 });
 
 describe('VAT', () => {
-  it('is rounded once for each rate', () => {
+  test('is rounded once for each rate', () => {
     const lines = Array.from({length: 10}, () => buildLine({unitCents: 25}));
     expect(getTotals({lines}, ORDINARIO).vatCents).toBe(55);
   });
 
-  it('is never charged under regime forfettario', () => {
+  test('is never charged under regime forfettario', () => {
     expect(getTotals({}).vatSummaries).toMatchObject([{vatRate: 0, natura: 'N2.2', vatCents: 0}]);
   });
 
-  it.each([
+  test.each([
     ['an EU business', buildForeignDetails(), {vatRate: 0, natura: 'N2.1'}],
     [
       'a US business',
@@ -104,15 +104,15 @@ describe('VAT', () => {
   });
 });
 
-it('rounds a line with a fractional quantity half up', () => {
+test('rounds a line with a fractional quantity half up', () => {
   expect(getTotals({lines: [buildLine({qty: 1.005, unitCents: 100})]}).subtotalCents).toBe(101);
 });
 
-it('counts incomplete and oversized lines as zero', () => {
+test('counts incomplete and oversized lines as zero', () => {
   const lines = [buildLine(), buildLine({unitCents: null}), buildLine({qty: 1e15})];
   expect(getTotals({lines}).subtotalCents).toBe(100_000);
 });
 
-it('keeps the totals of an issued invoice after a change of regime', () => {
+test('keeps the totals of an issued invoice after a change of regime', () => {
   expect(getInvoiceTotals(buildIssuedInvoice(), ORDINARIO).totalCents).toBe(100_200);
 });

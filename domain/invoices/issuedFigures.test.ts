@@ -15,16 +15,16 @@ const INVOICE = buildIssuedInvoice(
   buildInvoiceContext({regime: 'ordinario'}),
 );
 
-it('negates the VAT of a credit note', () => {
+test('negates the VAT of a credit note', () => {
   const figures = listIssuedInvoiceFigures([INVOICE, buildIssuedCreditNote(INVOICE, 10_000)]);
   expect(figures.map(({vatCents}) => vatCents)).toEqual([22_000, -2200]);
 });
 
-it.each(['draft', 'rejected'] as const)('omits a %s invoice', status => {
+test.each(['draft', 'rejected'] as const)('omits a %s invoice', status => {
   expect(listIssuedInvoiceFigures([buildInvoice({status})])).toEqual([]);
 });
 
-it.each(['submitted', 'failed', 'undelivered'] as const)(
+test.each(['submitted', 'failed', 'undelivered'] as const)(
   'counts the bollo in status %s',
   status => {
     expect(listIssuedInvoiceFigures([buildIssuedInvoice({status})])).toMatchObject([
@@ -41,13 +41,13 @@ describe('a December invoice paid in January', () => {
   });
   const ledger = buildLedger([buildInvoicePayment(payment)], listIssuedInvoiceFigures([INVOICE]));
 
-  it('is income of the new year', () => {
+  test('is income of the new year', () => {
     expect([2026, 2027].map(year => sumLedger(ledger, 'revenueCents', {year}))).toEqual([
       0, 100_000,
     ]);
   });
 
-  it('owes VAT once, in the year of the invoice', () => {
+  test('owes VAT once, in the year of the invoice', () => {
     const getVatCents = (year: number) =>
       sumLedger(ledger, 'invoiceVatCents', {year}) + sumLedger(ledger, 'incomeVatCents', {year});
     expect([2026, 2027].map(getVatCents)).toEqual([22_000, 0]);

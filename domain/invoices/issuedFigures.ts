@@ -10,7 +10,7 @@ export interface IssuedInvoiceFigures {
   hasBollo: boolean;
 }
 
-/** Includes pending invoices, so that the set-aside target errs on the safe side. */
+/** Includes pending invoices, so that the set-aside target is not underestimated. */
 export function listIssuedInvoiceFigures(invoices: readonly Invoice[]): IssuedInvoiceFigures[] {
   return invoices
     .filter(isLocked)

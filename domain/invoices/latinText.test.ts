@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {createRequiredLatinTextSchema, toLatinText} from './latinText';
 
-it.each([
+test.each([
   ['Forlì Straße «ñ» 20°', 'Forlì Straße «ñ» 20°'],
   ['D’Angelo “Alba” – fine…', 'D\'Angelo "Alba" - fine...'],
   ['50\u202f€', '50 EUR'],
@@ -13,7 +13,7 @@ it.each([
   expect(toLatinText(text)).toBe(expectedText);
 });
 
-it('returns only printable Latin-1 for any text', () => {
+test('returns only printable Latin-1 for any text', () => {
   fc.assert(
     fc.property(fc.string({unit: 'binary'}), text => {
       expect(toLatinText(text)).toMatch(/^[\u0020-\u007e\u00a0-\u00ff]*$/);
@@ -21,7 +21,7 @@ it('returns only printable Latin-1 for any text', () => {
   );
 });
 
-it.each([
+test.each([
   ['Cyrillic', 'OOO Ромашка', 'latinTextRequired'],
   ['only an emoji', '🎨', 'required'],
   ['text that is too long after substitution', '€€€€', 'textTooLong'],

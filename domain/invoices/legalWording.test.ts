@@ -5,19 +5,19 @@ import {
 } from '../../test/factories/invoices';
 import {getLegalReference, listRegimeStatements} from './legalWording';
 
-it('cites L. 190/2014 alone until 2026', () => {
+test('cites L. 190/2014 alone until 2026', () => {
   expect(getLegalReference(buildIssuedInvoice({date: '2026-12-31'}), 'N2.2')).toBe(
     'Regime forfetario, art. 1, commi 54-89, L. 190/2014',
   );
 });
 
-it('cites the consolidated code from 2027', () => {
+test('cites the consolidated code from 2027', () => {
   expect(getLegalReference(buildIssuedInvoice({date: '2027-01-01'}), 'N2.2')).toContain(
     'D.Lgs. 117/2026',
   );
 });
 
-it.each([
+test.each([
   ['DE', /^Inversione contabile/],
   ['US', /^Operazione non soggetta/],
 ])('annotates a service to a business in %s', (country, expectedText) => {
@@ -26,7 +26,7 @@ it.each([
   ).toMatch(expectedText);
 });
 
-it.each([
+test.each([
   ['N1', 'DE'],
   ['N2.1', 'DE'],
   ['N2.1', 'US'],
@@ -37,7 +37,7 @@ it.each([
   expect(getLegalReference(invoice, natura)?.length).toBeLessThanOrEqual(100);
 });
 
-it('mentions no ritenuta to a private person', () => {
+test('mentions no ritenuta to a private person', () => {
   expect(
     listRegimeStatements(buildIssuedInvoice({client: buildPersonDetails()})).join(),
   ).not.toContain('ritenuta');

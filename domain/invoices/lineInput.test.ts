@@ -3,7 +3,7 @@ import {formatLineInput, parseLineInput} from './lineInput';
 
 const INPUT = formatLineInput(buildLine(), 'en');
 
-it.each([
+test.each([
   ['1,5', 1.5],
   ['0.25', 0.25],
   ['', null],
@@ -15,7 +15,7 @@ it.each([
   expect(parseLineInput({...INPUT, qty}).qty).toBe(expectedQuantity);
 });
 
-it.each([
+test.each([
   ['1.234,50', 123_450],
   ['-10', -1000],
   ['dieci', null],
@@ -23,13 +23,13 @@ it.each([
   expect(parseLineInput({...INPUT, unitCents}).unitCents).toBe(expectedCents);
 });
 
-it('formats a line with the separator of the locale', () => {
+test('formats a line with the separator of the locale', () => {
   expect(formatLineInput(buildLine({qty: 1.5, unitCents: -1050}), 'it')).toMatchObject({
     qty: '1,5',
     unitCents: '-10,50',
   });
 });
 
-it('formats a quantity with three decimals so that it parses again', () => {
+test('formats a quantity with three decimals so that it parses again', () => {
   expect(parseLineInput(formatLineInput(buildLine({qty: 1.125}), 'it')).qty).toBe(1.125);
 });

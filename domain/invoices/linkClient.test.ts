@@ -21,28 +21,28 @@ function linkToSavedClient(
 }
 
 describe('linkClient', () => {
-  it('saves a newly typed client', () => {
+  test('saves a newly typed client', () => {
     expect(linkToSavedClient(buildForeignDetails(), null)).toMatchObject({
       clientId: 'client-2',
       changedClient: {id: 'client-2', name: 'Nordlicht GmbH'},
     });
   });
 
-  it('does not save an incomplete client', () => {
+  test('does not save an incomplete client', () => {
     expect(linkToSavedClient(buildForeignDetails({city: ''}), null)).toEqual({
       clientId: null,
       changedClient: null,
     });
   });
 
-  it('links a typed client to the saved one with the same tax number', () => {
+  test('links a typed client to the saved one with the same tax number', () => {
     expect(linkToSavedClient(buildClientDetails(), null)).toEqual({
       clientId: 'client-1',
       changedClient: null,
     });
   });
 
-  it('copies a corrected tax number to the picked client', () => {
+  test('copies a corrected tax number to the picked client', () => {
     const {changedClient} = linkToSavedClient(
       buildClientDetails({vatOrCf: '87654320016'}),
       'client-1',
@@ -50,11 +50,11 @@ describe('linkClient', () => {
     expect(changedClient).toMatchObject({id: 'client-1', vatOrCf: '87654320016'});
   });
 
-  it('creates another client when both name and tax number are typed over', () => {
+  test('creates another client when both name and tax number are typed over', () => {
     expect(linkToSavedClient(buildForeignDetails(), 'client-1').clientId).toBe('client-2');
   });
 
-  it('does not restore the old address of an unedited draft', () => {
+  test('does not restore the old address of an unedited draft', () => {
     const oldClient = buildClientDetails({street: 'Via Vecchia 1'});
     expect(linkToSavedClient(oldClient, 'client-1', oldClient).changedClient).toBeNull();
   });

@@ -30,26 +30,26 @@ describe('findInvoiceForIncome', () => {
   const findMatch = (fields: Partial<Transaction>) =>
     findInvoiceForIncome(buildIncome(fields), items);
 
-  it('matches the oldest invoice of that amount', () => {
+  test('matches the oldest invoice of that amount', () => {
     expect(findMatch({})?.invoice.id).toBe('older');
   });
 
-  it('prefers the invoice of the named client', () => {
+  test('prefers the invoice of the named client', () => {
     expect(findMatch({counterparty: 'aurora'})?.invoice.id).toBe('newer');
   });
 
-  it('turns the total before ritenuta into the amount received', () => {
+  test('turns the total before ritenuta into the amount received', () => {
     expect(findMatch({amountCents: 1_220_00})?.payment.cashCents).toBe(1_020_00);
   });
 
-  it('matches a part payment from the client', () => {
+  test('matches a part payment from the client', () => {
     expect(findMatch({amountCents: 500_00, counterparty: 'Officina Blu'})?.payment).toEqual({
       date: '2026-10-15',
       cashCents: 500_00,
     });
   });
 
-  it.each<[string, Partial<Transaction>]>([
+  test.each<[string, Partial<Transaction>]>([
     ['another amount with no name', {amountCents: 500_00}],
     ['more than the client owes', {amountCents: 2_000_00, counterparty: 'Officina Blu'}],
     ['a refund from a supplier', {type: 'expense', amountCents: -1_020_00}],
@@ -59,12 +59,12 @@ describe('findInvoiceForIncome', () => {
 });
 
 describe('findIncomeForInvoice', () => {
-  it('finds income that was received shortly before the invoice', () => {
+  test('finds income that was received shortly before the invoice', () => {
     const income = buildIncome({date: '2026-10-05'});
     expect(findIncomeForInvoice(INVOICE, BALANCE, [income])).toBe(income);
   });
 
-  it.each<[string, Partial<Transaction>]>([
+  test.each<[string, Partial<Transaction>]>([
     ['the same fee of the month before', {date: '2026-09-14'}],
     ['the payment of another invoice', {invoiceId: 'newer'}],
     ['another amount', {amountCents: 1_000_00}],
@@ -74,7 +74,7 @@ describe('findIncomeForInvoice', () => {
 });
 
 describe('linkIncome', () => {
-  it('takes the VAT and ritenuta of the invoice', () => {
+  test('takes the VAT and ritenuta of the invoice', () => {
     expect(linkIncome(buildIncome(), INVOICE, BALANCE)).toMatchObject({
       invoiceId: 'older',
       amountCents: 1_220_00,
@@ -83,7 +83,7 @@ describe('linkIncome', () => {
     });
   });
 
-  it('keeps the details of the income', () => {
+  test('keeps the details of the income', () => {
     const details = {id: 'income', date: '2026-10-05', category: 'goods', note: 'Cash'} as const;
     expect(linkIncome(buildIncome(details), INVOICE, BALANCE)).toMatchObject(details);
   });

@@ -27,7 +27,7 @@ function recordPayment(
   );
 }
 
-it('records a full payment with VAT and before ritenuta', () => {
+test('records a full payment with VAT and before ritenuta', () => {
   expect(recordPayment(106_080)).toMatchObject({
     amountCents: 126_880,
     vatCents: 22_880,
@@ -35,7 +35,7 @@ it('records a full payment with VAT and before ritenuta', () => {
   });
 });
 
-it('records a part payment with its share of VAT and ritenuta', () => {
+test('records a part payment with its share of VAT and ritenuta', () => {
   expect(recordPayment(53_040)).toMatchObject({
     amountCents: 63_440,
     vatCents: 11_440,
@@ -43,14 +43,14 @@ it('records a part payment with its share of VAT and ritenuta', () => {
   });
 });
 
-it('makes the VAT of three instalments add up exactly', () => {
+test('makes the VAT of three instalments add up exactly', () => {
   const first = recordPayment(35_360);
   const second = recordPayment(35_360, [first]);
   const third = recordPayment(35_360, [first, second]);
   expect(sumCents([first, second, third], payment => payment.vatCents)).toBe(22_880);
 });
 
-it('records a refund as negative income', () => {
+test('records a refund as negative income', () => {
   const refund = recordPayment(
     53_040,
     [recordPayment(106_080)],
@@ -64,7 +64,7 @@ it('records a refund as negative income', () => {
   });
 });
 
-it('refuses more than is outstanding', () => {
+test('refuses more than is outstanding', () => {
   expect(() => recordPayment(106_081)).toThrow(
     expect.objectContaining({code: 'invoicePaymentTooLarge'}),
   );

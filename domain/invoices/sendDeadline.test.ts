@@ -6,13 +6,13 @@ function buildInvoiceInStatus(status: InvoiceStatus) {
   return buildInvoice({status, timeline: [{status, timestamp: '2026-10-15T06:31:00.000Z'}]});
 }
 
-it('ends 12 days after the invoice date, even on a Sunday', () => {
+test('ends 12 days after the invoice date, even on a Sunday', () => {
   expect(getSendDeadline(buildInvoice({date: '2026-10-13'}), '2026-10-15')?.date).toBe(
     '2026-10-25',
   );
 });
 
-it.each([
+test.each([
   ['2026-10-22', false],
   ['2026-10-23', true],
   ['2026-10-30', true],
@@ -20,11 +20,11 @@ it.each([
   expect(getSendDeadline(buildInvoice(), today)?.needsWarning).toBe(needsWarning);
 });
 
-it('ends 5 days after a rejection', () => {
+test('ends 5 days after a rejection', () => {
   expect(getSendDeadline(buildInvoiceInStatus('rejected'), '2026-10-15')?.date).toBe('2026-10-20');
 });
 
-it.each([
+test.each([
   ['2026-10-20', 'invoiceResendDue'],
   ['2026-10-21', 'invoiceResendOverdue'],
 ])('on %s describes the resend of a 15 October rejection as %s', (today, code) => {
@@ -34,11 +34,11 @@ it.each([
   });
 });
 
-it('does not apply to an issued invoice', () => {
+test('does not apply to an issued invoice', () => {
   expect(getSendDeadline(buildIssuedInvoice(), '2026-10-15')).toBeNull();
 });
 
-it.each([
+test.each([
   ['2026-10-20', false],
   ['2026-10-21', true],
 ])('on %s reports the notice of a 15 October submission as overdue: %s', (today, isOverdue) => {

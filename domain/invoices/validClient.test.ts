@@ -5,7 +5,7 @@ import {
 } from '../../test/factories/invoices';
 import {isClientFieldUsed, validClientSchema} from './validClient';
 
-it('normalizes lower case, spaces and the IT prefix', () => {
+test('normalizes lower case, spaces and the IT prefix', () => {
   const client = buildClientDetails({
     vatOrCf: 'it 765 432 100 17',
     sdiCode: 'abc 1234',
@@ -18,7 +18,7 @@ it('normalizes lower case, spaces and the IT prefix', () => {
   });
 });
 
-it.each([
+test.each([
   [
     'a business with 0000000 and a PEC',
     buildClientDetails({sdiCode: '0000000', pec: 'a@pec.example'}),
@@ -38,7 +38,7 @@ it.each([
   expect(validClientSchema.safeParse(client).error).toBeUndefined();
 });
 
-it.each([
+test.each([
   [{vatOrCf: '12345'}, 'vatOrCf', 'partitaIvaLength'],
   [{vatOrCf: '76543210018'}, 'vatOrCf', 'partitaIvaCheckDigit'],
   [{codiceFiscale: 'ABC'}, 'codiceFiscale', 'codiceFiscaleInvalid'],
@@ -59,11 +59,11 @@ it.each([
   expect(error?.issues[0]).toMatchObject({path: [field], message: expectedCode});
 });
 
-it('blanks the channel of a business that became a person', () => {
+test('blanks the channel of a business that became a person', () => {
   expect(validClientSchema.parse(buildPersonDetails({sdiCode: 'ABC'})).sdiCode).toBe('');
 });
 
-it('uses the codice destinatario field only for an Italian business', () => {
+test('uses the codice destinatario field only for an Italian business', () => {
   const clients = [buildClientDetails(), buildPersonDetails(), buildForeignDetails()];
   expect(clients.map(client => isClientFieldUsed(client, 'sdiCode'))).toEqual([true, false, false]);
 });

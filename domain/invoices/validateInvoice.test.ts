@@ -17,11 +17,11 @@ function getErrors(overrides: Partial<Invoice>, context = buildInvoiceContext())
   return validateInvoice(buildInvoice(overrides), context, TODAY);
 }
 
-it('accepts a complete draft', () => {
+test('accepts a complete draft', () => {
   expect(getErrors({})).toEqual({});
 });
 
-it('reports every missing field of a blank draft at once', () => {
+test('reports every missing field of a blank draft at once', () => {
   expect(Object.keys(getErrors(createBlankInvoice(TODAY))).sort()).toEqual([
     'client.city',
     'client.name',
@@ -34,7 +34,7 @@ it('reports every missing field of a blank draft at once', () => {
   ]);
 });
 
-it.each<[string, string, Partial<Invoice>]>([
+test.each<[string, string, Partial<Invoice>]>([
   ['partitaIvaLength', 'client.vatOrCf', {client: buildClientDetails({vatOrCf: '12345'})}],
   ['clientIsIssuer', 'client.vatOrCf', {client: buildClientDetails({vatOrCf: 'IT12345670017'})}],
   ['dateInFuture', 'date', {date: '2026-10-16'}],
@@ -50,13 +50,13 @@ it.each<[string, string, Partial<Invoice>]>([
   expect(getErrors(overrides)).toEqual({[path]: expectedCode});
 });
 
-it('refuses the 23% ritenuta that the copy of an imported commission invoice states', () => {
+test('refuses the 23% ritenuta that the copy of an imported commission invoice states', () => {
   expect(getErrors({withholdingRate: 0.23}, buildInvoiceContext({regime: 'ordinario'}))).toEqual({
     withholdingRate: 'invoiceWithholdingRateInvalid',
   });
 });
 
-it('requires the issuer’s details', () => {
+test('requires the issuer’s details', () => {
   expect(getErrors({}, {...buildInvoiceContext(), issuer: null})).toEqual({
     issuer: 'issuerIncomplete',
   });
@@ -65,17 +65,17 @@ it('requires the issuer’s details', () => {
 describe('a health provider', () => {
   const context = {...buildInvoiceContext(), issuer: buildIssuer({isHealthProvider: true})};
 
-  it('cannot send an invoice to a private person', () => {
+  test('cannot send an invoice to a private person', () => {
     expect(getErrors({client: buildPersonDetails()}, context)).toEqual({
       isHealthService: 'healthServiceForbidden',
     });
   });
 
-  it('can send a private person an invoice for another service', () => {
+  test('can send a private person an invoice for another service', () => {
     expect(getErrors({client: buildPersonDetails(), isHealthService: false}, context)).toEqual({});
   });
 
-  it('can send an invoice to a business', () => {
+  test('can send an invoice to a business', () => {
     expect(getErrors({}, context)).toEqual({});
   });
 });
@@ -85,11 +85,11 @@ describe('a credit note', () => {
   const context = buildInvoiceContext({}, [invoice]);
   const creditNote = {id: 'note-1', type: 'creditNote', creditedInvoiceId: invoice.id} as const;
 
-  it('can credit the whole invoice', () => {
+  test('can credit the whole invoice', () => {
     expect(getErrors(creditNote, context)).toEqual({});
   });
 
-  it('cannot exceed what an earlier credit note has left', () => {
+  test('cannot exceed what an earlier credit note has left', () => {
     const earlierNote = buildIssuedInvoice(
       {...creditNote, lines: [buildLine({unitCents: 1})]},
       context,
@@ -99,25 +99,25 @@ describe('a credit note', () => {
     });
   });
 
-  it('cannot credit a VAT rate that the invoice did not charge', () => {
+  test('cannot credit a VAT rate that the invoice did not charge', () => {
     const ordinario = buildInvoiceContext({regime: 'ordinario'});
     const invoices = [buildIssuedInvoice({lines: [buildLine({vatRate: 0.04})]}, ordinario)];
     expect(getErrors(creditNote, {...ordinario, invoices})).toEqual({totals: 'creditNoteTooLarge'});
   });
 
-  it('cannot precede its invoice', () => {
+  test('cannot precede its invoice', () => {
     expect(getErrors({...creditNote, date: '2026-10-13'}, context)).toEqual({
       date: 'creditNoteDateTooEarly',
     });
   });
 
-  it('cannot go to another client', () => {
+  test('cannot go to another client', () => {
     expect(getErrors({...creditNote, client: buildPersonDetails()}, context)).toEqual({
       'client.vatOrCf': 'creditNoteClientChanged',
     });
   });
 
-  it('needs an issued invoice', () => {
+  test('needs an issued invoice', () => {
     expect(getErrors(creditNote)).toEqual({totals: 'invoiceNotIssued'});
   });
 });

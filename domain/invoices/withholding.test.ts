@@ -1,6 +1,6 @@
 import {getDefaultWithholdingRate} from './withholding';
 
-it.each([
+test.each([
   ['ordinario', 'separata', 0.2],
   ['ordinario', 'artigiano', null],
   ['forfettario', 'separata', null],

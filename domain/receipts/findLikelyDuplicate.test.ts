@@ -12,7 +12,7 @@ function isReportedAsDuplicate(differences: Partial<Transaction>): boolean {
   return findLikelyDuplicate(NEW_EXPENSE, [existing]) === existing;
 }
 
-it.each<Case>([
+test.each<Case>([
   ['an identical expense', {}],
   ['another spelling of the supplier', {counterparty: 'TRATTORIA PONTE SRL'}],
   ['an expense without a supplier', {counterparty: ''}],
@@ -22,7 +22,7 @@ it.each<Case>([
   expect(isReportedAsDuplicate(differences)).toBe(true);
 });
 
-it.each<Case>([
+test.each<Case>([
   ['another amount', {amountCents: 2851}],
   ['another supplier', {counterparty: 'Ottica Neri'}],
   ['the same purchase on the next day', {date: '2026-03-11'}],

@@ -1,6 +1,6 @@
 import {buildMediaKey, getMediaFileName, getMediaKind, mediaKeySchema} from './media';
 
-it.each([
+test.each([
   ['image/jpeg', 'image'],
   ['image/png', 'image'],
   ['application/pdf', 'pdf'],
@@ -8,10 +8,10 @@ it.each([
   expect(getMediaKind(buildMediaKey('a1', mediaType))).toBe(expectedKind);
 });
 
-it('derives a file name from a key', () => {
+test('derives a file name from a key', () => {
   expect(getMediaFileName('0b1c-42de-jpg')).toBe('0b1c-42de.jpg');
 });
 
-it.each(['a1', 'a1-svg', 'a/b-jpg', '-jpg'])('rejects the key %s', key => {
+test.each(['a1', 'a1-svg', 'a/b-jpg', '-jpg'])('rejects the key %s', key => {
   expect(mediaKeySchema.safeParse(key).success).toBe(false);
 });

@@ -1,6 +1,6 @@
 import {createCategorySuggester} from './suggestCategory';
 
-it.each([
+test.each([
   ['Caffè Centrale S.n.c.', 'meals'],
   ['UBER EATS', 'meals'],
   ['UBER *TRIP', 'travel'],
@@ -13,11 +13,11 @@ it.each([
   expect(createCategorySuggester([])(supplier)).toBe(expectedCategory);
 });
 
-it('does not match a keyword inside another word', () => {
+test('does not match a keyword inside another word', () => {
   expect(createCategorySuggester([])('Barbieri Timbri')).toBeNull();
 });
 
-it('prefers an earlier choice to a keyword', () => {
+test('prefers an earlier choice to a keyword', () => {
   const suggestCategory = createCategorySuggester([
     {date: '2026-03-01', counterparty: 'Bar Sport', category: 'entertainment'},
   ]);
@@ -25,7 +25,7 @@ it('prefers an earlier choice to a keyword', () => {
   expect(suggestCategory('Bar Sport')).toBe('entertainment');
 });
 
-it('takes the latest of several earlier choices', () => {
+test('takes the latest of several earlier choices', () => {
   const suggestCategory = createCategorySuggester([
     {date: '2026-05-01', counterparty: 'Rossi', category: 'materials'},
     {date: '2026-03-01', counterparty: 'Rossi', category: 'equipment'},
@@ -34,7 +34,7 @@ it('takes the latest of several earlier choices', () => {
   expect(suggestCategory('Rossi')).toBe('materials');
 });
 
-it('recognizes a supplier whatever its case, spacing and legal form', () => {
+test('recognizes a supplier whatever its case, spacing and legal form', () => {
   const suggestCategory = createCategorySuggester([
     {date: '2026-03-01', counterparty: 'Alfa Forniture S.r.l.', category: 'materials'},
   ]);
@@ -42,7 +42,7 @@ it('recognizes a supplier whatever its case, spacing and legal form', () => {
   expect(suggestCategory('ALFAFORNITURE SRL')).toBe('materials');
 });
 
-it('ignores income from the same counterparty', () => {
+test('ignores income from the same counterparty', () => {
   const suggestCategory = createCategorySuggester([
     {date: '2026-03-01', counterparty: 'Rossi', category: 'services'},
   ]);
@@ -50,7 +50,7 @@ it('ignores income from the same counterparty', () => {
   expect(suggestCategory('Rossi')).toBeNull();
 });
 
-it('suggests nothing for an empty supplier', () => {
+test('suggests nothing for an empty supplier', () => {
   const suggestCategory = createCategorySuggester([
     {date: '2026-03-01', counterparty: '', category: 'travel'},
   ]);

@@ -7,7 +7,7 @@ export const SINGLETON_ID = 'main';
 const envelopeShape = {
   id: idSchema,
   userId: z.string().min(1),
-  /** A tombstone: deleted records stay, so that other devices learn of the deletion. */
+  /** A tombstone: deleted records stay, so that other devices pull the deletion. */
   deletedAt: timestampSchema.nullable().default(null),
 };
 

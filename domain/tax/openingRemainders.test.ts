@@ -39,7 +39,7 @@ test.each([
 });
 
 describe('last year’s fourth-quarter VAT', () => {
-  function createJoiner(cutoffDate: string) {
+  function buildPositionWithCutoff(cutoffDate: string) {
     const priorYear = {lastQuarterVatCents: 2_000_00, vatAccontoPaidCents: 1_500_00};
     const openingFigures = {cutoffDate, priorYear};
     return createPosition({
@@ -51,16 +51,22 @@ describe('last year’s fourth-quarter VAT', () => {
   test.each(['2026-01-15', '2026-10-15'])(
     'sets the VAT acconto of a user who joins on %s',
     date => {
-      expect(getOpenAmounts(createJoiner(date), 'vat')['2026-vat-acconto1']).toBe(1_760_00);
+      expect(getOpenAmounts(buildPositionWithCutoff(date), 'vat')['2026-vat-acconto1']).toBe(
+        1_760_00,
+      );
     },
   );
 
   test('is due in March, less its acconto', () => {
-    expect(getOpenAmounts(createJoiner('2026-01-15'), 'vat')['2025-vat-q4']).toBe(505_00);
+    expect(getOpenAmounts(buildPositionWithCutoff('2026-01-15'), 'vat')['2025-vat-q4']).toBe(
+      505_00,
+    );
   });
 
   test('counts as paid for a user who joins after March', () => {
-    expect(getOpenAmounts(createJoiner('2026-10-15'), 'vat')['2025-vat-q4']).toBeUndefined();
+    expect(
+      getOpenAmounts(buildPositionWithCutoff('2026-10-15'), 'vat')['2025-vat-q4'],
+    ).toBeUndefined();
   });
 });
 

@@ -15,7 +15,7 @@ export interface IncomeSplit {
   withholdingCents: number;
   /** The VAT, and the tax and INPS beyond the ritenuta, up to the money received. */
   setAsideCents: number;
-  /** True when this income ends regime forfettario. It then bears the whole year's extra tax. */
+  /** True when this income ends regime forfettario. Its share then includes the year's extra tax. */
   crossesExitLimit: boolean;
 }
 

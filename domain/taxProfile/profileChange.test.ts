@@ -31,7 +31,7 @@ function editProfile(...args: Parameters<typeof createEdit>) {
 }
 
 describe('setup', () => {
-  test('gives an October joiner the target of a full history', () => {
+  test('gives a setup in October the target of a full history', () => {
     const {position} = buildProfileChange(...createSetup(OCTOBER_JOINER));
 
     expect(position.setAside.target.amountCents).toBe(1_072_15);

@@ -4,7 +4,7 @@ import type {KeyValueStorage} from './KeyValueStorage';
 
 const KEY_PREFIX = 'v1/preferences/';
 
-/** What the device remembers independently of any user's records. */
+/** Device settings, stored independently of any user's records. */
 interface Preferences {
   hasSeenIntro: boolean;
   locale: Locale;

@@ -9,7 +9,7 @@ async function hasStoredText(page: Page, text: string): Promise<boolean> {
   return JSON.stringify(await page.context().storageState({indexedDB: true})).includes(text);
 }
 
-test('a user with an issued invoice exports, asks for deletion, and the phone is wiped', async ({
+test('deletion after the required export removes the data from the phone', async ({
   app,
   page,
   seedAccount,
@@ -42,7 +42,7 @@ test('a user signs in and cancels a pending deletion', async ({app, seedAccount}
   await expect(app.getTabBar()).toBeVisible();
 });
 
-test('a second phone is wiped when it learns that the account is gone', async ({
+test('a second phone removes its data after the account is deleted', async ({
   app,
   page,
   seedAccount,

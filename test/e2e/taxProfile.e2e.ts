@@ -6,7 +6,7 @@ const TODAY = '2026-10-15';
 
 test.beforeEach(({app}) => app.setDeviceDate(TODAY));
 
-test('leads a newcomer from first open to a correct target', async ({page, app}) => {
+test('leads a new user from first open to a correct target', async ({page, app}) => {
   await app.openSignIn();
   await page.getByRole('tab', {name: 'Sign up'}).click();
   await app.fillField('E-mail', createEmailAddress());
@@ -22,7 +22,10 @@ test('leads a newcomer from first open to a correct target', async ({page, app})
   await expect(app.getText(/^€2,423(\.00)? to go$/)).toBeVisible();
 });
 
-test('gives an October joiner a correct target and nothing overdue', async ({app, seedAccount}) => {
+test('gives a setup in October a correct target and nothing overdue', async ({
+  app,
+  seedAccount,
+}) => {
   await app.openSignIn();
   await app.submitPassword(await seedAccount('withoutProfile'));
   await enterTranslatorProfile(app, '2025-01-01');

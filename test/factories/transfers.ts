@@ -10,7 +10,7 @@ import {openCollection} from '../../functions/src/core/records';
  * Makes the user a first-year forfettario with the rule on. An income of €10,000 costs them
  * €390 of tax (7,800 × 5%) and €2,033 of INPS (7,800 × 26.07%): €2,423 in all.
  */
-export async function createSaverRecords(
+export async function createTransferRecords(
   firestore: Firestore,
   userId: string,
   settings: Partial<TransferSettings> = {},

@@ -3,7 +3,7 @@ import type {SyncServices} from '../../src/services/sync/synchronizer';
 
 export type Fault = 'none' | 'offline' | 'droppedRequests' | 'lostResponses' | 'failingStorage';
 
-/** Consecutive requests take these times in turn, so that responses overtake each other. */
+/** Consecutive requests take these times in turn, so that responses arrive out of order. */
 const LATENCIES_MS = [10, 700, 40, 1500, 200];
 
 /** Wraps `services` in a slow network and a disk that fail according to `getFault`. */

@@ -10,7 +10,7 @@ import {
 import {SINGLETON_ID} from '../../domain/records/defineRecord';
 import {openCollection} from '../../functions/src/core/records';
 import {buildPurchase} from '../factories/billing';
-import {createSaverRecords} from '../factories/transfers';
+import {createTransferRecords} from '../factories/transfers';
 import {setUpClients} from './setUpClients';
 
 const {connectClient} = setUpClients();
@@ -28,7 +28,7 @@ async function signUpFreeUser() {
     locale: 'en',
     createdAt: '2026-01-01T10:00:00.000Z',
   });
-  return {callFunction, ...(await createSaverRecords(firestore, user.uid))};
+  return {callFunction, ...(await createTransferRecords(firestore, user.uid))};
 }
 
 function waitForDocument(query: Query): Promise<DocumentData> {

@@ -57,25 +57,25 @@ async function signUpSender() {
   return {saveAndSend, callFunction};
 }
 
-it('lets the user correct and resend a rejected invoice', async () => {
+test('lets the user correct and resend a rejected invoice', async () => {
   const {saveAndSend} = await signUpSender();
   expect(await saveAndSend('REJECT1')).toEqual({status: 'rejected', number: '1/2026'});
   expect(await saveAndSend('ABC1234')).toEqual({status: 'delivered', number: '1/2026'});
 });
 
-it('delivers a failed invoice on retry', async () => {
+test('delivers a failed invoice on retry', async () => {
   const {saveAndSend, callFunction} = await signUpSender();
   await saveAndSend('FAILURE');
   expect((await callFunction(retryInvoiceContract, {invoiceId})).status).toBe('delivered');
 });
 
-it('counts an invoice without a notice as pending', async () => {
+test('counts an invoice without a notice as pending', async () => {
   const {saveAndSend, callFunction} = await signUpSender();
   await saveAndSend('PENDING');
   expect(await callFunction(refreshInvoicesContract, {})).toEqual({pendingCount: 1});
 });
 
-it('renders the PDF in the bundled functions', async () => {
+test('renders the PDF in the bundled functions', async () => {
   const {saveAndSend, callFunction} = await signUpSender();
   await saveAndSend('ABC1234');
   const {base64} = await callFunction(getInvoiceFileContract, {

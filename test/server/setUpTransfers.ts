@@ -1,10 +1,10 @@
 import {createFakeTransferGateway} from '../../dev/functions/fakeTransferGateway';
 import type {User} from '../../domain/account/user';
 import type {TransferSettings} from '../../domain/billing/transferSettings';
-import {createSaverRecords} from '../factories/transfers';
+import {createTransferRecords} from '../factories/transfers';
 import {setUpBackend} from './setUpBackend';
 
-export interface SaverOverrides {
+export interface TransferAccountOverrides {
   user?: Partial<User>;
   settings?: Partial<TransferSettings>;
 }
@@ -15,14 +15,18 @@ export function setUpTransfers() {
   const transferGateway = {submitTransfer: jest.fn(createFakeTransferGateway().submitTransfer)};
 
   /** Creates a user who may start transfers. */
-  async function createSaver({user, settings}: SaverOverrides = {}) {
+  async function createTransferAccount({user, settings}: TransferAccountOverrides = {}) {
     const userId = await backend.createUser({plan: 'premium', billingEnabled: true, ...user});
-    return createSaverRecords(backend.dependencies.firestore, userId, settings);
+    return createTransferRecords(backend.dependencies.firestore, userId, settings);
   }
 
   beforeEach(() => {
     transferGateway.submitTransfer.mockClear();
   });
 
-  return {...backend, dependencies: {...backend.dependencies, transferGateway}, createSaver};
+  return {
+    ...backend,
+    dependencies: {...backend.dependencies, transferGateway},
+    createTransferAccount,
+  };
 }

@@ -17,7 +17,7 @@ function importLaterRows(document: InvoiceDocument, ...rows: StatementRow[]) {
 }
 
 describe('a later statement', () => {
-  it('moves an issued invoice’s income to the year in which it arrived', () => {
+  test('moves an issued invoice’s income to the year in which it arrived', () => {
     const document = buildIssuedDocument({date: '2025-12-30', number: '7/2025'});
 
     expect(importLaterRows(document, buildRow('2026-01-02', 1000_00))).toMatchObject([
@@ -25,7 +25,7 @@ describe('a later statement', () => {
     ]);
   });
 
-  it('leaves at the assumed date only what a part payment does not explain', () => {
+  test('leaves at the assumed date only what a part payment does not explain', () => {
     const row = buildRow('2026-04-09', 400_00, {counterparty: 'Officine Esempio'});
 
     expect(importLaterRows(buildIssuedDocument(), row)).toMatchObject([
@@ -34,13 +34,13 @@ describe('a later statement', () => {
     ]);
   });
 
-  it.each(['2026-03-12', '2026-04-09'])('dates a received invoice’s expense on %s', date => {
+  test.each(['2026-03-12', '2026-04-09'])('dates a received invoice’s expense on %s', date => {
     expect(importLaterRows(buildReceivedDocument(), buildRow(date, -122_00))).toMatchObject([
       {date, invoiceDate: '2026-03-10', vatCents: 22_00},
     ]);
   });
 
-  it('dates the refund of an issued credit note', () => {
+  test('dates the refund of an issued credit note', () => {
     const document = buildIssuedDocument({isCreditNote: true});
 
     expect(importLaterRows(document, buildRow('2026-04-09', -1000_00))).toMatchObject([
@@ -48,7 +48,7 @@ describe('a later statement', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['issued', buildIssuedDocument(), 1000_00],
     ['received', buildReceivedDocument(), -122_00],
   ])(
@@ -69,7 +69,7 @@ describe('a received invoice that was paid on its own date', () => {
   const statement = buildStatementFile([buildRow('2026-03-10', -122_00)]);
   const nextStatement = buildStatementFile([buildRow('2026-04-10', -122_00)]);
 
-  it.each(listImportOrders(invoice, statement))(
+  test.each(listImportOrders(invoice, statement))(
     'is not moved by next month’s debit when imported %s',
     (_order, batches) => {
       expect(importInTurn([...batches, [nextStatement]]).transactions).toMatchObject([
@@ -80,7 +80,7 @@ describe('a received invoice that was paid on its own date', () => {
   );
 });
 
-it('gives a credit to an open invoice before one assumed paid long before the statement', () => {
+test('gives a credit to an open invoice before one assumed paid long before the statement', () => {
   const invoices = buildInvoiceFile(
     buildIssuedDocument({date: '2026-06-01'}),
     buildIssuedDocument({number: '8/2026', date: '2026-10-01', dueDate: '2026-10-31'}),

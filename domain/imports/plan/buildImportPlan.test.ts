@@ -25,18 +25,18 @@ function planDocument(document: InvoiceDocument, context = buildImportContext())
 }
 
 describe('statement rows', () => {
-  it.each([
+  test.each([
     ['foreignCurrency', {...CREDIT, currency: 'USD'}],
     ['futureDate', {...CREDIT, date: '2026-10-16'}],
   ])('skips a row for %s', (reason, row) => {
     expect(planRows([row])).toMatchObject({items: [], skippedItems: [{reason}]});
   });
 
-  it('adds identical rows of one file as distinct payments', () => {
+  test('adds identical rows of one file as distinct payments', () => {
     expect(planRows([CREDIT, CREDIT]).items).toMatchObject([{action: 'add'}, {action: 'add'}]);
   });
 
-  it('skips a row that was imported before, even if its transaction was edited', () => {
+  test('skips a row that was imported before, even if its transaction was edited', () => {
     const context = importFiles([buildStatementFile([CREDIT])]);
     const transactions = context.transactions.map(record => ({...record, amountCents: 5_00}));
 
@@ -45,19 +45,19 @@ describe('statement rows', () => {
     ]);
   });
 
-  it('adds the second of two identical rows when an earlier statement ended between them', () => {
+  test('adds the second of two identical rows when an earlier statement ended between them', () => {
     const context = importFiles([buildStatementFile([CREDIT])]);
 
     expect(planRows([CREDIT, CREDIT], context).items).toMatchObject([{action: 'add'}]);
   });
 
-  it('adds a row once when two picked statements overlap', () => {
+  test('adds a row once when two picked statements overlap', () => {
     const files = [buildStatementFile([CREDIT]), buildStatementFile([CREDIT])];
 
     expect(importFiles(files).transactions).toHaveLength(1);
   });
 
-  it('adds a row once when two picked statements describe it differently', () => {
+  test('adds a row once when two picked statements describe it differently', () => {
     const files = [
       buildStatementFile([CREDIT]),
       buildStatementFile([{...CREDIT, description: 'Accredito'}]),
@@ -66,7 +66,7 @@ describe('statement rows', () => {
     expect(importFiles(files).transactions).toHaveLength(1);
   });
 
-  it('excludes a reworded row that is picked together with its imported original', () => {
+  test('excludes a reworded row that is picked together with its imported original', () => {
     const files = [
       buildStatementFile([CREDIT]),
       buildStatementFile([{...CREDIT, description: 'Accredito'}]),
@@ -75,7 +75,7 @@ describe('statement rows', () => {
     expect(importFiles(files, importFiles(files.slice(0, 1))).transactions).toHaveLength(1);
   });
 
-  it('excludes a payment that was entered by hand two days earlier', () => {
+  test('excludes a payment that was entered manually two days earlier', () => {
     const context = buildImportContext({transactions: [createIncome('2026-04-18', 1000_00)]});
 
     expect(planRows([CREDIT], context).items).toMatchObject([
@@ -83,7 +83,7 @@ describe('statement rows', () => {
     ]);
   });
 
-  it('compares a hand-entered income net of its ritenuta', () => {
+  test('compares a hand-entered income net of its ritenuta', () => {
     const transactions = [createIncome('2026-04-20', 1250_00, {withholdingCents: 250_00})];
 
     expect(planRows([CREDIT], buildImportContext({transactions})).items).toMatchObject([
@@ -91,7 +91,7 @@ describe('statement rows', () => {
     ]);
   });
 
-  it('lets one hand-entered payment explain only one row', () => {
+  test('lets one hand-entered payment explain only one row', () => {
     const context = buildImportContext({transactions: [createIncome('2026-04-20', 1000_00)]});
 
     expect(planRows([CREDIT, CREDIT], context).items).toMatchObject([
@@ -100,13 +100,13 @@ describe('statement rows', () => {
     ]);
   });
 
-  it('adds a payment of the same amount a month later', () => {
+  test('adds a payment of the same amount a month later', () => {
     const context = buildImportContext({transactions: [createIncome('2026-03-20', 1000_00)]});
 
     expect(planRows([CREDIT], context).items).toMatchObject([{action: 'add'}]);
   });
 
-  it.each(['GIROCONTO', 'Auto Top-Up', 'Bonifico da ROSSI MARIO'])(
+  test.each(['GIROCONTO', 'Auto Top-Up', 'Bonifico da ROSSI MARIO'])(
     'excludes "%s" as a transfer between own accounts',
     description => {
       const context = buildImportContext({issuer: buildIssuer()});
@@ -117,7 +117,7 @@ describe('statement rows', () => {
     },
   );
 
-  it('adds a credit that names the user as its beneficiary', () => {
+  test('adds a credit that names the user as its beneficiary', () => {
     const row = {...CREDIT, description: 'Ord: Officine Esempio Ben: Mario Rossi'};
 
     expect(planRows([row], buildImportContext({issuer: buildIssuer()})).items).toMatchObject([
@@ -125,7 +125,7 @@ describe('statement rows', () => {
     ]);
   });
 
-  it('excludes an F24 that matches no deadline', () => {
+  test('excludes an F24 that matches no deadline', () => {
     const row = buildRow('2026-06-30', -500_00, {description: 'PAGAMENTO DELEGA F24'});
 
     expect(planRows([row]).items).toMatchObject([
@@ -133,7 +133,7 @@ describe('statement rows', () => {
     ]);
   });
 
-  it('links a credit to the open invoice of the client that it names', () => {
+  test('links a credit to the open invoice of the client that it names', () => {
     const otherInvoice = buildIssuedInvoice({
       id: 'other',
       date: '2026-04-01',
@@ -147,7 +147,7 @@ describe('statement rows', () => {
     ]);
   });
 
-  it('suggests the category last used for a supplier', () => {
+  test('suggests the category last used for a supplier', () => {
     const transactions = [
       createExpense('2026-01-05', 9_00, {counterparty: 'Acme', category: 'training'}),
     ];
@@ -160,7 +160,7 @@ describe('statement rows', () => {
 });
 
 describe('invoices', () => {
-  it.each([
+  test.each([
     ['otherPartitaIva', {supplier: buildParty('Altra Ditta', '76543210017')}],
     ['selfInvoice', {type: 'TD17'}],
     ['foreignCurrency', {currency: 'USD'}],
@@ -171,7 +171,7 @@ describe('invoices', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['issued', buildIssuedDocument()],
     ['received', buildReceivedDocument()],
   ])('skips an %s invoice that was imported before', (_direction, document) => {
@@ -182,7 +182,7 @@ describe('invoices', () => {
     ]);
   });
 
-  it('skips an invoice whose number the app gave to another', () => {
+  test('skips an invoice whose number the app gave to another', () => {
     const context = buildImportContext({invoices: [buildIssuedInvoice({number: '7/2026'})]});
 
     expect(planDocument(buildIssuedDocument(), context).skippedItems).toMatchObject([
@@ -190,7 +190,7 @@ describe('invoices', () => {
     ]);
   });
 
-  it('reuses the saved client with the same partita IVA', () => {
+  test('reuses the saved client with the same partita IVA', () => {
     const context = buildImportContext({
       clients: [buildClient({id: 'saved', vatOrCf: '01234567897'})],
     });
@@ -198,13 +198,13 @@ describe('invoices', () => {
     expect(planDocument(buildIssuedDocument(), context).items).toMatchObject([{clientId: 'saved'}]);
   });
 
-  it('proposes a past due date as the paid date', () => {
+  test('proposes a past due date as the paid date', () => {
     expect(planDocument(buildIssuedDocument({dueDate: '2026-04-09'})).items).toMatchObject([
       {paidDate: '2026-04-09'},
     ]);
   });
 
-  it('proposes no paid date for an invoice that is not due yet', () => {
+  test('proposes no paid date for an invoice that is not due yet', () => {
     expect(planDocument(buildIssuedDocument({dueDate: '2026-11-09'})).items).toMatchObject([
       {paidDate: null},
     ]);

@@ -12,7 +12,7 @@ import {
 import {createSecondYearInput, createSetAside} from '../../../test/factories/tax';
 
 describe('an invoice and its bank payment', () => {
-  it.each(
+  test.each(
     listImportOrders(
       buildInvoiceFile(buildReceivedDocument()),
       buildStatementFile([buildRow('2026-04-09', -122_00)]),
@@ -23,7 +23,7 @@ describe('an invoice and its bank payment', () => {
     ]);
   });
 
-  it.each(
+  test.each(
     listImportOrders(
       buildInvoiceFile(buildIssuedDocument({vatCents: 220_00, withholdingCents: 200_00})),
       buildStatementFile([buildRow('2026-04-09', 1020_00)]),
@@ -41,7 +41,7 @@ describe('an invoice and its bank payment', () => {
     ]);
   });
 
-  it('take the date of the bank payment when imported together', () => {
+  test('take the date of the bank payment when imported together', () => {
     const files = [
       buildInvoiceFile(buildReceivedDocument()),
       buildStatementFile([buildRow('2026-04-09', -122_00)]),
@@ -52,13 +52,13 @@ describe('an invoice and its bank payment', () => {
 });
 
 describe('an issued invoice', () => {
-  it('becomes a delivered invoice with its client and sequence number', () => {
+  test('becomes a delivered invoice with its client and sequence number', () => {
     expect(importFiles([buildInvoiceFile(buildIssuedDocument())]).invoices).toMatchObject([
       {status: 'delivered', sequenceNumber: 7, year: 2026, client: {vatOrCf: '01234567897'}},
     ]);
   });
 
-  it('neither collects nor owes split-payment VAT', () => {
+  test('neither collects nor owes split-payment VAT', () => {
     const document = buildIssuedDocument({vatCents: 220_00, splitPaymentVatCents: 220_00});
 
     expect(importFiles([buildInvoiceFile(document)]).invoices).toMatchObject([
@@ -76,13 +76,13 @@ describe('a credit note', () => {
     taxableCents: 200_00,
   });
 
-  it('reduces the payment of the invoice that it names', () => {
+  test('reduces the payment of the invoice that it names', () => {
     expect(
       importFiles([buildInvoiceFile(buildIssuedDocument(), CREDIT_NOTE)]).transactions,
     ).toMatchObject([{amountCents: 800_00}]);
   });
 
-  it('cancels the invoice of the same total when it names none', () => {
+  test('cancels the invoice of the same total when it names none', () => {
     const creditNote = buildIssuedDocument({isCreditNote: true, number: '8/2026'});
 
     expect(importFiles([buildInvoiceFile(buildIssuedDocument(), creditNote)]).transactions).toEqual(
@@ -90,7 +90,7 @@ describe('a credit note', () => {
     );
   });
 
-  it('is a refund when the bank shows its invoice paid in full', () => {
+  test('is a refund when the bank shows its invoice paid in full', () => {
     const files = [
       buildInvoiceFile(buildIssuedDocument(), CREDIT_NOTE),
       buildStatementFile([buildRow('2026-04-09', 1000_00)]),
@@ -102,13 +102,13 @@ describe('a credit note', () => {
     ]);
   });
 
-  it('is a negative income when its invoice is unknown', () => {
+  test('is a negative income when its invoice is unknown', () => {
     expect(importFiles([buildInvoiceFile(CREDIT_NOTE)]).transactions).toMatchObject([
       {type: 'income', amountCents: -200_00},
     ]);
   });
 
-  it('is a negative expense when it comes from a supplier', () => {
+  test('is a negative expense when it comes from a supplier', () => {
     expect(
       importFiles([buildInvoiceFile(buildReceivedDocument({isCreditNote: true}))]).transactions,
     ).toMatchObject([{type: 'expense', amountCents: -122_00, vatCents: -22_00}]);
@@ -125,15 +125,15 @@ describe('an F24 debit of the amount of a deadline', () => {
     );
   }
 
-  it('marks the deadline paid on the day of the debit', () => {
+  test('marks the deadline paid on the day of the debit', () => {
     expect(importF24().deadlines).toMatchObject([{date: '2027-06-30', paidDate: '2027-06-29'}]);
   });
 
-  it('withdraws from the set-aside balance', () => {
+  test('withdraws from the set-aside balance', () => {
     expect(importF24().setAsides[1]).toMatchObject({kind: 'taxPayment', amountCents: 5000_00});
   });
 
-  it('is not an expense', () => {
+  test('is not an expense', () => {
     expect(importF24().transactions).toMatchObject([{type: 'income'}]);
   });
 });

@@ -34,7 +34,7 @@ function summarizeIncome({invoices, transactions}: ImportContext) {
 }
 
 /** Returns the invoices of `file` with payments that the user entered on 9 April. */
-function markPaidByHand(file: ParsedFile): ImportContext {
+function recordManualPayments(file: ParsedFile): ImportContext {
   const context = importFiles([file]);
   const transactions = context.transactions.map((payment, index) => ({
     ...payment,
@@ -47,7 +47,7 @@ function markPaidByHand(file: ParsedFile): ImportContext {
 describe('one credit for two invoices', () => {
   const statement = buildStatementFile([buildCredit('2026-04-09', 1500_00)]);
 
-  it.each(listImportOrders(TWO_INVOICES, statement))(
+  test.each(listImportOrders(TWO_INVOICES, statement))(
     'pays both when imported %s',
     (_order, batches) => {
       expect(summarizeIncome(importInTurn(batches))).toEqual({
@@ -57,7 +57,7 @@ describe('one credit for two invoices', () => {
     },
   );
 
-  it.each(listImportOrders(INVOICE, statement))(
+  test.each(listImportOrders(INVOICE, statement))(
     'counts once when only one of them is imported %s',
     (_order, batches) => {
       expect(summarizeIncome(importInTurn(batches))).toEqual({
@@ -67,18 +67,20 @@ describe('one credit for two invoices', () => {
     },
   );
 
-  it('adds nothing when both were marked paid by hand', () => {
-    expect(importFiles([statement], markPaidByHand(TWO_INVOICES)).transactions).toHaveLength(2);
+  test('adds nothing when both were marked paid manually', () => {
+    expect(importFiles([statement], recordManualPayments(TWO_INVOICES)).transactions).toHaveLength(
+      2,
+    );
   });
 
-  it('adds only the rest when one was marked paid by hand', () => {
-    expect(importFiles([statement], markPaidByHand(INVOICE)).transactions).toMatchObject([
+  test('adds only the rest when one was marked paid manually', () => {
+    expect(importFiles([statement], recordManualPayments(INVOICE)).transactions).toMatchObject([
       {amountCents: 1000_00},
       {amountCents: 500_00},
     ]);
   });
 
-  it('adds nothing when another export words it differently', () => {
+  test('adds nothing when another export words it differently', () => {
     const reworded = buildStatementFile([buildCredit('2026-04-09', 1500_00, 'Officine Esempio')]);
 
     expect(importInTurn([[TWO_INVOICES, statement], [reworded]]).transactions).toHaveLength(2);
@@ -96,14 +98,14 @@ describe('two credits for one invoice', () => {
     {date: '2026-03-20', amountCents: 305_00, vatCents: 55_00, withholdingCents: 50_00},
   ];
 
-  it.each(listImportOrders(invoice, statement))(
+  test.each(listImportOrders(invoice, statement))(
     'share its VAT and ritenuta when imported %s',
     (_order, batches) => {
       expect(importInTurn(batches).transactions).toMatchObject(expectedPayments);
     },
   );
 
-  it('are both linked when the first was imported before the invoice', () => {
+  test('are both linked when the first was imported before the invoice', () => {
     const {transactions} = importInTurn([
       [buildStatementFile([firstCredit])],
       [invoice, statement],
@@ -112,8 +114,8 @@ describe('two credits for one invoice', () => {
     expect(transactions).toMatchObject([...expectedPayments].reverse());
   });
 
-  it('add nothing when it was marked paid by hand', () => {
-    expect(importFiles([statement], markPaidByHand(invoice)).transactions).toHaveLength(1);
+  test('add nothing when it was marked paid manually', () => {
+    expect(importFiles([statement], recordManualPayments(invoice)).transactions).toHaveLength(1);
   });
 });
 
@@ -123,27 +125,27 @@ describe('a part payment', () => {
     return summarizeIncome(importFiles([invoices, statement]));
   }
 
-  it('leaves the rest of the invoice open', () => {
+  test('leaves the rest of the invoice open', () => {
     expect(importCredit(INVOICE)).toEqual({incomeCents: 400_00, paidCents: {'7/2026': 400_00}});
   });
 
-  it('goes to the client’s oldest invoice', () => {
+  test('goes to the client’s oldest invoice', () => {
     expect(importCredit(TWO_INVOICES).paidCents['7/2026']).toBe(400_00);
   });
 
-  it('goes to the invoice whose number it cites', () => {
+  test('goes to the invoice whose number it cites', () => {
     expect(importCredit(TWO_INVOICES, 'Acconto fatt. n. 8').paidCents['8/2026']).toBe(400_00);
   });
 
-  it('is not assumed of a client who shares only one word of the name', () => {
+  test('is not assumed of a client who shares only one word of the name', () => {
     expect(importCredit(INVOICE, 'Officine Meccaniche').incomeCents).toBe(1400_00);
   });
 
-  it('is not assumed of a credit before the invoice', () => {
+  test('is not assumed of a credit before the invoice', () => {
     expect(importCredit(INVOICE, undefined, '2026-03-05').incomeCents).toBe(1400_00);
   });
 
-  it('is not taken for another client’s invoice of the same amount', () => {
+  test('is not taken for another client’s invoice of the same amount', () => {
     const customer = buildParty('Studio Giallo', '76543210017');
     const invoices = buildInvoiceFile(
       buildIssuedDocument(),
@@ -182,38 +184,40 @@ describe.each([
 ])('the income of $title', ({invoices, credits, expected}) => {
   const statement = buildStatementFile(credits);
 
-  it.each(listImportOrders(invoices, statement))(
+  test.each(listImportOrders(invoices, statement))(
     'counts once when imported %s',
     (_order, batches) => {
       expect(summarizeIncome(importInTurn(batches))).toEqual(expected);
     },
   );
 
-  it('counts once when it was marked paid by hand', () => {
-    expect(summarizeIncome(importFiles([statement], markPaidByHand(invoices)))).toEqual(expected);
+  test('counts once when it was marked paid manually', () => {
+    expect(summarizeIncome(importFiles([statement], recordManualPayments(invoices)))).toEqual(
+      expected,
+    );
   });
 });
 
 describe('a part payment that names nobody', () => {
   const statement = buildStatementFile([buildCredit('2026-04-09', 400_00, 'Versamento assegno')]);
 
-  it('leaves the rest of the invoice open', () => {
+  test('leaves the rest of the invoice open', () => {
     expect(summarizeIncome(importFiles([INVOICE, statement]))).toEqual({
       incomeCents: 400_00,
       paidCents: {'7/2026': 400_00},
     });
   });
 
-  it('replaces its share of an assumed payment', () => {
+  test('replaces its share of an assumed payment', () => {
     expect(summarizeIncome(importInTurn([[INVOICE], [statement]])).incomeCents).toBe(1000_00);
   });
 
-  it('adds nothing when the invoice was marked paid by hand', () => {
-    expect(importFiles([statement], markPaidByHand(INVOICE)).transactions).toHaveLength(1);
+  test('adds nothing when the invoice was marked paid manually', () => {
+    expect(importFiles([statement], recordManualPayments(INVOICE)).transactions).toHaveLength(1);
   });
 });
 
-it('does not combine the credits of two payers that happen to add up to an invoice', () => {
+test('does not combine the credits of two payers that happen to add up to an invoice', () => {
   const statement = buildStatementFile([
     buildCredit('2026-03-20', 400_00, 'Mario Bianchi'),
     buildCredit('2026-04-09', 600_00, 'Studio Giallo'),
@@ -222,7 +226,7 @@ it('does not combine the credits of two payers that happen to add up to an invoi
   expect(summarizeIncome(importFiles([INVOICE, statement])).incomeCents).toBe(2000_00);
 });
 
-it('does not take a card terminal’s daily credits for instalments', () => {
+test('does not take a card terminal’s daily credits for instalments', () => {
   const credits = ['11', '12', '13', '16', '17'].map(day =>
     buildCredit(`2026-03-${day}`, 250_00, 'Incasso POS'),
   );
@@ -232,13 +236,13 @@ it('does not take a card terminal’s daily credits for instalments', () => {
   );
 });
 
-it('adds a client’s credit that comes weeks after their invoice was marked paid', () => {
+test('adds a client’s credit that comes weeks after their invoice was marked paid', () => {
   const statement = buildStatementFile([buildCredit('2026-05-09', 400_00)]);
 
-  expect(importFiles([statement], markPaidByHand(INVOICE)).transactions).toHaveLength(2);
+  expect(importFiles([statement], recordManualPayments(INVOICE)).transactions).toHaveLength(2);
 });
 
-it('does not give a credit to an older invoice of its amount that earlier credits have paid', () => {
+test('does not give a credit to an older invoice of its amount that earlier credits have paid', () => {
   const lastInvoice = buildInvoiceFile(buildIssuedDocument({number: '9/2026', date: '2026-05-01'}));
   const statement = buildStatementFile([
     buildCredit('2026-03-15', 400_00),
@@ -251,7 +255,7 @@ it('does not give a credit to an older invoice of its amount that earlier credit
   );
 });
 
-it('keeps an invoice for its exact payment when an earlier credit pays something unknown', () => {
+test('keeps an invoice for its exact payment when an earlier credit pays something unknown', () => {
   const statement = buildStatementFile([
     buildCredit('2026-03-15', 700_00),
     buildCredit('2026-04-09', 1000_00),
@@ -263,7 +267,7 @@ it('keeps an invoice for its exact payment when an earlier credit pays something
   ]);
 });
 
-it('gives a client’s instalments to the invoice that they add up to, not to the oldest', () => {
+test('gives a client’s instalments to the invoice that they add up to, not to the oldest', () => {
   const statement = buildStatementFile([
     buildCredit('2026-03-15', 1000_00, 'Versamento assegno'),
     buildCredit('2026-03-25', 150_00),

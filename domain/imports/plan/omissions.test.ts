@@ -2,7 +2,7 @@ import {buildImportContext, buildRow, buildStatementFile} from '../../../test/fa
 import {buildImportPlan} from './buildImportPlan';
 import {listOmissionEntries} from './omissions';
 
-it('lists failed files first, then the rarest reason', () => {
+test('lists failed files first, then the rarest reason', () => {
   const dollarRow = buildRow('2026-04-20', -9_00, {currency: 'USD'});
   const plan = buildImportPlan(
     [

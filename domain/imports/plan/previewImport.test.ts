@@ -20,7 +20,7 @@ function startReview(file: ParsedFile, profile = createTaxProfile()) {
 }
 
 describe('the target', () => {
-  it('grows by the €390 of tax and €2,033 of INPS on €10,000 of income', () => {
+  test('grows by the €390 of tax and €2,033 of INPS on €10,000 of income', () => {
     const {items, context} = startReview(STATEMENT);
 
     expect(previewImport(items, context)).toMatchObject({
@@ -29,21 +29,21 @@ describe('the target', () => {
     });
   });
 
-  it('stays the same when the income itemises the opening figure', () => {
+  test('stays the same when the income itemises the opening figure', () => {
     const openingFigures = {cutoffDate: '2026-10-01', currentYear: {revenueCents: 10_000_00}};
     const {items, context} = startReview(STATEMENT, createTaxProfile({openingFigures}));
 
     expect(previewImport(items, context).targetChangeCents).toBe(0);
   });
 
-  it('reports how much of the opening figure the income replaces', () => {
+  test('reports how much of the opening figure the income replaces', () => {
     const openingFigures = {cutoffDate: '2026-10-01', currentYear: {revenueCents: 12_000_00}};
     const {items, context} = startReview(STATEMENT, createTaxProfile({openingFigures}));
 
     expect(previewImport(items, context).replacedOpeningCents).toBe(10_000_00);
   });
 
-  it('ignores an excluded row', () => {
+  test('ignores an excluded row', () => {
     const {items, ids, context} = startReview(STATEMENT);
 
     expect(previewImport(setAction(items, ids, 'exclude'), context).targetAfterCents).toBe(0);
@@ -56,11 +56,11 @@ describe('a credit under regime ordinario', () => {
     createTaxProfile({regime: 'ordinario'}),
   );
 
-  it('cannot be confirmed without rates', () => {
+  test('cannot be confirmed without rates', () => {
     expect(() => buildImportChanges(items, context)).toThrow('1 credits have no rates');
   });
 
-  it('is grossed up by its VAT and ritenuta rates', () => {
+  test('is grossed up by its VAT and ritenuta rates', () => {
     const ratedItems = setRates(items, ids, {vatRate: 0.22, withholdingRate: 0.2});
 
     expect(buildImportChanges(ratedItems, context).transactions).toMatchObject([
@@ -68,14 +68,14 @@ describe('a credit under regime ordinario', () => {
     ]);
   });
 
-  it('refuses a ritenuta of 100%', () => {
+  test('refuses a ritenuta of 100%', () => {
     expect(() => setRates(items, ids, {vatRate: 0, withholdingRate: 1})).toThrow(
       'withholdingRate must be below 1',
     );
   });
 });
 
-it('applies an expense category to the expenses of a mixed selection only', () => {
+test('applies an expense category to the expenses of a mixed selection only', () => {
   const {items, ids} = startReview(
     buildStatementFile([buildRow('2026-04-21', 50_00), buildRow('2026-04-20', -9_00)]),
   );
@@ -86,7 +86,7 @@ it('applies an expense category to the expenses of a mixed selection only', () =
   ]);
 });
 
-it('records no income for an invoice that is marked unpaid', () => {
+test('records no income for an invoice that is marked unpaid', () => {
   const {items, ids, context} = startReview(buildInvoiceFile(buildIssuedDocument()));
 
   expect(
@@ -100,7 +100,7 @@ it('records no income for an invoice that is marked unpaid', () => {
   });
 });
 
-it('shows an invoice as unpaid once the row that pays it is excluded', () => {
+test('shows an invoice as unpaid once the row that pays it is excluded', () => {
   const files = [
     buildInvoiceFile(buildIssuedDocument()),
     buildStatementFile([buildRow('2026-04-20', 1000_00)]),

@@ -14,7 +14,7 @@ function buildCreditFile(description: string) {
   return buildStatementFile([buildRow('2026-04-20', 122_00, {description})]);
 }
 
-it.each(['Rimborso POS Amazon', 'STORNO PAGAMENTO CARTA', 'Refund from Adobe'])(
+test.each(['Rimborso POS Amazon', 'STORNO PAGAMENTO CARTA', 'Refund from Adobe'])(
   'imports "%s" as a negative expense',
   description => {
     expect(importFiles([buildCreditFile(description)]).transactions).toMatchObject([
@@ -23,7 +23,7 @@ it.each(['Rimborso POS Amazon', 'STORNO PAGAMENTO CARTA', 'Refund from Adobe'])(
   },
 );
 
-it.each([
+test.each([
   'Rimborso IRPEF 2024',
   'RIMB. CREDITO IVA',
   'Bonifico da Agenzia delle Entrate per rimborso anno 2024',
@@ -35,11 +35,11 @@ it.each([
   );
 });
 
-it('does not import the redemption of a bond', () => {
+test('does not import the redemption of a bond', () => {
   expect(importFiles([buildCreditFile('Rimborso titoli BTP')]).transactions).toEqual([]);
 });
 
-it.each([
+test.each([
   'Rimborso spese trasferta',
   'Saldo fattura 7 e rimborso bollo',
   'Compenso e rimborso contributi',
@@ -50,7 +50,7 @@ it.each([
   ]);
 });
 
-it.each([
+test.each([
   ['a refund when the same shop', 'Zalando', 'expense'],
   ['income when somebody else', 'Studio Giallo', 'income'],
 ])('treats a credit as %s was paid that amount before', (_case, description, type) => {
@@ -62,7 +62,7 @@ it.each([
   });
 });
 
-it('counts a refund once when the supplier’s credit note is imported with it', () => {
+test('counts a refund once when the supplier’s credit note is imported with it', () => {
   const creditNote = buildInvoiceFile(buildReceivedDocument({isCreditNote: true}));
 
   expect(importFiles([creditNote, buildCreditFile('Rimborso')]).transactions).toMatchObject([
@@ -70,7 +70,7 @@ it('counts a refund once when the supplier’s credit note is imported with it',
   ]);
 });
 
-it('turns a refund back into income when the user says so', () => {
+test('turns a refund back into income when the user says so', () => {
   const context = buildImportContext();
   const {items} = buildImportPlan([buildCreditFile('Rimborso')], context);
   const changedItems = setRefund(items, new Set(items.map(({id}) => id)), false);

@@ -13,14 +13,14 @@ const plan = buildImportPlan(
   buildImportContext(),
 );
 
-it('finds items by words in any order, without accents', () => {
+test('finds items by words in any order, without accents', () => {
   expect(createItemFilter()(plan.items, 'all', 'centrale caffe')).toHaveLength(2);
 });
 
-it('filters the items that have a suggestion', () => {
+test('filters the items that have a suggestion', () => {
   expect(createItemFilter()(plan.items, 'suggested', '')).toMatchObject([{cashCents: -500_00}]);
 });
 
-it('treats rows that differ only in their date as similar', () => {
+test('treats rows that differ only in their date as similar', () => {
   expect(listSimilarItems(plan.items, plan.items[0]!)).toHaveLength(2);
 });

@@ -10,14 +10,14 @@ import {createBlankInvoice} from '../drafts';
 import {resolveInvoice} from '../resolveInvoice';
 import {renderInvoiceHtml} from './renderHtml';
 
-it.each([
+test.each([
   ['en', /Amount due.*€1,042\.00/],
   ['it', /Netto a pagare.*1\.042,00\s€/],
 ] as const)('shows the amount due in %s', (locale, expectedText) => {
   expect(renderInvoiceHtml(buildIssuedInvoice({hasRivalsa: true}), locale)).toMatch(expectedText);
 });
 
-it('escapes every text that the user typed', () => {
+test('escapes every text that the user typed', () => {
   const text = '<script>alert(1)</script>';
   const invoice = buildIssuedInvoice({
     number: text,
@@ -28,7 +28,7 @@ it('escapes every text that the user typed', () => {
   expect(renderInvoiceHtml(invoice, 'en')).not.toContain('<script');
 });
 
-it('marks an incomplete draft as not issued', () => {
+test('marks an incomplete draft as not issued', () => {
   const draft = resolveInvoice(buildInvoice(createBlankInvoice('2026-10-15')), {
     ...buildInvoiceContext(),
     issuer: null,
@@ -36,7 +36,7 @@ it('marks an incomplete draft as not issued', () => {
   expect(renderInvoiceHtml(draft, 'en')).toContain('has not been issued');
 });
 
-it('names the invoice that a credit note corrects', () => {
+test('names the invoice that a credit note corrects', () => {
   expect(renderInvoiceHtml(buildIssuedCreditNote(buildIssuedInvoice()), 'en')).toContain(
     '1/2026 · 14 Oct 2026',
   );

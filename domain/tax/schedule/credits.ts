@@ -13,7 +13,7 @@ export interface Offset {
   amountCents: number;
 }
 
-/** What no scheduled row can absorb of a finished year's credit. `amountCents` is positive. */
+/** The part of a finished year's credit that offsets no row. `amountCents` is positive. */
 export interface CreditToClaim {
   row: TaxRow;
   amountCents: number;

@@ -1,18 +1,18 @@
 import {setUpTransfers} from '../../../test/server/setUpTransfers';
 import {loadTaxInput} from './loadTaxInput';
 
-const {dependencies, setClock, createUser, createSaver} = setUpTransfers();
+const {dependencies, setClock, createUser, createTransferAccount} = setUpTransfers();
 
 test('reads the records of one user only', async () => {
-  const {userId, addIncome} = await createSaver();
+  const {userId, addIncome} = await createTransferAccount();
   const income = await addIncome();
-  await (await createSaver()).addIncome();
+  await (await createTransferAccount()).addIncome();
 
   expect((await loadTaxInput(dependencies, userId)).transactions).toEqual([income]);
 });
 
 test('uses the date in Rome', async () => {
-  const {userId} = await createSaver();
+  const {userId} = await createTransferAccount();
   setClock('2026-12-31T23:30:00.000Z');
 
   expect((await loadTaxInput(dependencies, userId)).today).toBe('2027-01-01');

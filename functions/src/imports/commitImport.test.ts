@@ -19,7 +19,7 @@ const STATEMENT = buildStatementFile([
 ]);
 const INVOICE = buildInvoiceFile(buildIssuedDocument());
 
-it('marks each transaction with the import id', async () => {
+test('marks each transaction with the import id', async () => {
   const account = await createAccount();
 
   await account.importFiles('first', [STATEMENT]);
@@ -30,7 +30,7 @@ it('marks each transaction with the import id', async () => {
   ]);
 });
 
-it('records the import with its counts', async () => {
+test('records the import with its counts', async () => {
   const account = await createAccount();
 
   await account.importFiles('first', [STATEMENT, INVOICE]);
@@ -40,7 +40,7 @@ it('records the import with its counts', async () => {
   ]);
 });
 
-it('does not restore a deleted transaction when the call is replayed', async () => {
+test('does not restore a deleted transaction when the call is replayed', async () => {
   const account = await createAccount();
   const input = await account.buildInput('first', [STATEMENT]);
   await account.commitInput(input);
@@ -54,7 +54,7 @@ it('does not restore a deleted transaction when the call is replayed', async () 
   expect(await transactions.listRecords()).toHaveLength(1);
 });
 
-it('adds nothing when a second device commits the same statement', async () => {
+test('adds nothing when a second device commits the same statement', async () => {
   const account = await createAccount();
   const staleInput = await account.buildInput('second', [STATEMENT]);
   await account.importFiles('first', [STATEMENT]);
@@ -62,7 +62,7 @@ it('adds nothing when a second device commits the same statement', async () => {
   expect(await account.commitInput(staleInput)).toEqual({transactionCount: 0, invoiceCount: 0});
 });
 
-it('resumes an interrupted import', async () => {
+test('resumes an interrupted import', async () => {
   const account = await createAccount();
   const input = await account.buildInput('first', [STATEMENT]);
   await account.commitInput({
@@ -74,7 +74,7 @@ it('resumes an interrupted import', async () => {
   expect(await account.commitInput(input)).toMatchObject({transactionCount: 2});
 });
 
-it('advances the invoice counter', async () => {
+test('advances the invoice counter', async () => {
   const account = await createAccount();
 
   await account.importFiles('first', [INVOICE]);
@@ -82,7 +82,7 @@ it('advances the invoice counter', async () => {
   expect(await account.getLastNumber(2026)).toBe(7);
 });
 
-it('never lowers the invoice counter', async () => {
+test('never lowers the invoice counter', async () => {
   const account = await createAccount();
   await account.importFiles('first', [INVOICE]);
 
@@ -91,7 +91,7 @@ it('never lowers the invoice counter', async () => {
   expect(await account.getLastNumber(2026)).toBe(7);
 });
 
-it('creates one client for two invoices to the same customer', async () => {
+test('creates one client for two invoices to the same customer', async () => {
   const account = await createAccount();
 
   await account.importFiles('first', [
@@ -103,7 +103,7 @@ it('creates one client for two invoices to the same customer', async () => {
   ]);
 });
 
-it('stores the XML of an issued invoice', async () => {
+test('stores the XML of an issued invoice', async () => {
   const account = await createAccount();
   const xml = Buffer.from(buildFatturaPaXml());
   const input = await account.buildInput('first', [INVOICE]);
@@ -117,7 +117,7 @@ it('stores the XML of an issued invoice', async () => {
   });
 });
 
-it('refuses the number of an invoice that was sent from the app meanwhile', async () => {
+test('refuses the number of an invoice that was sent from the app meanwhile', async () => {
   const account = await createAccount();
   const input = await account.buildInput('first', [INVOICE]);
   await account.openRecords('invoices').setRecord(buildIssuedInvoice({number: '7/2026'}));
@@ -127,7 +127,7 @@ it('refuses the number of an invoice that was sent from the app meanwhile', asyn
   });
 });
 
-it('does not overwrite an invoice from the app that has the same id', async () => {
+test('does not overwrite an invoice from the app that has the same id', async () => {
   const account = await createAccount();
   const input = await account.buildInput('first', [INVOICE]);
   const id = getDocumentId('issued', buildIssuedDocument());
@@ -140,7 +140,7 @@ it('does not overwrite an invoice from the app that has the same id', async () =
   ]);
 });
 
-it('refuses an invoice issued by another partita IVA', async () => {
+test('refuses an invoice issued by another partita IVA', async () => {
   const account = await createAccount();
   const input = await account.buildInput('first', [INVOICE]);
   input.changes.issuedDocuments[0]!.document.supplier = buildParty('Altra Ditta', '76543210017');
@@ -148,7 +148,7 @@ it('refuses an invoice issued by another partita IVA', async () => {
   await expect(account.commitInput(input)).rejects.toMatchObject({code: 'invalidInput'});
 });
 
-it('refuses a replay after the import was reverted', async () => {
+test('refuses a replay after the import was reverted', async () => {
   const account = await createAccount();
   const input = await account.buildInput('first', [STATEMENT]);
   await account.commitInput(input);

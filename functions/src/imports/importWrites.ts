@@ -15,7 +15,7 @@ export interface ImportWrite {
   apply: (transaction: Transaction, snapshot: DocumentSnapshot) => void;
 }
 
-/** Creates a record, or revives a deleted one. It never overwrites a live record. */
+/** Creates a record, or restores a deleted one. It never overwrites a live record. */
 function buildCreation<Name extends CollectionName>(
   {firestore, userId}: ImportStore,
   collectionName: Name,

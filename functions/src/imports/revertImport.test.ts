@@ -21,7 +21,7 @@ async function createAccountWithImport() {
   return account;
 }
 
-it.each(['transactions', 'invoices', 'clients'] as const)(
+test.each(['transactions', 'invoices', 'clients'] as const)(
   'removes the imported %s',
   async collection => {
     const account = await createAccountWithImport();
@@ -32,7 +32,7 @@ it.each(['transactions', 'invoices', 'clients'] as const)(
   },
 );
 
-it('releases the invoice numbers', async () => {
+test('releases the invoice numbers', async () => {
   const account = await createAccountWithImport();
 
   await account.revertImport('first');
@@ -40,7 +40,7 @@ it('releases the invoice numbers', async () => {
   expect(await account.getLastNumber(2026)).toBe(0);
 });
 
-it('reverts an interrupted import', async () => {
+test('reverts an interrupted import', async () => {
   const account = await createAccountWithImport();
   await account.openRecords('imports').updateRecord('first', {status: 'committing'});
 
@@ -49,7 +49,7 @@ it('reverts an interrupted import', async () => {
   expect(await account.openRecords('transactions').listRecords()).toEqual([]);
 });
 
-it('leaves a second import of the same files alone when it is replayed', async () => {
+test('leaves a second import of the same files alone when it is replayed', async () => {
   const account = await createAccountWithImport();
   await account.revertImport('first');
   await account.importFiles('second', [STATEMENT]);
@@ -61,7 +61,7 @@ it('leaves a second import of the same files alone when it is replayed', async (
   ]);
 });
 
-it('restores an expense that took the VAT of a received invoice', async () => {
+test('restores an expense that took the VAT of a received invoice', async () => {
   const account = await createAccount();
   const transactions = account.openRecords('transactions');
   await transactions.setRecord(createExpense('2026-03-12', 122_00));
@@ -73,7 +73,7 @@ it('restores an expense that took the VAT of a received invoice', async () => {
   expect(await transactions.listRecords()).toMatchObject([{vatCents: 0, invoiceDate: null}]);
 });
 
-it('removes a deadline payment with its withdrawal', async () => {
+test('removes a deadline payment with its withdrawal', async () => {
   const account = await createAccount();
   await account.openRecords('deadlines').setRecord(createCustomDeadline('2026-05-18', 90_00));
   await account.openRecords('setAsides').setRecord(createSetAside('2026-01-10', 500_00));
@@ -88,7 +88,7 @@ it('removes a deadline payment with its withdrawal', async () => {
   expect(await account.openRecords('setAsides').listRecords()).toMatchObject([{kind: 'transfer'}]);
 });
 
-it('keeps an imported client that a draft refers to', async () => {
+test('keeps an imported client that a draft refers to', async () => {
   const account = await createAccountWithImport();
   const [client] = await account.openRecords('clients').listRecords();
   await account.openRecords('invoices').setRecord(buildInvoice({clientId: client!.id}));
@@ -98,7 +98,7 @@ it('keeps an imported client that a draft refers to', async () => {
   expect(await account.openRecords('clients').listRecords()).toHaveLength(1);
 });
 
-it('is refused once the app has continued the numbering', async () => {
+test('is refused once the app has continued the numbering', async () => {
   const account = await createAccountWithImport();
   await account.openRecords('invoices').setRecord(NEXT_INVOICE);
 
@@ -107,7 +107,7 @@ it('is refused once the app has continued the numbering', async () => {
   });
 });
 
-it('is refused once a later import has continued the numbering', async () => {
+test('is refused once a later import has continued the numbering', async () => {
   const account = await createAccountWithImport();
   await account.importFiles('second', [buildInvoiceFile(buildIssuedDocument({number: '8/2026'}))]);
 
@@ -116,7 +116,7 @@ it('is refused once a later import has continued the numbering', async () => {
   });
 });
 
-it('is allowed when the issuer declares the imported numbers as used', async () => {
+test('is allowed when the issuer declares the imported numbers as used', async () => {
   const account = await createAccountWithImport();
   await account
     .openRecords('issuer')
@@ -128,7 +128,7 @@ it('is allowed when the issuer declares the imported numbers as used', async () 
   expect(await account.getLastNumber(2026)).toBe(8);
 });
 
-it('is refused when a credit note of the next year refers to an imported invoice', async () => {
+test('is refused when a credit note of the next year refers to an imported invoice', async () => {
   const account = await createAccountWithImport();
   const [invoice] = await account.openRecords('invoices').listRecords();
   await account
@@ -150,13 +150,13 @@ describe('a statement that replaces an assumed payment', () => {
     return {...account, listTransactions: () => account.openRecords('transactions').listRecords()};
   }
 
-  it('leaves only the bank’s payment', async () => {
+  test('leaves only the bank’s payment', async () => {
     const account = await createAccountWithReplacement();
 
     expect(await account.listTransactions()).toMatchObject([{date: '2026-04-09'}]);
   });
 
-  it('restores the assumed payment when it is reverted', async () => {
+  test('restores the assumed payment when it is reverted', async () => {
     const account = await createAccountWithReplacement();
 
     await account.revertImport('statement');
@@ -164,7 +164,7 @@ describe('a statement that replaces an assumed payment', () => {
     expect(await account.listTransactions()).toMatchObject([{date: '2026-03-10'}]);
   });
 
-  it('does not restore the payment of an invoice that was reverted first', async () => {
+  test('does not restore the payment of an invoice that was reverted first', async () => {
     const account = await createAccountWithReplacement();
 
     await account.revertImport('invoice');

@@ -1,10 +1,10 @@
 import {splitIntoBatches} from './splitIntoBatches';
 
-it('puts at most 500 items in a batch', () => {
+test('puts at most 500 items in a batch', () => {
   expect(splitIntoBatches(Array(1001).fill(0)).map(batch => batch.length)).toEqual([500, 500, 1]);
 });
 
-it('starts a new batch before exceeding 2 MiB', () => {
+test('starts a new batch before exceeding 2 MiB', () => {
   const byteCounts = [900_000, 900_000, 900_000];
 
   expect(splitIntoBatches(byteCounts, byteCount => byteCount).map(batch => batch.length)).toEqual([

@@ -10,7 +10,7 @@ function collectPage(notices: Notice[]) {
   return collectNotices(dependencies);
 }
 
-it('applies the later notices of every user', async () => {
+test('applies the later notices of every user', async () => {
   const [first, second] = await Promise.all([createSender(), createSender()]);
   const delayed = await first.sendToCode('DELAYED');
   const rejected = await second.sendToCode('REJECT2');
@@ -22,20 +22,20 @@ it('applies the later notices of every user', async () => {
   ]);
 });
 
-it('requests each page with the cursor of the one before', async () => {
+test('requests each page with the cursor of the one before', async () => {
   fetchNotices.mockResolvedValueOnce({notices: [], cursor: '7', hasMore: true});
   await collectPage([]);
   expect(fetchNotices).toHaveBeenLastCalledWith('7');
 });
 
-it('correlates a notice with a transmission of unknown outcome', async () => {
+test('correlates a notice with a transmission of unknown outcome', async () => {
   const {sendToCode, getStatus} = await createSender();
   const invoice = await sendToCode('FAILURE');
   await collectPage([buildRejection(invoice, '00311')]);
   expect(await getStatus(invoice.id)).toBe('rejected');
 });
 
-it('continues after a notice for an unknown file', async () => {
+test('continues after a notice for an unknown file', async () => {
   const {sendToCode, getStatus} = await createSender();
   const invoice = await sendToCode('PENDING');
   await collectPage([
@@ -45,14 +45,14 @@ it('continues after a notice for an unknown file', async () => {
   expect(await getStatus(invoice.id)).toBe('rejected');
 });
 
-it('keeps a delivered invoice delivered when its duplicate is rejected', async () => {
+test('keeps a delivered invoice delivered when its duplicate is rejected', async () => {
   const {sendDraft, getStatus} = await createSender();
   const invoice = await sendDraft();
   await collectPage([buildRejection(invoice, '00404')]);
   expect(await getStatus(invoice.id)).toBe('delivered');
 });
 
-it('ignores a notice about the file before a correction', async () => {
+test('ignores a notice about the file before a correction', async () => {
   const {sendToCode, resendToCode, getStatus} = await createSender();
   const rejected = await sendToCode('REJECT1');
   await resendToCode(rejected.id, 'PENDING');
@@ -60,7 +60,7 @@ it('ignores a notice about the file before a correction', async () => {
   expect(await getStatus(rejected.id)).toBe('submitted');
 });
 
-it('adds one timeline event for a repeated notice', async () => {
+test('adds one timeline event for a repeated notice', async () => {
   const {invoices, sendToCode} = await createSender();
   const invoice = await sendToCode('PENDING');
   const notice = buildRejection(invoice, '00311');

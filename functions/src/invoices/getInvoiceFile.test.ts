@@ -9,7 +9,7 @@ function getFile(userId: string, invoiceId: string, format: 'pdf' | 'xml') {
   return getInvoiceFile(dependencies, userId, {invoiceId, format, locale: 'it'});
 }
 
-it('returns the submitted XML after Premium has expired', async () => {
+test('returns the submitted XML after Premium has expired', async () => {
   const {userId, sendDraft} = await createSender();
   const {id} = await sendDraft();
   await openCollection(dependencies.firestore, userId, 'account').updateRecord(SINGLETON_ID, {
@@ -20,7 +20,7 @@ it('returns the submitted XML after Premium has expired', async () => {
   );
 });
 
-it('names the PDF after the invoice', async () => {
+test('names the PDF after the invoice', async () => {
   const {userId, sendDraft} = await createSender();
   expect(await getFile(userId, (await sendDraft()).id, 'pdf')).toMatchObject({
     fileName: 'Fattura-1-2026.pdf',
@@ -28,14 +28,14 @@ it('names the PDF after the invoice', async () => {
   });
 });
 
-it('has no XML for a rejected invoice', async () => {
+test('has no XML for a rejected invoice', async () => {
   const {userId, sendToCode} = await createSender();
   await expect(getFile(userId, (await sendToCode('REJECT1')).id, 'xml')).rejects.toMatchObject({
     code: 'invoiceFileMissing',
   });
 });
 
-it('does not find another user’s invoice', async () => {
+test('does not find another user’s invoice', async () => {
   const [owner, other] = await Promise.all([createSender(), createSender()]);
   await expect(getFile(other.userId, (await owner.sendDraft()).id, 'pdf')).rejects.toMatchObject({
     code: 'notFound',

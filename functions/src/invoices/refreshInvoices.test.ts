@@ -11,20 +11,20 @@ async function sendEarlier(sdiCode: string) {
   return {...sender, invoiceId: id};
 }
 
-it('applies a delayed notice', async () => {
+test('applies a delayed notice', async () => {
   const {userId, invoiceId, getStatus} = await sendEarlier('DELAYED');
   await refreshInvoices(dependencies, userId);
   expect(await getStatus(invoiceId)).toBe('delivered');
 });
 
-it('leaves another user’s invoice alone', async () => {
+test('leaves another user’s invoice alone', async () => {
   const other = await createSender();
   const {id} = await other.sendToCode('DELAYED');
   await refreshInvoices(dependencies, (await sendEarlier('DELAYED')).userId);
   expect(await other.getStatus(id)).toBe('submitted');
 });
 
-it('does not contact the gateway on every poll', async () => {
+test('does not contact the gateway on every poll', async () => {
   const {userId} = await sendEarlier('PENDING');
   await refreshInvoices(dependencies, userId);
   setClock('2026-10-15T10:02:05.000Z');
@@ -32,13 +32,13 @@ it('does not contact the gateway on every poll', async () => {
   expect(fetchNotices).toHaveBeenCalledTimes(1);
 });
 
-it('reports the invoice as pending when the gateway is unreachable', async () => {
+test('reports the invoice as pending when the gateway is unreachable', async () => {
   const {userId} = await sendEarlier('DELAYED');
   fetchNotices.mockRejectedValueOnce(new Error('connection refused'));
   expect(await refreshInvoices(dependencies, userId)).toEqual({pendingCount: 1});
 });
 
-it('fails an invoice that a crashed function left in sending', async () => {
+test('fails an invoice that a crashed function left in sending', async () => {
   const {userId, invoiceId, invoices, getStatus} = await sendEarlier('PENDING');
   await invoices.updateRecord(invoiceId, {status: 'sending'});
   await refreshInvoices(dependencies, userId);

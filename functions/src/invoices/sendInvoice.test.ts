@@ -9,7 +9,7 @@ import {applyNotice} from './statusChanges';
 const {dependencies, submitFile, createSender, setClock} = setUpInvoicing();
 
 describe('numbering', () => {
-  it('gives 50 concurrent sends the numbers 1 to 50', async () => {
+  test('gives 50 concurrent sends the numbers 1 to 50', async () => {
     const {userId, invoices, saveDraft} = await createSender();
     const inputs = await Promise.all(Array.from({length: 50}, () => saveDraft()));
     await Promise.all(inputs.map(input => sendInvoice(dependencies, userId, input)));
@@ -19,19 +19,19 @@ describe('numbering', () => {
     );
   });
 
-  it('continues after the last number used outside the app', async () => {
+  test('continues after the last number used outside the app', async () => {
     const {sendDraft} = await createSender({lastUsedNumber: 14, lastUsedNumberYear: 2026});
     await sendDraft();
     expect((await sendDraft()).number).toBe('16/2026');
   });
 
-  it('starts again at 1 at midnight in Rome on 1 January', async () => {
+  test('starts again at 1 at midnight in Rome on 1 January', async () => {
     const {sendDraft} = await createSender({lastUsedNumber: 14, lastUsedNumberYear: 2026});
     setClock('2026-12-31T23:00:00.000Z');
     expect((await sendDraft({date: '2027-01-01'})).number).toBe('1/2027');
   });
 
-  it('uses no number for an invalid draft', async () => {
+  test('uses no number for an invalid draft', async () => {
     const {sendDraft} = await createSender();
     await expect(sendDraft({date: '2026-10-16'})).rejects.toMatchObject({
       code: 'dateInFuture',
@@ -42,12 +42,12 @@ describe('numbering', () => {
 });
 
 describe('refusals', () => {
-  it('requires Premium', async () => {
+  test('requires Premium', async () => {
     const {sendDraft} = await createSender({}, 'free');
     await expect(sendDraft()).rejects.toMatchObject({code: 'premiumRequired'});
   });
 
-  it('refuses a version that is not the stored one', async () => {
+  test('refuses a version that is not the stored one', async () => {
     const {userId, saveDraft} = await createSender();
     const input = {...(await saveDraft()), version: 'previewed-earlier'};
     await expect(sendInvoice(dependencies, userId, input)).rejects.toMatchObject({
@@ -55,21 +55,21 @@ describe('refusals', () => {
     });
   });
 
-  it('does not find another user’s draft', async () => {
+  test('does not find another user’s draft', async () => {
     const [owner, other] = await Promise.all([createSender(), createSender()]);
     await expect(
       sendInvoice(dependencies, other.userId, await owner.saveDraft()),
     ).rejects.toMatchObject({code: 'notFound'});
   });
 
-  it('refuses an imported invoice', async () => {
+  test('refuses an imported invoice', async () => {
     const {sendDraft} = await createSender();
     await expect(sendDraft({status: 'delivered', importId: 'import-1'})).rejects.toMatchObject({
       code: 'invoiceLocked',
     });
   });
 
-  it('accepts only one of two concurrent credit notes that together exceed the invoice', async () => {
+  test('accepts only one of two concurrent credit notes that together exceed the invoice', async () => {
     const {sendDraft} = await createSender();
     const {id} = await sendDraft();
     setClock('2027-01-02T10:00:00.000Z');
@@ -90,7 +90,7 @@ describe('refusals', () => {
 });
 
 describe('replay', () => {
-  it.each(['ABC1234', 'REJECT1', 'FAILURE'])(
+  test.each(['ABC1234', 'REJECT1', 'FAILURE'])(
     'changes nothing after a send to %s',
     async sdiCode => {
       const {userId, invoices, sendToCode} = await createSender();
@@ -101,7 +101,7 @@ describe('replay', () => {
     },
   );
 
-  it('submits once for five concurrent copies of one send', async () => {
+  test('submits once for five concurrent copies of one send', async () => {
     const {userId, saveDraft} = await createSender();
     const input = await saveDraft();
     await Promise.all(Array.from({length: 5}, () => sendInvoice(dependencies, userId, input)));
@@ -110,7 +110,7 @@ describe('replay', () => {
 });
 
 describe('outcomes', () => {
-  it('records submission and delivery in the timeline', async () => {
+  test('records submission and delivery in the timeline', async () => {
     const {sendDraft} = await createSender();
     expect((await sendDraft()).timeline).toMatchObject([
       {status: 'submitted'},
@@ -118,12 +118,12 @@ describe('outcomes', () => {
     ]);
   });
 
-  it('counts mancata consegna as issued', async () => {
+  test('counts mancata consegna as issued', async () => {
     const {sendToCode} = await createSender();
     expect(isIssued(await sendToCode('UNDELIV'))).toBe(true);
   });
 
-  it('stores the reason of a rejection', async () => {
+  test('stores the reason of a rejection', async () => {
     const {sendToCode} = await createSender();
     expect(await sendToCode('REJECT1')).toMatchObject({
       status: 'rejected',
@@ -131,14 +131,14 @@ describe('outcomes', () => {
     });
   });
 
-  it('keeps the recharged bollo of a rejected invoice', async () => {
+  test('keeps the recharged bollo of a rejected invoice', async () => {
     const {sendToCode} = await createSender();
     expect(getInvoiceTotals(await sendToCode('REJECT1'), buildInvoiceContext()).totalCents).toBe(
       100_200,
     );
   });
 
-  it('resends a corrected invoice with its number under a new file name', async () => {
+  test('resends a corrected invoice with its number under a new file name', async () => {
     const {sendDraft, sendToCode, resendToCode} = await createSender();
     const rejected = await sendToCode('REJECT1');
     await sendDraft();
@@ -147,7 +147,7 @@ describe('outcomes', () => {
     expect(resent.fileName).not.toBe(rejected.fileName);
   });
 
-  it('renumbers an invoice whose number other software has used', async () => {
+  test('renumbers an invoice whose number other software has used', async () => {
     const {userId, sendToCode, resendToCode} = await createSender();
     const invoice = await sendToCode('PENDING');
     await applyNotice(dependencies, userId, buildRejection(invoice, '00404'));
@@ -156,7 +156,7 @@ describe('outcomes', () => {
 });
 
 describe('retry', () => {
-  it('transmits the same bytes under the same name', async () => {
+  test('transmits the same bytes under the same name', async () => {
     const {userId, sendToCode} = await createSender();
     const {id} = await sendToCode('FAILURE');
     expect(await retryInvoice(dependencies, userId, {invoiceId: id})).toEqual({
@@ -166,7 +166,7 @@ describe('retry', () => {
     expect(submitFile.mock.calls[1]).toEqual(submitFile.mock.calls[0]);
   });
 
-  it('transmits once for concurrent retries', async () => {
+  test('transmits once for concurrent retries', async () => {
     const {userId, sendToCode} = await createSender();
     const {id} = await sendToCode('FAILURE');
     submitFile.mockClear();
@@ -174,7 +174,7 @@ describe('retry', () => {
     expect(submitFile).toHaveBeenCalledTimes(1);
   });
 
-  it('transmits nothing when a late notice shows that the first attempt arrived', async () => {
+  test('transmits nothing when a late notice shows that the first attempt arrived', async () => {
     const {userId, invoices, sendToCode} = await createSender();
     const {id} = await sendToCode('DELAYED');
     await invoices.updateRecord(id, {status: 'failed'});
@@ -183,7 +183,7 @@ describe('retry', () => {
     expect(submitFile).toHaveBeenCalledTimes(1);
   });
 
-  it.each(['00002', '00404'])(
+  test.each(['00002', '00404'])(
     'stays locked when SdI rejects the second copy with %s',
     async code => {
       const {userId, sendToCode, getStatus} = await createSender();

@@ -3,7 +3,7 @@ import {submitWithTimeout} from './submitWithTimeout';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-it.each([
+test.each([
   [29_999, 0],
   [30_000, 1],
 ])('after %i ms without an answer has failed %i times', async (elapsedMs, expectedCount) => {

@@ -14,14 +14,14 @@ async function storeFile(file = buildPdfFile()) {
   return reference;
 }
 
-it('reads back a file that spans several chunks', async () => {
+test('reads back a file that spans several chunks', async () => {
   const bytes = randomBytes(2_000_000);
   const reference = await storeFile({contentType: 'application/pdf', bytes});
 
   expect((await mediaStore.read(reference))?.bytes.equals(bytes)).toBe(true);
 });
 
-it('keeps the first content when a key is stored again', async () => {
+test('keeps the first content when a key is stored again', async () => {
   const reference = await storeFile(buildPdfFile('first'));
 
   await mediaStore.put(reference, buildPdfFile('second'));
@@ -29,26 +29,26 @@ it('keeps the first content when a key is stored again', async () => {
   expect(await mediaStore.read(reference)).toEqual(buildPdfFile('first'));
 });
 
-it('reports the size of a file', async () => {
+test('reports the size of a file', async () => {
   const reference = await storeFile({contentType: 'application/pdf', bytes: Buffer.alloc(1234)});
 
   expect(await mediaStore.getByteCount(reference)).toBe(1234);
 });
 
-it('signs a URL that expires after 15 minutes', async () => {
+test('signs a URL that expires after 15 minutes', async () => {
   expect(await mediaStore.getUrl(await storeFile())).toEqual({
     url: expect.stringContaining('https://example.com/serveMedia?'),
     expiresAt: '2026-10-15T10:15:00.000Z',
   });
 });
 
-it('gives another user no URL for the same key', async () => {
+test('gives another user no URL for the same key', async () => {
   const {key} = await storeFile();
 
   expect(await mediaStore.getUrl({userId: 'other-user', key})).toBeNull();
 });
 
-it('does not read a removed file', async () => {
+test('does not read a removed file', async () => {
   const reference = await storeFile();
 
   await mediaStore.remove(reference);
@@ -56,7 +56,7 @@ it('does not read a removed file', async () => {
   expect(await mediaStore.read(reference)).toBeNull();
 });
 
-it('deletes the chunks of a removed file', async () => {
+test('deletes the chunks of a removed file', async () => {
   const reference = await storeFile();
 
   await mediaStore.remove(reference);
@@ -65,6 +65,6 @@ it('deletes the chunks of a removed file', async () => {
   expect(await chunks.listDocuments()).toEqual([]);
 });
 
-it('accepts the removal of a missing file', async () => {
+test('accepts the removal of a missing file', async () => {
   await expect(mediaStore.remove({userId: 'user-1', key: 'missing-pdf'})).resolves.toBeUndefined();
 });

@@ -25,7 +25,7 @@ async function expectRefusal(call: Promise<unknown>, code: string) {
 }
 
 describe('uploadMedia', () => {
-  it.each([
+  test.each([
     ['jpeg', 'file-jpg'],
     ['png', 'file-png'],
   ] as const)('stores a %s image for the caller', async (format, key) => {
@@ -39,44 +39,44 @@ describe('uploadMedia', () => {
     });
   });
 
-  it('accepts a PDF of exactly 8 MB', async () => {
+  test('accepts a PDF of exactly 8 MB', async () => {
     const bytes = Buffer.concat([PDF_BYTES], 8_388_608);
 
     await expect(uploadFile('file-pdf', 'application/pdf', bytes)).resolves.toBeNull();
   });
 
-  it('refuses a file one byte over 8 MB', async () => {
+  test('refuses a file one byte over 8 MB', async () => {
     const bytes = Buffer.concat([PDF_BYTES], 8_388_609);
 
     await expectRefusal(uploadFile('file-pdf', 'application/pdf', bytes), 'mediaTooLarge');
   });
 
-  it('refuses an image over 50 megapixels', async () => {
+  test('refuses an image over 50 megapixels', async () => {
     const bytes = await createBlankImage('png', 10_000, 5_001);
 
     await expectRefusal(uploadFile('file-png', 'image/png', bytes), 'mediaResolutionTooHigh');
   });
 
-  it('refuses an unsupported type', async () => {
+  test('refuses an unsupported type', async () => {
     await expectRefusal(
       uploadFile('file-png', 'image/svg+xml', Buffer.from('<svg/>')),
       'mediaTypeUnsupported',
     );
   });
 
-  it('refuses content of another type than the declared one', async () => {
+  test('refuses content of another type than the declared one', async () => {
     await expectRefusal(uploadFile('file-jpg', 'image/jpeg', PDF_BYTES), 'mediaTypeMismatch');
   });
 
-  it('refuses a key of another type than the content', async () => {
+  test('refuses a key of another type than the content', async () => {
     await expectRefusal(uploadFile('file-jpg', 'application/pdf', PDF_BYTES), 'mediaTypeMismatch');
   });
 
-  it('refuses an empty file', async () => {
+  test('refuses an empty file', async () => {
     await expectRefusal(uploadFile('file-jpg', 'image/jpeg', Buffer.alloc(0)), 'mediaCorrupt');
   });
 
-  it('refuses an image with a truncated header', async () => {
+  test('refuses an image with a truncated header', async () => {
     const bytes = (await createBlankImage('jpeg')).subarray(0, 20);
 
     await expectRefusal(uploadFile('file-jpg', 'image/jpeg', bytes), 'mediaCorrupt');
@@ -88,21 +88,21 @@ describe('with an uploaded file', () => {
 
   beforeEach(() => uploadFile(input.key, 'application/pdf', PDF_BYTES));
 
-  it('gives the owner a URL', async () => {
+  test('gives the owner a URL', async () => {
     expect((await getMediaUrl({mediaStore}, USER_ID, input)).url).toBe('memory:user-1/file-pdf');
   });
 
-  it('refuses another user a URL', async () => {
+  test('refuses another user a URL', async () => {
     await expectRefusal(getMediaUrl({mediaStore}, 'other-user', input), 'mediaNotFound');
   });
 
-  it('lets the owner remove it', async () => {
+  test('lets the owner remove it', async () => {
     await removeMedia({mediaStore}, USER_ID, input);
 
     expect(await mediaStore.read({userId: USER_ID, ...input})).toBeNull();
   });
 
-  it('keeps it when another user removes the same key', async () => {
+  test('keeps it when another user removes the same key', async () => {
     await removeMedia({mediaStore}, 'other-user', input);
 
     expect(await mediaStore.read({userId: USER_ID, ...input})).not.toBeNull();

@@ -23,7 +23,7 @@ function requestMedia({query = buildSignedQuery(), method = 'GET', timestamp = S
   return serveMedia({mediaStore, mediaUrlSigner: createSignerAt(timestamp)}, {method, query});
 }
 
-it('serves the file of a signed URL', async () => {
+test('serves the file of a signed URL', async () => {
   expect(await requestMedia()).toMatchObject({
     status: 200,
     headers: {
@@ -34,18 +34,18 @@ it('serves the file of a signed URL', async () => {
   });
 });
 
-it('forbids content sniffing and scripts', async () => {
+test('forbids content sniffing and scripts', async () => {
   expect((await requestMedia()).headers).toMatchObject({
     'X-Content-Type-Options': 'nosniff',
     'Content-Security-Policy': "script-src 'none'",
   });
 });
 
-it('refuses a URL after 15 minutes', async () => {
+test('refuses a URL after 15 minutes', async () => {
   expect((await requestMedia({timestamp: '2026-10-15T10:15:00Z'})).status).toBe(403);
 });
 
-it.each([
+test.each([
   ['userId', 'other-user'],
   ['key', 'other-pdf'],
   ['expiresAt', '2100-01-01T00:00:00.000Z'],
@@ -54,16 +54,16 @@ it.each([
   expect((await requestMedia({query: {...buildSignedQuery(), [name]: value}})).status).toBe(403);
 });
 
-it('refuses a request without a query', async () => {
+test('refuses a request without a query', async () => {
   expect((await requestMedia({query: {}})).status).toBe(403);
 });
 
-it('answers 404 for a file that no longer exists', async () => {
+test('answers 404 for a file that no longer exists', async () => {
   const query = buildSignedQuery({...REFERENCE, key: 'removed-pdf'});
 
   expect((await requestMedia({query})).status).toBe(404);
 });
 
-it('refuses a POST request', async () => {
+test('refuses a POST request', async () => {
   expect((await requestMedia({method: 'POST'})).status).toBe(405);
 });

@@ -36,13 +36,13 @@ async function createUploadedReceipt(overrides: Partial<Receipt> = {}) {
   };
 }
 
-it('returns the date, the total and the supplier', async () => {
+test('returns the date, the total and the supplier', async () => {
   const {callParse} = await createUploadedReceipt();
 
   expect(await callParse()).toEqual(EXPECTED_FIELDS);
 });
 
-it('stores the result for review', async () => {
+test('stores the result for review', async () => {
   const {callParse, getStoredReceipt} = await createUploadedReceipt();
 
   await callParse();
@@ -55,7 +55,7 @@ it('stores the result for review', async () => {
   });
 });
 
-it('answers a repeated call without recognizing again', async () => {
+test('answers a repeated call without recognizing again', async () => {
   const {callParse, recognizeText} = await createUploadedReceipt();
   await callParse();
 
@@ -63,13 +63,13 @@ it('answers a repeated call without recognizing again', async () => {
   expect(recognizeText).toHaveBeenCalledTimes(1);
 });
 
-it('resumes a receipt whose recognition was interrupted', async () => {
+test('resumes a receipt whose recognition was interrupted', async () => {
   const {callParse} = await createUploadedReceipt({status: 'parsing'});
 
   expect(await callParse()).toEqual(EXPECTED_FIELDS);
 });
 
-it('marks a photo with neither total nor date as failed', async () => {
+test('marks a photo with neither total nor date as failed', async () => {
   const {callParse, recognizeText, getStoredReceipt} = await createUploadedReceipt();
   recognizeText.mockResolvedValue([]);
 
@@ -78,7 +78,7 @@ it('marks a photo with neither total nor date as failed', async () => {
   expect((await getStoredReceipt()).status).toBe('failed');
 });
 
-it('logs a recognition error and marks the receipt as failed', async () => {
+test('logs a recognition error and marks the receipt as failed', async () => {
   const {callParse, recognizeText, getStoredReceipt} = await createUploadedReceipt();
   recognizeText.mockRejectedValue(new Error('inference failed'));
 
@@ -88,7 +88,7 @@ it('logs a recognition error and marks the receipt as failed', async () => {
   expect(logger.error).toHaveBeenCalled();
 });
 
-it('skips recognition of a receipt that is already filed', async () => {
+test('skips recognition of a receipt that is already filed', async () => {
   const {callParse, recognizeText} = await createUploadedReceipt({transactionId: 'expense-1'});
 
   await callParse();
@@ -96,7 +96,7 @@ it('skips recognition of a receipt that is already filed', async () => {
   expect(recognizeText).not.toHaveBeenCalled();
 });
 
-it('keeps a filing that happens during recognition', async () => {
+test('keeps a filing that happens during recognition', async () => {
   const {callParse, recognizeText, fileReceipt, getStoredReceipt} = await createUploadedReceipt();
   recognizeText.mockImplementation(() => fileReceipt().then(() => []));
 
@@ -105,20 +105,20 @@ it('keeps a filing that happens during recognition', async () => {
   expect((await getStoredReceipt()).transactionId).toBe('expense-1');
 });
 
-it('returns empty fields for a discarded receipt', async () => {
+test('returns empty fields for a discarded receipt', async () => {
   const {callParse} = await createUploadedReceipt({deletedAt: '2026-10-15T09:31:00.000Z'});
 
   expect(await callParse()).toEqual(EMPTY_FIELDS);
 });
 
-it('reveals nothing of another user’s receipt', async () => {
+test('reveals nothing of another user’s receipt', async () => {
   const {callParse} = await createUploadedReceipt();
   await callParse();
 
   expect(await callParse('other-user')).toEqual(EMPTY_FIELDS);
 });
 
-it('refuses a receipt whose image is missing', async () => {
+test('refuses a receipt whose image is missing', async () => {
   const {callParse, removeImage} = await createUploadedReceipt();
   await removeImage();
 

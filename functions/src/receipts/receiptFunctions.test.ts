@@ -31,7 +31,7 @@ async function uploadPhotoAsNewUser() {
   return {...client, userId: user.uid, photo};
 }
 
-it('recognizes an uploaded receipt', async () => {
+test('recognizes an uploaded receipt', async () => {
   const {firestore, callFunction, userId} = await uploadPhotoAsNewUser();
   await setDoc(doc(firestore, `users/${userId}/receipts/receipt-1`), {
     id: 'receipt-1',
@@ -50,7 +50,7 @@ it('recognizes an uploaded receipt', async () => {
   });
 });
 
-it('serves an uploaded photo at its signed URL', async () => {
+test('serves an uploaded photo at its signed URL', async () => {
   const {callFunction, photo} = await uploadPhotoAsNewUser();
 
   const {url} = await callFunction(getMediaUrlContract, {key: IMAGE_KEY});

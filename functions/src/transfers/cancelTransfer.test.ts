@@ -1,10 +1,10 @@
 import {setUpTransfers} from '../../../test/server/setUpTransfers';
 import {cancelTransfer} from './cancelTransfer';
 
-const {dependencies, createSaver} = setUpTransfers();
+const {dependencies, createTransferAccount} = setUpTransfers();
 
 test.each(['pending', 'failed'] as const)('deletes a %s transfer', async status => {
-  const {userId, setAsides, addTransfer} = await createSaver();
+  const {userId, setAsides, addTransfer} = await createTransferAccount();
 
   await cancelTransfer(dependencies, userId, {setAsideId: await addTransfer({status})});
 
@@ -12,7 +12,7 @@ test.each(['pending', 'failed'] as const)('deletes a %s transfer', async status 
 });
 
 test('accepts a repeated call', async () => {
-  const {userId, addTransfer} = await createSaver();
+  const {userId, addTransfer} = await createTransferAccount();
   const setAsideId = await addTransfer({status: 'pending'});
   await cancelTransfer(dependencies, userId, {setAsideId});
 
@@ -20,7 +20,7 @@ test('accepts a repeated call', async () => {
 });
 
 test('refuses a settled transfer', async () => {
-  const {userId, addTransfer} = await createSaver();
+  const {userId, addTransfer} = await createTransferAccount();
   const setAsideId = await addTransfer({status: 'done'});
 
   await expect(cancelTransfer(dependencies, userId, {setAsideId})).rejects.toMatchObject({

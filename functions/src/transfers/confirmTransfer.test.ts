@@ -1,13 +1,16 @@
 import type {SetAside} from '../../../domain/setAside/setAside';
-import {setUpTransfers, type SaverOverrides} from '../../../test/server/setUpTransfers';
+import {setUpTransfers, type TransferAccountOverrides} from '../../../test/server/setUpTransfers';
 import {confirmTransfer} from './confirmTransfer';
 
-const {dependencies, createSaver, createUser} = setUpTransfers();
+const {dependencies, createTransferAccount, createUser} = setUpTransfers();
 
 const amountCents = 50_000;
 
-async function confirmStoredTransfer(status: SetAside['status'], overrides?: SaverOverrides) {
-  const {userId, setAsides, addTransfer} = await createSaver(overrides);
+async function confirmStoredTransfer(
+  status: SetAside['status'],
+  overrides?: TransferAccountOverrides,
+) {
+  const {userId, setAsides, addTransfer} = await createTransferAccount(overrides);
   const setAsideId = await addTransfer({status, amountCents, date: '2026-10-01'});
   await confirmTransfer(dependencies, userId, {setAsideId, amountCents});
   return setAsides.getRecord(setAsideId);
@@ -37,7 +40,7 @@ test('refuses a failed transfer', async () => {
 });
 
 test('refuses an amount that differs from the stored one', async () => {
-  const {userId, addTransfer} = await createSaver();
+  const {userId, addTransfer} = await createTransferAccount();
   const setAsideId = await addTransfer({status: 'pending', amountCents: 242_300});
 
   await expect(
@@ -46,7 +49,7 @@ test('refuses an amount that differs from the stored one', async () => {
 });
 
 test('refuses the transfer of another user', async () => {
-  const setAsideId = await (await createSaver()).addTransfer({status: 'pending'});
+  const setAsideId = await (await createTransferAccount()).addTransfer({status: 'pending'});
 
   await expect(
     confirmTransfer(dependencies, await createUser(), {setAsideId, amountCents}),

@@ -1,12 +1,12 @@
 import {FAKE_TRANSFER_IBANS} from '../../../dev/functions/fakeTransferGateway';
 import type {Transaction} from '../../../domain/transactions/transaction';
-import {setUpTransfers, type SaverOverrides} from '../../../test/server/setUpTransfers';
+import {setUpTransfers, type TransferAccountOverrides} from '../../../test/server/setUpTransfers';
 import {cancelTransfer} from './cancelTransfer';
 import {handleTransactionCreated} from './handleTransactionCreated';
 
 jest.mock('firebase-functions/logger');
 
-const {dependencies, createSaver} = setUpTransfers();
+const {dependencies, createTransferAccount} = setUpTransfers();
 const {submitTransfer} = dependencies.transferGateway;
 
 function listSubmittedAmounts(): number[] {
@@ -15,7 +15,7 @@ function listSubmittedAmounts(): number[] {
 
 describe('the amount', () => {
   test('is the tax and INPS of the income', async () => {
-    const {setAsides, addIncome} = await createSaver();
+    const {setAsides, addIncome} = await createTransferAccount();
     const income = await addIncome({amountCents: 1_000_000});
 
     await handleTransactionCreated(dependencies, income);
@@ -26,7 +26,7 @@ describe('the amount', () => {
   });
 
   test('leaves out the tax on earlier income', async () => {
-    const {addIncome} = await createSaver();
+    const {addIncome} = await createTransferAccount();
     await addIncome({amountCents: 1_000_000});
 
     await handleTransactionCreated(dependencies, await addIncome({amountCents: 100_000}));
@@ -40,7 +40,7 @@ describe('the amount', () => {
     ['pending', 42_300],
     ['failed', 242_300],
   ] as const)('after a %s transfer of €2,000 is %d cents', async (status, expected) => {
-    const {addIncome, addTransfer} = await createSaver();
+    const {addIncome, addTransfer} = await createTransferAccount();
     await addTransfer({status, amountCents: 200_000});
 
     await handleTransactionCreated(dependencies, await addIncome({amountCents: 1_000_000}));
@@ -49,7 +49,7 @@ describe('the amount', () => {
   });
 
   test('follows an edit that preceded the event', async () => {
-    const {transactions, addIncome} = await createSaver();
+    const {transactions, addIncome} = await createTransferAccount();
     const income = await addIncome({amountCents: 100_000});
     await transactions.updateRecord(income.id, {amountCents: 1_000_000});
 
@@ -59,7 +59,7 @@ describe('the amount', () => {
   });
 
   test('follows an edit made while the transfer is reserved', async () => {
-    const {transactions, addIncome} = await createSaver();
+    const {transactions, addIncome} = await createTransferAccount();
     const income = await addIncome({amountCents: 1_000_000});
     const {firestore} = dependencies;
     jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async updateFunction => {
@@ -75,7 +75,7 @@ describe('the amount', () => {
 
 describe('no transfer starts', () => {
   test('when the target is met', async () => {
-    const {addIncome, addTransfer} = await createSaver();
+    const {addIncome, addTransfer} = await createTransferAccount();
     await addTransfer({status: 'done', amountCents: 300_000});
 
     await handleTransactionCreated(dependencies, await addIncome());
@@ -84,7 +84,7 @@ describe('no transfer starts', () => {
   });
 
   test('for an income that was deleted before the event', async () => {
-    const {transactions, addIncome} = await createSaver();
+    const {transactions, addIncome} = await createTransferAccount();
     await addIncome();
     const income = await addIncome();
     await transactions.updateRecord(income.id, {deletedAt: '2026-10-15T10:00:00.000Z'});
@@ -99,7 +99,7 @@ describe('no transfer starts', () => {
     ['a refund', {amountCents: -100_000}],
     ['an imported income', {importId: 'import-1'}],
   ])('for %s', async (_, overrides) => {
-    const {addIncome} = await createSaver();
+    const {addIncome} = await createTransferAccount();
     await addIncome();
 
     await handleTransactionCreated(dependencies, await addIncome(overrides));
@@ -107,13 +107,13 @@ describe('no transfer starts', () => {
     expect(submitTransfer).not.toHaveBeenCalled();
   });
 
-  test.each<[string, SaverOverrides]>([
+  test.each<[string, TransferAccountOverrides]>([
     ['on the Free plan', {user: {plan: 'free'}}],
     ['with billing off', {user: {billingEnabled: false}}],
     ['with the rule off', {settings: {isRuleEnabled: false}}],
     ['after a deletion request', {user: {deletionRequestedAt: '2026-10-15T09:00:00.000Z'}}],
   ])('%s', async (_, overrides) => {
-    const {addIncome} = await createSaver(overrides);
+    const {addIncome} = await createTransferAccount(overrides);
 
     await handleTransactionCreated(dependencies, await addIncome());
 
@@ -123,10 +123,10 @@ describe('no transfer starts', () => {
 
 describe('a replayed event', () => {
   /** The earlier income keeps the target high enough for a second transfer. */
-  async function createSecondIncome(overrides?: SaverOverrides) {
-    const saver = await createSaver(overrides);
-    await saver.addIncome();
-    return {...saver, income: await saver.addIncome({amountCents: 100_000})};
+  async function createSecondIncome(overrides?: TransferAccountOverrides) {
+    const account = await createTransferAccount(overrides);
+    await account.addIncome();
+    return {...account, income: await account.addIncome({amountCents: 100_000})};
   }
 
   test('moves no more money', async () => {

@@ -1,32 +1,32 @@
 import {FAKE_TRANSFER_IBANS} from '../../../dev/functions/fakeTransferGateway';
 import type {Transaction} from '../../../domain/transactions/transaction';
-import {setUpTransfers, type SaverOverrides} from '../../../test/server/setUpTransfers';
+import {setUpTransfers, type TransferAccountOverrides} from '../../../test/server/setUpTransfers';
 import {cancelTransfer} from './cancelTransfer';
 import {getIncomeTransferId} from './getIncomeTransferId';
 import {handleTransactionCreated} from './handleTransactionCreated';
 import {handleTransactionUpdated} from './handleTransactionUpdated';
 
-const {dependencies, createSaver} = setUpTransfers();
+const {dependencies, createTransferAccount} = setUpTransfers();
 
 const DELETION = {deletedAt: '2026-10-15T10:00:00.000Z'};
 
 /** Saves an income of €10,000. By default the rule gives it a pending transfer of €2,423. */
-async function createIncome(settings: SaverOverrides['settings'] = {}) {
-  const saver = await createSaver({
+async function createIncome(settings: TransferAccountOverrides['settings'] = {}) {
+  const account = await createTransferAccount({
     settings: {savingsIban: FAKE_TRANSFER_IBANS.pending, ...settings},
   });
-  const income = await saver.addIncome({amountCents: 1_000_000});
+  const income = await account.addIncome({amountCents: 1_000_000});
   await handleTransactionCreated(dependencies, income);
 
   async function editIncome(fields: Partial<Transaction>) {
-    const before = (await saver.transactions.reference.doc(income.id).get()).data();
-    await saver.transactions.updateRecord(income.id, fields);
+    const before = (await account.transactions.reference.doc(income.id).get()).data();
+    await account.transactions.updateRecord(income.id, fields);
     await handleTransactionUpdated(dependencies, before, {...before, ...fields});
   }
 
   const setAsideId = getIncomeTransferId(income.id);
-  const findTransfer = () => saver.setAsides.findRecord(setAsideId);
-  return {...saver, income, setAsideId, editIncome, findTransfer};
+  const findTransfer = () => account.setAsides.findRecord(setAsideId);
+  return {...account, income, setAsideId, editIncome, findTransfer};
 }
 
 test.each([

@@ -1,12 +1,15 @@
 import {FAKE_TRANSFER_IBANS} from '../../../dev/functions/fakeTransferGateway';
 import type {SetAside} from '../../../domain/setAside/setAside';
-import {setUpTransfers, type SaverOverrides} from '../../../test/server/setUpTransfers';
+import {setUpTransfers, type TransferAccountOverrides} from '../../../test/server/setUpTransfers';
 import {retryTransfer} from './retryTransfer';
 
-const {dependencies, createSaver} = setUpTransfers();
+const {dependencies, createTransferAccount} = setUpTransfers();
 
-async function retryStoredTransfer(transfer: Partial<SetAside>, overrides?: SaverOverrides) {
-  const {userId, setAsides, addIncome, addTransfer} = await createSaver(overrides);
+async function retryStoredTransfer(
+  transfer: Partial<SetAside>,
+  overrides?: TransferAccountOverrides,
+) {
+  const {userId, setAsides, addIncome, addTransfer} = await createTransferAccount(overrides);
   await addIncome();
   const setAsideId = await addTransfer({status: 'failed', ...transfer});
   await retryTransfer(dependencies, userId, {setAsideId});

@@ -1,19 +1,19 @@
 import {FAKE_TRANSFER_IBANS} from '../../../dev/functions/fakeTransferGateway';
-import {setUpTransfers, type SaverOverrides} from '../../../test/server/setUpTransfers';
+import {setUpTransfers, type TransferAccountOverrides} from '../../../test/server/setUpTransfers';
 import {createSepaTransferGateway} from './sepaTransferGateway';
 import {startTransfer} from './startTransfer';
 
-const {dependencies, createSaver} = setUpTransfers();
+const {dependencies, createTransferAccount} = setUpTransfers();
 const input = {setAsideId: 'transfer-1', amountCents: 50_000};
 
-async function createSaverWithIncome(overrides?: SaverOverrides) {
-  const saver = await createSaver(overrides);
-  await saver.addIncome();
-  return saver;
+async function createAccountWithIncome(overrides?: TransferAccountOverrides) {
+  const account = await createTransferAccount(overrides);
+  await account.addIncome();
+  return account;
 }
 
 test('stores a settled transfer as done', async () => {
-  const {userId, setAsides} = await createSaverWithIncome();
+  const {userId, setAsides} = await createAccountWithIncome();
 
   await startTransfer(dependencies, userId, input);
 
@@ -23,7 +23,7 @@ test('stores a settled transfer as done', async () => {
 });
 
 test('leaves a SEPA transfer pending, with the details to copy', async () => {
-  const {userId, setAsides} = await createSaverWithIncome();
+  const {userId, setAsides} = await createAccountWithIncome();
   const transferGateway = createSepaTransferGateway();
 
   await startTransfer({...dependencies, transferGateway}, userId, input);
@@ -37,7 +37,7 @@ test('leaves a SEPA transfer pending, with the details to copy', async () => {
 
 test('stores the reason for a failure', async () => {
   const settings = {savingsIban: FAKE_TRANSFER_IBANS.failed};
-  const {userId, setAsides} = await createSaverWithIncome({settings});
+  const {userId, setAsides} = await createAccountWithIncome({settings});
 
   await startTransfer(dependencies, userId, input);
 
@@ -48,7 +48,7 @@ test('stores the reason for a failure', async () => {
 });
 
 test('leaves the transfer pending when the outcome is unknown', async () => {
-  const {userId, setAsides} = await createSaverWithIncome();
+  const {userId, setAsides} = await createAccountWithIncome();
   dependencies.transferGateway.submitTransfer.mockRejectedValueOnce(new Error('timeout'));
 
   await expect(startTransfer(dependencies, userId, input)).rejects.toThrow('timeout');
@@ -57,7 +57,7 @@ test('leaves the transfer pending when the outcome is unknown', async () => {
 });
 
 test('moves money once when the call is repeated', async () => {
-  const {userId} = await createSaverWithIncome();
+  const {userId} = await createAccountWithIncome();
   const wholeTarget = {...input, amountCents: 242_300};
   await startTransfer(dependencies, userId, wholeTarget);
 
@@ -67,7 +67,7 @@ test('moves money once when the call is repeated', async () => {
 });
 
 test('refuses an amount above the target', async () => {
-  const {userId} = await createSaverWithIncome();
+  const {userId} = await createAccountWithIncome();
 
   await expect(
     startTransfer(dependencies, userId, {...input, amountCents: 242_301}),
@@ -75,7 +75,7 @@ test('refuses an amount above the target', async () => {
 });
 
 test('accepts one of two concurrent transfers that exceed the target together', async () => {
-  const {userId, setAsides} = await createSaverWithIncome();
+  const {userId, setAsides} = await createAccountWithIncome();
 
   await Promise.allSettled([
     startTransfer(dependencies, userId, {setAsideId: 'first', amountCents: 200_000}),
@@ -85,12 +85,12 @@ test('accepts one of two concurrent transfers that exceed the target together', 
   expect(await setAsides.listRecords()).toHaveLength(1);
 });
 
-test.each<[string, SaverOverrides]>([
+test.each<[string, TransferAccountOverrides]>([
   ['premiumRequired', {user: {plan: 'free'}}],
   ['billingDisabled', {user: {billingEnabled: false}}],
   ['savingsAccountRequired', {settings: {deletedAt: '2026-10-01T10:00:00.000Z'}}],
 ])('refuses with %s for %j', async (code, overrides) => {
-  const {userId} = await createSaverWithIncome(overrides);
+  const {userId} = await createAccountWithIncome(overrides);
 
   await expect(startTransfer(dependencies, userId, input)).rejects.toMatchObject({code});
 });

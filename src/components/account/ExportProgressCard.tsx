@@ -12,7 +12,7 @@ export interface ExportProgress {
   fraction: number;
 }
 
-/** `progress` is null while the server gathers the data. */
+/** `progress` is null while the server creates the export. */
 export function ExportProgressCard({progress}: {progress: ExportProgress | null}) {
   const {t} = useTranslation();
   const label = progress

@@ -37,6 +37,6 @@ export function GuideBar({position: {stepNumber, stepCount}, message, children}:
 const styles = StyleSheet.create({
   // Two lines of `message` fit, so that the form below stays still when it changes.
   bar: {minHeight: 62, paddingVertical: 5, paddingHorizontal: 11, alignContent: 'center'},
-  // Buttons with large text wrap below the message instead of squeezing it.
+  // Buttons with large text wrap below the message instead of narrowing it.
   text: {flexGrow: 1, flexBasis: 110},
 });

@@ -14,7 +14,7 @@ interface Props {
   onOpenPastDeadlines: () => void;
 }
 
-/** Asks for the one thing that would most improve the estimate, so that notices never pile up. */
+/** Shows at most one notice: the one whose answer would most improve the estimate. */
 export function EstimateNotices({
   position,
   onConfirmAssumptions,

@@ -44,9 +44,9 @@ export function ScreenScrollView({
     (target: Pick<HostInstance, 'measureInWindow'> | null, marginAbove = REVEAL_MARGIN) => {
       viewport.current?.measureInWindow((_viewportX, viewportY, _viewportWidth, viewportHeight) => {
         target?.measureInWindow((_x, y, _width, height) => {
-          const roomAbove = y - marginAbove - viewportY;
+          const maxScrollDistance = y - marginAbove - viewportY;
           const overflowBelow = y + height + REVEAL_MARGIN - (viewportY + viewportHeight);
-          const distance = Math.min(roomAbove, Math.max(0, overflowBelow));
+          const distance = Math.min(maxScrollDistance, Math.max(0, overflowBelow));
           if (distance !== 0) {
             scrollView.current?.scrollTo({y: Math.max(0, scrollOffset.current + distance)});
           }

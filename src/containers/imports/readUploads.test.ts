@@ -8,26 +8,26 @@ function buildDocument(overrides: Partial<PickedDocument> = {}): PickedDocument 
   return {name: 'movimenti.csv', byteCount: 3, mimeType: null, readBase64, ...overrides};
 }
 
-it('refuses files over 10 MB in total without reading them', async () => {
+test('refuses files over 10 MB in total without reading them', async () => {
   const picked = buildDocument({byteCount: 6 * MEGABYTE});
 
   await expect(readUploads([picked, picked])).rejects.toMatchObject({code: 'importTooLarge'});
   expect(picked.readBase64).not.toHaveBeenCalled();
 });
 
-it('counts a file of unknown size once it is read', async () => {
+test('counts a file of unknown size once it is read', async () => {
   const documents = [buildDocument({byteCount: 10 * MEGABYTE}), buildDocument({byteCount: null})];
 
   await expect(readUploads(documents)).rejects.toMatchObject({code: 'importTooLarge'});
 });
 
-it('refuses more than 2,000 files', async () => {
+test('refuses more than 2,000 files', async () => {
   await expect(readUploads(Array(2001).fill(buildDocument()))).rejects.toMatchObject({
     code: 'importTooManyFiles',
   });
 });
 
-it('renames the second of two files with one name', async () => {
+test('renames the second of two files with one name', async () => {
   expect(await readUploads([buildDocument(), buildDocument()])).toMatchObject([
     {name: 'movimenti.csv'},
     {name: '(2) movimenti.csv'},

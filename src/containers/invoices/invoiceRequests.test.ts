@@ -4,13 +4,13 @@ import {buildSendRequests} from './invoiceRequests';
 jest.mock('../../utils/createId', () => ({createId: () => 'version-2'}));
 
 describe('buildSendRequests', () => {
-  it('sends the previewed version', () => {
+  test('sends the previewed version', () => {
     expect(buildSendRequests(buildInvoice())).toMatchObject([
       {call: {input: {version: 'version-1'}}},
     ]);
   });
 
-  it('saves a new version before resending an unchanged invoice', () => {
+  test('saves a new version before resending an unchanged invoice', () => {
     const invoice = buildInvoice({status: 'rejected', sentVersion: 'version-1'});
     expect(buildSendRequests(invoice)).toMatchObject([
       {fields: {version: 'version-2'}},

@@ -31,25 +31,25 @@ function pressButton(name: string) {
 }
 
 describe('InvoiceEditorScreen', () => {
-  it('saves an incomplete draft', async () => {
+  test('saves an incomplete draft', async () => {
     const {onSaveDraft} = await renderEditor({client: toClientDetails()});
     await userEvent.paste(screen.getByLabelText('Partita IVA'), '123');
     await pressButton('Save draft');
     expect(onSaveDraft.mock.calls).toMatchObject([[{client: {vatOrCf: '123'}}]]);
   });
 
-  it('offers neither VAT nor ritenuta under regime forfettario', async () => {
+  test('offers neither VAT nor ritenuta under regime forfettario', async () => {
     await renderEditor();
     expect(screen.queryByLabelText(/^(VAT|Ritenuta)/)).toBeNull();
   });
 
-  it('deducts the ritenuta from the amount due under regime ordinario', async () => {
+  test('deducts the ritenuta from the amount due under regime ordinario', async () => {
     await renderEditor({}, buildInvoiceContext({regime: 'ordinario'}));
     await fireEvent(screen.getByLabelText('Ritenuta d’acconto 20%'), 'valueChange', true);
     expect(screen.getAllByText('€1,020.00')).not.toHaveLength(0);
   });
 
-  it('adds VAT when the regime changes while it is open', async () => {
+  test('adds VAT when the regime changes while it is open', async () => {
     const props = await renderEditor();
     await screen.rerender(
       <InvoiceEditorScreen {...props} context={buildInvoiceContext({regime: 'ordinario'})} />,
@@ -57,7 +57,7 @@ describe('InvoiceEditorScreen', () => {
     expect(screen.getByText('VAT 22% on €1,000.00')).toBeOnTheScreen();
   });
 
-  it('clears the codice destinatario error when a PEC is entered', async () => {
+  test('clears the codice destinatario error when a PEC is entered', async () => {
     await renderEditor({client: buildClientDetails({sdiCode: ''})});
     await pressButton('Send');
     await screen.findByText('Inserisci il codice destinatario oppure la PEC.');
@@ -65,25 +65,25 @@ describe('InvoiceEditorScreen', () => {
     await waitFor(() => expect(screen.queryByRole('alert')).toBeNull());
   });
 
-  it('opens the fields of a collapsed client that has an error', async () => {
+  test('opens the fields of a collapsed client that has an error', async () => {
     await renderEditor({client: buildClientDetails({vatOrCf: '12345670017'})});
     await pressButton('Send');
     expect(await screen.findByRole('alert')).toHaveTextContent(/Questo codice è il tuo/);
   });
 
-  it('explains why a health service cannot be sent', async () => {
+  test('explains why a health service cannot be sent', async () => {
     await renderEditor({client: buildPersonDetails(), isHealthService: true});
     await pressButton('Send');
     expect(await screen.findByRole('alert')).toHaveTextContent(/prestazioni sanitarie/);
   });
 
-  it('explains why a total of zero cannot be sent', async () => {
+  test('explains why a total of zero cannot be sent', async () => {
     await renderEditor({lines: [buildLine({unitCents: 0})]});
     await pressButton('Send');
     expect(await screen.findByRole('alert')).toHaveTextContent(/maggiore di zero/);
   });
 
-  it('sends the lines that remain after a removal', async () => {
+  test('sends the lines that remain after a removal', async () => {
     const remainingLine = buildLine({description: 'Stampa', unitCents: 5000});
     const {onSend} = await renderEditor({lines: [buildLine(), remainingLine]});
     await pressButton('Remove item 1');

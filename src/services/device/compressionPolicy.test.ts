@@ -1,35 +1,35 @@
 import {assertSupportedResolution, computeOutputSize, selectJpegQuality} from './compressionPolicy';
 
 describe('assertSupportedResolution', () => {
-  it('accepts exactly 50 megapixels', () => {
+  test('accepts exactly 50 megapixels', () => {
     expect(() => assertSupportedResolution({width: 10_000, height: 5_000})).not.toThrow();
   });
 
-  it('rejects more than 50 megapixels', () => {
+  test('rejects more than 50 megapixels', () => {
     expect(() => assertSupportedResolution({width: 10_000, height: 5_001})).toThrow('10000x5001');
   });
 });
 
 describe('computeOutputSize', () => {
-  it('scales a 12-megapixel photo to 3 megapixels', () => {
+  test('scales a 12-megapixel photo to 3 megapixels', () => {
     expect(computeOutputSize({width: 3000, height: 4000})).toEqual({width: 1500, height: 2000});
   });
 
-  it('keeps a long receipt 600 pixels wide', () => {
+  test('keeps a long receipt 600 pixels wide', () => {
     expect(computeOutputSize({width: 1200, height: 10_000})).toEqual({width: 600, height: 5000});
   });
 
-  it('does not enlarge a small image', () => {
+  test('does not enlarge a small image', () => {
     expect(computeOutputSize({width: 600, height: 800})).toEqual({width: 600, height: 800});
   });
 });
 
 describe('selectJpegQuality', () => {
-  it('returns the highest quality within 300 KB', async () => {
+  test('returns the highest quality within 300 KB', async () => {
     expect(await selectJpegQuality(async quality => quality * 4_500)).toBe(65);
   });
 
-  it('returns the minimum quality when no quality meets the target', async () => {
+  test('returns the minimum quality when no quality meets the target', async () => {
     expect(await selectJpegQuality(async () => 900_000)).toBe(30);
   });
 });

@@ -3,13 +3,13 @@ import {selectSchedulableReminders} from './selectSchedulableReminders';
 
 const MINUTE_MS = 60_000;
 
-it('skips a reminder in the past', () => {
+test('skips a reminder in the past', () => {
   expect(selectSchedulableReminders([buildReminder({epochMs: MINUTE_MS})], 2 * MINUTE_MS)).toEqual(
     [],
   );
 });
 
-it('keeps the earliest 50 reminders', () => {
+test('keeps the earliest 50 reminders', () => {
   const latestFirst = Array.from({length: 70}, (_, index) =>
     buildReminder({epochMs: (70 - index) * MINUTE_MS}),
   );

@@ -23,7 +23,7 @@ function assertSupportedSize(byteCount: number): void {
   }
 }
 
-/** Repeats the server's checks, so that the user learns of a refusal before saving. */
+/** Repeats the server's checks, so that the user sees a refusal before saving. */
 async function readPdf(pdf: PickedDocument): Promise<string> {
   assertSupportedSize(pdf.byteCount ?? 0);
   const contentBase64 = await pdf.readBase64();

@@ -48,7 +48,7 @@ export async function cancelDeletion({firestore}: CoreDependencies, userId: stri
   return null;
 }
 
-/** Tells a phone whose session has ended whether to wipe its copy of the account. */
+/** Tells a phone whose session has ended whether to delete its copy of the account. */
 export async function getDeletionStatus({auth, firestore}: CoreDependencies, userId: string) {
   const deletion = (await getDeletionCollection(firestore).doc(userId).get()).data();
   if (deletion) {

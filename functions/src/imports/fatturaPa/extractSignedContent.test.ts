@@ -4,7 +4,7 @@ import {extractSignedContent} from './extractSignedContent';
 const XML = buildFatturaPaXml();
 const BASE64 = buildCmsEnvelope(XML).toString('base64').replace(/.{64}/g, '$&\r\n');
 
-it.each([
+test.each([
   ['DER', buildCmsEnvelope(XML)],
   ['BER', buildCmsEnvelope(XML, 'ber')],
   ['PEM', Buffer.from(`-----BEGIN PKCS7-----\n${BASE64}\n-----END PKCS7-----\n`)],

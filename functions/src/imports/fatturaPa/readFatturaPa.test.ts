@@ -12,7 +12,7 @@ function buildWithholdingXml(type: string, amount: string): string {
     <AliquotaRitenuta>20.00</AliquotaRitenuta></DatiRitenuta>`;
 }
 
-it('reads the totals in cents', () => {
+test('reads the totals in cents', () => {
   expect(readDocument()).toMatchObject({
     taxableCents: 100_000,
     vatCents: 22_000,
@@ -20,51 +20,51 @@ it('reads the totals in cents', () => {
   });
 });
 
-it('keeps the leading zero of a partita IVA', () => {
+test('keeps the leading zero of a partita IVA', () => {
   expect(readDocument()?.customer.vatNumber).toBe('01234567897');
 });
 
-it('honours the declared encoding', () => {
+test('honours the declared encoding', () => {
   const xml = buildFatturaPaXml({encoding: 'ISO-8859-1', customerName: 'Società'});
 
   expect(readFatturaPa(Buffer.from(xml, 'latin1'))[0]?.customer.name).toBe('Società');
 });
 
-it('resolves character references', () => {
+test('resolves character references', () => {
   expect(readDocument({customerName: 'Caff&#232; &amp; C.'})?.customer.name).toBe('Caffè & C.');
 });
 
-it('leaves a social security withholding out of the ritenuta', () => {
+test('leaves a social security withholding out of the ritenuta', () => {
   const generalDataXml =
     buildWithholdingXml('RT01', '200.00') + buildWithholdingXml('RT04', '85.00');
 
   expect(readDocument({generalDataXml})?.withholdingCents).toBe(20_000);
 });
 
-it('adds a bollo that only the stated total includes', () => {
+test('adds a bollo that only the stated total includes', () => {
   const generalDataXml = `${BOLLO_XML}<ImportoTotaleDocumento>1222.00</ImportoTotaleDocumento>`;
 
   expect(readDocument({generalDataXml})?.totalCents).toBe(122_200);
 });
 
-it('does not add a bollo that the supplier bears', () => {
+test('does not add a bollo that the supplier bears', () => {
   const generalDataXml = `${BOLLO_XML}<ImportoTotaleDocumento>1220.00</ImportoTotaleDocumento>`;
 
   expect(readDocument({generalDataXml})?.totalCents).toBe(122_000);
 });
 
-it('reads the VAT under split payment', () => {
+test('reads the VAT under split payment', () => {
   expect(readDocument({chargeability: 'S'})?.splitPaymentVatCents).toBe(22_000);
 });
 
-it('reads an invoice with negative amounts as a credit note', () => {
+test('reads an invoice with negative amounts as a credit note', () => {
   expect(readDocument({taxable: '-100.00', vat: '-22.00'})).toMatchObject({
     isCreditNote: true,
     totalCents: 12_200,
   });
 });
 
-it('refuses an amount with a decimal comma, naming its element', () => {
+test('refuses an amount with a decimal comma, naming its element', () => {
   expect(() => readDocument({vat: '220,00'})).toThrow(
     expect.objectContaining({code: 'importInvoiceFieldInvalid', params: {field: 'Imposta'}}),
   );

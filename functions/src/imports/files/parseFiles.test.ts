@@ -11,7 +11,7 @@ const MEGABYTE = 1024 * 1024;
 const XML = buildFatturaPaXml();
 
 describe('a ZIP', () => {
-  it('reports a bad file and reads the rest', async () => {
+  test('reports a bad file and reads the rest', async () => {
     const bytes = buildZip({'a.xml': XML.slice(0, -200), 'b.XML.P7M': buildCmsEnvelope(XML)});
 
     expect(await parseFiles([{name: 'f.zip', bytes}])).toMatchObject([
@@ -20,7 +20,7 @@ describe('a ZIP', () => {
     ]);
   });
 
-  it('reports an entry that cannot be inflated and reads the rest', async () => {
+  test('reports an entry that cannot be inflated and reads the rest', async () => {
     const bytes = buildZip({'a.xml': XML, 'b.xml': XML});
     const dataOffset = bytes.indexOf('a.xml') + 'a.xml'.length;
     bytes.fill(0xff, dataOffset, dataOffset + 10);
@@ -31,7 +31,7 @@ describe('a ZIP', () => {
     ]);
   });
 
-  it('ignores metadata and hidden files', async () => {
+  test('ignores metadata and hidden files', async () => {
     const bytes = buildZip({'a.xml': XML, 'a.xml_metaDato.xml': '<m/>', '__MACOSX/._a.xml': 'x'});
 
     expect(await parseFiles([{name: 'f.zip', bytes}])).toHaveLength(1);
@@ -39,7 +39,7 @@ describe('a ZIP', () => {
 });
 
 describe('an unreadable file', () => {
-  it.each([
+  test.each([
     ['a.pdf', 'importFormatUnsupported', Buffer.from('%PDF-1.7')],
     ['a.xls', 'importLegacySpreadsheet', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
     ['a.zip', 'importFileCorrupt', Buffer.from('not an archive')],
@@ -56,7 +56,7 @@ describe('limits', () => {
     return Buffer.from('Data;Importo\n' + '23/05/2026;1,50\n'.repeat(rowCount));
   }
 
-  it('refuses more than 10 MB', async () => {
+  test('refuses more than 10 MB', async () => {
     const bytes = Buffer.alloc(10 * MEGABYTE + 1);
 
     await expect(parseFiles([{name: 'a.csv', bytes}])).rejects.toMatchObject({
@@ -65,7 +65,7 @@ describe('limits', () => {
     });
   });
 
-  it('refuses more than 20,000 rows across files', async () => {
+  test('refuses more than 20,000 rows across files', async () => {
     const files = [
       {name: 'a.csv', bytes: buildCsv(1)},
       {name: 'b.csv', bytes: buildCsv(20_000)},
@@ -74,7 +74,7 @@ describe('limits', () => {
     await expect(parseFiles(files)).rejects.toMatchObject({code: 'importTooManyRows'});
   });
 
-  it('refuses more than 2,000 files', async () => {
+  test('refuses more than 2,000 files', async () => {
     const entries = Array.from({length: 2001}, (_, index) => [`${index}.xml`, '']);
     const bytes = buildZip(Object.fromEntries(entries));
 
@@ -83,7 +83,7 @@ describe('limits', () => {
     });
   });
 
-  it.each(['f.zip', 'f.xlsx'])('refuses %s if it declares over 100 MB unpacked', async name => {
+  test.each(['f.zip', 'f.xlsx'])('refuses %s if it declares over 100 MB unpacked', async name => {
     const bytes = buildZip({'a.xml': randomBytes(200_000)});
     const declaredSizeOffset = bytes.lastIndexOf('PK\x01\x02') + 24;
     bytes.writeUInt32LE(101 * MEGABYTE, declaredSizeOffset);
@@ -93,7 +93,7 @@ describe('limits', () => {
     });
   });
 
-  it('refuses a worksheet with a cell in its millionth row', async () => {
+  test('refuses a worksheet with a cell in its millionth row', async () => {
     const bytes = buildXlsx([[1]], 1_000_000);
 
     await expect(parseFiles([{name: 'f.xlsx', bytes}])).rejects.toMatchObject({

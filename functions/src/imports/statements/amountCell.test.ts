@@ -1,6 +1,6 @@
 import {readAmountCell} from './amountCell';
 
-it.each([
+test.each([
   '-1.234,50',
   '−1 234,5',
   '1.234,50-',
@@ -12,10 +12,10 @@ it.each([
   expect(readAmountCell(cell).readings.comma).toBe(-123_450);
 });
 
-it('reads 1,234.50 with a decimal point only', () => {
+test('reads 1,234.50 with a decimal point only', () => {
   expect(readAmountCell('1,234.50').readings).toEqual({comma: null, point: 123_450});
 });
 
-it.each(['n/a', '1.2.3', '--5', '100000000000'])('finds no amount in "%s"', cell => {
+test.each(['n/a', '1.2.3', '--5', '100000000000'])('finds no amount in "%s"', cell => {
   expect(readAmountCell(cell).readings).toEqual({comma: null, point: null});
 });

@@ -1,6 +1,6 @@
 import {isDateCell, readDateCell} from './dateCell';
 
-it.each([
+test.each([
   '2026-05-23',
   '2026/5/23',
   '20260523',
@@ -14,22 +14,22 @@ it.each([
   expect(readDateCell(cell).dayFirst).toBe('2026-05-23');
 });
 
-it('reads a leading month name as month first only', () => {
+test('reads a leading month name as month first only', () => {
   expect(readDateCell('May 3, 2026')).toEqual({dayFirst: null, monthFirst: '2026-05-03'});
 });
 
-it('moves the last UTC hour of a year into the next year', () => {
+test('moves the last UTC hour of a year into the next year', () => {
   expect(readDateCell('2025-12-31 23:30:00', true).dayFirst).toBe('2026-01-01');
 });
 
-it('applies the offset that a timestamp states', () => {
+test('applies the offset that a timestamp states', () => {
   expect(readDateCell('2025-12-31T20:30:00-05:00').dayFirst).toBe('2026-01-01');
 });
 
-it('keeps the date of a local time', () => {
+test('keeps the date of a local time', () => {
   expect(readDateCell('2025-12-31 23:30:00').dayFirst).toBe('2025-12-31');
 });
 
-it.each(['', '30/02/2026', '2026-13-01', '12,50', 'Totale'])('finds no date in "%s"', cell => {
+test.each(['', '30/02/2026', '2026-13-01', '12,50', 'Totale'])('finds no date in "%s"', cell => {
   expect(isDateCell(cell)).toBe(false);
 });

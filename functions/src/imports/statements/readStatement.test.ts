@@ -109,13 +109,13 @@ describe('bank layouts', () => {
     ],
   };
 
-  it.each(Object.entries(LINES_BY_LAYOUT))('reads %s', (_layout, lines) => {
+  test.each(Object.entries(LINES_BY_LAYOUT))('reads %s', (_layout, lines) => {
     expect(readLines(lines)).toMatchObject({
       rows: [{date: '2026-05-23', amountCents: -120_050, currency: 'EUR'}],
     });
   });
 
-  it('reads the date and number cells of a worksheet', async () => {
+  test('reads the date and number cells of a worksheet', async () => {
     const xlsx = buildXlsx([
       ['Data', 'Entrate', 'Uscite'],
       [{dateSerial: 46_165}, 150.62],
@@ -131,7 +131,7 @@ describe('bank layouts', () => {
 describe('saved forms of a CSV file', () => {
   const TEXT = `${HEADER}\n23/05/2026;Caffè, tè;-1,50\n24/05/2026;Bar;-2,00`;
 
-  it.each([
+  test.each([
     ['UTF-8 with a BOM', Buffer.from(`\ufeff${TEXT}`)],
     ['UTF-16', Buffer.from(`\ufeff${TEXT}`, 'utf16le')],
     ['Windows-1252', Buffer.from(TEXT, 'latin1')],
@@ -143,7 +143,7 @@ describe('saved forms of a CSV file', () => {
     });
   });
 
-  it('reads the apostrophe and the euro sign of Windows-1252', () => {
+  test('reads the apostrophe and the euro sign of Windows-1252', () => {
     const text = 'Data;Descrizione;Importo\n23/05/2026;Bar dell\x92Orso;-1,50 \x80';
 
     expect(readBytes(Buffer.from(text, 'latin1'))).toMatchObject({
@@ -151,7 +151,7 @@ describe('saved forms of a CSV file', () => {
     });
   });
 
-  it('refuses an unclosed quote, naming its row', () => {
+  test('refuses an unclosed quote, naming its row', () => {
     expect(() => readLines([HEADER, '23/05/2026;"Bar;-1,50', '24/05/2026;Bar;-2,00'])).toThrow(
       'row 2 has an unbalanced quote',
     );
@@ -159,7 +159,7 @@ describe('saved forms of a CSV file', () => {
 });
 
 describe('skipped rows', () => {
-  it.each([
+  test.each([
     ['invalidDate', '31/02/2026;Bar;-1,50'],
     ['invalidAmount', '23/05/2026;Bar;#VALORE!'],
     ['zeroAmount', '23/05/2026;Bar;0,00'],
@@ -173,7 +173,7 @@ describe('skipped rows', () => {
     });
   });
 
-  it('skips a pending table with notes beside and below its title', () => {
+  test('skips a pending table with notes beside and below its title', () => {
     expect(
       readLines(['Operazioni non contabilizzate;;nota', ';;nota', HEADER, '23/05/2026;Bar;-1,50']),
     ).toMatchObject({
@@ -181,7 +181,7 @@ describe('skipped rows', () => {
     });
   });
 
-  it('keeps a payment whose description mentions a saldo', () => {
+  test('keeps a payment whose description mentions a saldo', () => {
     expect(readLines([HEADER, '23/05/2026;Saldo finale fattura 12;900,00'])).toMatchObject({
       rows: [{amountCents: 90_000}],
     });
@@ -189,7 +189,7 @@ describe('skipped rows', () => {
 });
 
 describe('currency', () => {
-  it.each([
+  test.each([
     ['a column', ['Data;Importo;Valuta', '23/05/2026;-1,50;usd']],
     ['the header', ['Data;Importo (USD)', '23/05/2026;-1,50']],
     ['the amount', ['Data;Importo', '23/05/2026;-$1,50']],
@@ -200,43 +200,43 @@ describe('currency', () => {
 });
 
 describe('questions', () => {
-  it('asks for the date order when no day exceeds 12', () => {
+  test('asks for the date order when no day exceeds 12', () => {
     expect(readLines([HEADER, '03/05/2026;Bar;-1,50'])).toMatchObject({
       question: {topic: 'dateOrder', readings: {dayFirst: '2026-05-03', monthFirst: '2026-03-05'}},
     });
   });
 
-  it('asks for the date order when rows contradict each other', () => {
+  test('asks for the date order when rows contradict each other', () => {
     expect(readLines([HEADER, '23/05/2026;Bar;-1,50', '05/24/2026;Bar;-1,50'])).toMatchObject({
       question: {topic: 'dateOrder'},
     });
   });
 
-  it('applies the answered date order', () => {
+  test('applies the answered date order', () => {
     expect(readLines([HEADER, '03/05/2026;Bar;-1,50'], {dateOrder: 'monthFirst'})).toMatchObject({
       rows: [{date: '2026-03-05'}],
     });
   });
 
-  it('infers the date order from another row', () => {
+  test('infers the date order from another row', () => {
     expect(readLines([HEADER, '03/05/2026;Bar;-1,50', '03/25/2026;Bar;-1,50'])).toMatchObject({
       rows: [{date: '2026-03-05'}, {date: '2026-03-25'}],
     });
   });
 
-  it('reads a dotted date day first', () => {
+  test('reads a dotted date day first', () => {
     expect(readLines([HEADER, '03.05.2026;Bar;-1,50'])).toMatchObject({
       rows: [{date: '2026-05-03'}],
     });
   });
 
-  it('asks for the decimal separator of 1.250', () => {
+  test('asks for the decimal separator of 1.250', () => {
     expect(readLines([HEADER, '23/05/2026;Bonifico;1.250'])).toMatchObject({
       question: {topic: 'decimalSeparator', readings: {comma: 125_000, point: 125}},
     });
   });
 
-  it('applies the answered decimal separator', () => {
+  test('applies the answered decimal separator', () => {
     const lines = [HEADER, '23/05/2026;Bonifico;1.250'];
 
     expect(readLines(lines, {decimalSeparator: 'comma'})).toMatchObject({
@@ -244,7 +244,7 @@ describe('questions', () => {
     });
   });
 
-  it('asks for a column mapping when the titles are unknown', () => {
+  test('asks for a column mapping when the titles are unknown', () => {
     expect(readLines(['Estratto conto', 'Giorno;Somma', '23/05/2026;-1,50'])).toMatchObject({
       question: {
         columns: [
@@ -255,7 +255,7 @@ describe('questions', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['with', ['Giorno;Somma', '23/05/2026;-1,50']],
     ['without', ['23/05/2026;-1,50']],
   ])('applies a column mapping to a file %s a header', (_presence, lines) => {
@@ -267,7 +267,7 @@ describe('questions', () => {
   });
 });
 
-it('adds a refund’s transaction type to its description', () => {
+test('adds a refund’s transaction type to its description', () => {
   const lines = ['Type,Completed Date,Description,Amount', 'CARD_REFUND,2026-05-23,Zalando,19.90'];
 
   expect(readLines(lines)).toMatchObject({rows: [{description: 'Zalando · card refund'}]});

@@ -30,7 +30,7 @@ function findAccountCurrency(preamble: Grid): string | null {
   return currencies.find(currency => currency !== null) ?? null;
 }
 
-/** Splits `grid` at each recognised header. Returns no table if there is none. */
+/** Splits `grid` at each recognized header. Returns no table if there is none. */
 export function findTables(grid: Grid): Table[] {
   const headers = grid.flatMap(({cells}, index) => (isHeaderRow(cells) ? [{cells, index}] : []));
   const accountCurrency = findAccountCurrency(grid.slice(0, headers[0]?.index ?? 0));
@@ -51,7 +51,7 @@ function countFilledCells(cells: Cell[]): number {
   return cells.filter(cell => cell !== '').length;
 }
 
-/** Without known titles, the header is the fullest early row that has no date and no number. */
+/** Without known titles, the header is the text-only preamble row with the most filled cells. */
 function splitAtUnknownHeader(grid: Grid) {
   const titleCounts = grid
     .slice(0, Math.min(MAX_PREAMBLE_ROW_COUNT, grid.length - 1))

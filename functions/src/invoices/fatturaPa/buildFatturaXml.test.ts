@@ -28,23 +28,23 @@ function buildClientXml(client: Invoice['client']): string {
 }
 
 describe('text', () => {
-  it('replaces typographic characters in the note', () => {
+  test('replaces typographic characters in the note', () => {
     expect(listContents(buildXml({note: '“Alba” – fine…'}, ORDINARIO), 'Causale')).toEqual([
       '&quot;Alba&quot; - fine...',
     ]);
   });
 
-  it('converts and escapes the client’s name', () => {
+  test('converts and escapes the client’s name', () => {
     const xml = buildClientXml(buildClientDetails({name: 'R&D › <Łódź>'}));
     expect(listContents(xml, 'Denominazione')).toEqual(['R&amp;D &gt; &lt;Lódz&gt;']);
   });
 
-  it('removes a control character from a description', () => {
+  test('removes a control character from a description', () => {
     const xml = buildXml({lines: [buildLine({description: 'Lo\u0002go'})]}, ORDINARIO);
     expect(listContents(xml, 'Descrizione')).toEqual(['Logo']);
   });
 
-  it('splits a long note into parts of at most 200 characters', () => {
+  test('splits a long note into parts of at most 200 characters', () => {
     const parts = listContents(
       buildXml({note: `${'a'.repeat(150)} ${'b'.repeat(250)}`}, ORDINARIO),
       'Causale',
@@ -54,7 +54,7 @@ describe('text', () => {
 });
 
 describe('client', () => {
-  it.each([
+  test.each([
     [
       'a typed code in upper case',
       buildClientDetails({sdiCode: 'abc1234', pec: 'a@pec.example'}),
@@ -74,12 +74,12 @@ describe('client', () => {
     );
   });
 
-  it('identifies a person by an upper-case codice fiscale alone', () => {
+  test('identifies a person by an upper-case codice fiscale alone', () => {
     const xml = buildClientXml(buildPersonDetails({vatOrCf: 'bncgli85m41f205b'}));
     expect(listContents(xml, 'IdCodice', 'CodiceFiscale')).toEqual(['BNCGLI85M41F205B']);
   });
 
-  it('moves a foreign postcode to the street and omits the province', () => {
+  test('moves a foreign postcode to the street and omits the province', () => {
     const xml = buildClientXml(buildForeignDetails({province: 'Berlin'}));
     expect(listContents(xml, 'Indirizzo', 'CAP', 'Provincia')).toEqual([
       'Musterstraße 5, 10115',
@@ -87,7 +87,7 @@ describe('client', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['DE', 'DE123456788', '123456788'],
     ['GR', 'EL123456783', '123456783'],
     ['SM', 'SM12345', '12345'],
@@ -98,7 +98,7 @@ describe('client', () => {
     expect(listContents(xml, 'IdPaese', 'IdCodice')).toEqual([country, expectedCode]);
   });
 
-  it('tags the lines for an EU business as reverse charge', () => {
+  test('tags the lines for an EU business as reverse charge', () => {
     expect(listContents(buildXml({client: buildForeignDetails()}), 'TipoDato')).toEqual([
       'INVCONT',
     ]);
@@ -106,12 +106,12 @@ describe('client', () => {
 });
 
 describe('amounts', () => {
-  it('writes no summary for a rate that no line uses', () => {
+  test('writes no summary for a rate that no line uses', () => {
     const xml = buildXml({lines: [buildLine({qty: 5, unitCents: 195, vatRate: 0})]}, ORDINARIO);
     expect(listContents(xml, 'ImponibileImporto')).toEqual(['9.75']);
   });
 
-  it('writes the quantity with every decimal that the line total uses', () => {
+  test('writes the quantity with every decimal that the line total uses', () => {
     const xml = buildXml({lines: [buildLine({qty: 0.6658, unitCents: 4865})]});
     expect(listContents(xml, 'Quantita', 'PrezzoUnitario', 'PrezzoTotale')).toEqual([
       '0.6658',
@@ -120,12 +120,12 @@ describe('amounts', () => {
     ]);
   });
 
-  it('writes a discount as a positive quantity at a negative price', () => {
+  test('writes a discount as a positive quantity at a negative price', () => {
     const xml = buildXml({lines: [buildLine({unitCents: -1000})]});
     expect(listContents(xml, 'Quantita', 'PrezzoUnitario')).toEqual(['1.00', '-10.00']);
   });
 
-  it('keeps the sign of each summary', () => {
+  test('keeps the sign of each summary', () => {
     const xml = buildXml(
       {lines: [buildLine(), buildLine({unitCents: -1000, vatRate: 0.1})]},
       ORDINARIO,
@@ -138,7 +138,7 @@ describe('amounts', () => {
     ]);
   });
 
-  it('includes the bollo line in the summary', () => {
+  test('includes the bollo line in the summary', () => {
     expect(listContents(buildXml({}), 'PrezzoTotale', 'ImponibileImporto')).toEqual([
       '1000.00',
       '2.00',
@@ -146,7 +146,7 @@ describe('amounts', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [true, '1002.00'],
     [false, '1000.00'],
   ])('declares the bollo when isBolloRecharged is %s', (isBolloRecharged, expectedTotal) => {
@@ -157,14 +157,14 @@ describe('amounts', () => {
     ]);
   });
 
-  it('asks for payment net of the ritenuta', () => {
+  test('asks for payment net of the ritenuta', () => {
     const xml = buildXml({lines: [buildLine({qty: 2})], withholdingRate: 0.2}, ORDINARIO);
     expect(
       listContents(xml, 'ImportoRitenuta', 'ImportoTotaleDocumento', 'ImportoPagamento'),
     ).toEqual(['400.00', '2440.00', '2040.00']);
   });
 
-  it.each([
+  test.each([
     [0.2, ['200.00', '20.00', 'A']],
     [0.04, ['40.00', '4.00', 'W']],
     [0.115, ['115.00', '11.50', 'R']],
@@ -176,7 +176,7 @@ describe('amounts', () => {
     );
   });
 
-  it('itemizes the rivalsa as TC22', () => {
+  test('itemizes the rivalsa as TC22', () => {
     const xml = buildXml({hasRivalsa: true});
     expect(listContents(xml, 'TipoCassa', 'ImportoContributoCassa', 'ImponibileCassa')).toEqual([
       'TC22',
@@ -190,7 +190,7 @@ describe('credit note', () => {
   const invoice = buildIssuedInvoice({hasRivalsa: true}, ORDINARIO);
   const xml = buildFatturaXml(buildIssuedCreditNote(invoice, 5000), TRANSMISSION);
 
-  it('is a TD04 with positive summaries', () => {
+  test('is a TD04 with positive summaries', () => {
     expect(listContents(xml, 'TipoDocumento', 'ImponibileImporto', 'Imposta')).toEqual([
       'TD04',
       '52.00',
@@ -198,7 +198,7 @@ describe('credit note', () => {
     ]);
   });
 
-  it('refers to the credited invoice', () => {
+  test('refers to the credited invoice', () => {
     const reference = listContents(xml, 'DatiFattureCollegate').join();
     expect(listContents(reference, 'IdDocumento', 'Data')).toEqual(['1/2026', '2026-10-14']);
   });

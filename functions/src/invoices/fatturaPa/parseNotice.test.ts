@@ -1,7 +1,7 @@
 import {buildNoticeXml, SUBMITTED_FILE_NAME} from '../../../../test/factories/sdiMessages';
 import {parseNotice} from './parseNotice';
 
-it.each([
+test.each([
   ['RicevutaConsegna', 'delivered'],
   ['RicevutaImpossibilitaRecapito', 'undelivered'],
   ['NotificaMancataConsegna', 'undelivered'],
@@ -15,14 +15,17 @@ it.each([
   });
 });
 
-it.each([[['00311']], [['00001', '00311']]])('keeps the leading zeros of the errors %j', codes => {
-  const errors = codes.map(
-    code => `<Errore><Codice>${code}</Codice><Descrizione>Errore</Descrizione></Errore>`,
-  );
-  const xml = buildNoticeXml('RicevutaScarto', `<ListaErrori>${errors.join('')}</ListaErrori>`);
-  expect(parseNotice(xml)?.rejectReasons.map(reason => reason.code)).toEqual(codes);
-});
+test.each([[['00311']], [['00001', '00311']]])(
+  'keeps the leading zeros of the errors %j',
+  codes => {
+    const errors = codes.map(
+      code => `<Errore><Codice>${code}</Codice><Descrizione>Errore</Descrizione></Errore>`,
+    );
+    const xml = buildNoticeXml('RicevutaScarto', `<ListaErrori>${errors.join('')}</ListaErrori>`);
+    expect(parseNotice(xml)?.rejectReasons.map(reason => reason.code)).toEqual(codes);
+  },
+);
 
-it('returns null for a metadata file', () => {
+test('returns null for a metadata file', () => {
   expect(parseNotice(buildNoticeXml('FileMetadati'))).toBeNull();
 });

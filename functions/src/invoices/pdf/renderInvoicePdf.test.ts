@@ -22,12 +22,12 @@ function listEmbeddedCharacters(source: string): string[] {
   );
 }
 
-it('embeds the letters of a name outside Latin-1', async () => {
+test('embeds the letters of a name outside Latin-1', async () => {
   const source = await renderSource({client: buildClientDetails({name: 'Łukasz Ștefan Nguyễn'})});
   expect(listEmbeddedCharacters(source)).toEqual(expect.arrayContaining(['Ł', 'Ș', 'ễ']));
 });
 
-it.each([
+test.each([
   [5, 1],
   [25, 2],
 ])('lays out %i lines on %i pages', async (lineCount, expectedPageCount) => {

@@ -38,14 +38,14 @@ async function deliverReceipt(receiptType: string) {
 }
 
 describe('submitFile', () => {
-  it('attaches the exact bytes under the file name', async () => {
+  test('attaches the exact bytes under the file name', async () => {
     await gateway.submitFile(FILE);
     expect(servers.sentMails[0]?.mail.attachments).toMatchObject([
       {filename: FILE.fileName, content: FILE.content},
     ]);
   });
 
-  it('sends from the mailbox’s own address to the initial SdI address', async () => {
+  test('sends from the mailbox’s own address to the initial SdI address', async () => {
     await gateway.submitFile(FILE);
     expect(servers.sentMails[0]?.envelope).toMatchObject({
       mailFrom: {address: 'invoices@pec.example'},
@@ -53,7 +53,7 @@ describe('submitFile', () => {
     });
   });
 
-  it('sends to the address from which SdI replied', async () => {
+  test('sends to the address from which SdI replied', async () => {
     servers.deliverMail(await buildCertifiedMail());
     await listNotices();
     await gateway.submitFile(FILE);
@@ -62,40 +62,40 @@ describe('submitFile', () => {
     ]);
   });
 
-  it('fails when the server refuses the password', async () => {
+  test('fails when the server refuses the password', async () => {
     servers.settings.auth = {user: 'operator', pass: 'expired'};
     await expect(gateway.submitFile(FILE)).rejects.toThrow('invalid password');
   });
 });
 
-it('names a missing setting', () => {
+test('names a missing setting', () => {
   expect(() => createPecGateway(firestore, readPecSettings).getTransmitterId()).toThrow(
     'PEC_ADDRESS',
   );
 });
 
 describe('fetchNotices', () => {
-  it('returns nothing from an empty mailbox', async () => {
+  test('returns nothing from an empty mailbox', async () => {
     expect(await listNotices()).toEqual([]);
   });
 
-  it.each([true, false])('reads a notice when isInline is %s', async isInline => {
+  test.each([true, false])('reads a notice when isInline is %s', async isInline => {
     servers.deliverMail(await buildCertifiedMail({isInline}));
     expect(await listNotices()).toMatchObject([DELIVERED]);
   });
 
-  it('returns nothing before its cursor', async () => {
+  test('returns nothing before its cursor', async () => {
     servers.deliverMail(await buildCertifiedMail());
     const {cursor} = await gateway.fetchNotices(null);
     expect(await listNotices(cursor)).toEqual([]);
   });
 
-  it('starts again when UIDVALIDITY changes', async () => {
+  test('starts again when UIDVALIDITY changes', async () => {
     servers.deliverMail(await buildCertifiedMail());
     expect(await listNotices('999:40')).toMatchObject([DELIVERED]);
   });
 
-  it('continues on a second page after 100 messages', async () => {
+  test('continues on a second page after 100 messages', async () => {
     for (let index = 0; index < 100; index++) {
       servers.deliverMail('Subject: newsletter\r\n\r\nText');
     }
@@ -105,7 +105,7 @@ describe('fetchNotices', () => {
     expect(await listNotices(firstPage.cursor)).toMatchObject([DELIVERED]);
   });
 
-  it.each([
+  test.each([
     ['another certified sender', {sender: 'sdi27@pec.fatturapa.it.example'}],
     ['an uncertified message', {transport: 'errore'}],
   ])('ignores a notice from %s', async (_label, options) => {
@@ -113,7 +113,7 @@ describe('fetchNotices', () => {
     expect(await listNotices()).toEqual([]);
   });
 
-  it.each(['accettazione', 'avvenuta-consegna', 'preavviso-errore-consegna'])(
+  test.each(['accettazione', 'avvenuta-consegna', 'preavviso-errore-consegna'])(
     'continues after the provider receipt %s',
     async receiptType => {
       await deliverReceipt(receiptType);
@@ -122,13 +122,13 @@ describe('fetchNotices', () => {
     },
   );
 
-  it('continues after a malformed notice', async () => {
+  test('continues after a malformed notice', async () => {
     servers.deliverMail(await buildCertifiedMail({xml: '<RicevutaScarto></RicevutaScarto>'}));
     servers.deliverMail(await buildCertifiedMail());
     expect(await listNotices()).toMatchObject([DELIVERED]);
   });
 
-  it('reports the provider’s final delivery failure', async () => {
+  test('reports the provider’s final delivery failure', async () => {
     await deliverReceipt('errore-consegna');
     expect(await listNotices()).toMatchObject([{status: 'failed', fileName: SUBMITTED_FILE_NAME}]);
   });

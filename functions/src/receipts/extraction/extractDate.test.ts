@@ -4,7 +4,7 @@ import {groupRows} from './groupRows';
 
 const TODAY = '2026-10-15';
 
-it.each([
+test.each([
   ['07-10-2025 12:30', '2025-10-07'],
   ['12/10/25', '2025-10-12'],
   ['3/4/2026', '2026-04-03'],
@@ -19,7 +19,7 @@ it.each([
   expect(extractDate(buildRows([line]), TODAY)).toBe(expectedDate);
 });
 
-it.each([
+test.each([
   ['01/11/2115:35', '2021-11-01'],
   ['02/03/240RA 09:12', '2024-03-02'],
   ['09/08/2000:05', '2020-08-09'],
@@ -30,29 +30,29 @@ it.each([
   expect(extractDate(buildRows([line]), TODAY)).toBe(expectedDate);
 });
 
-it('prefers the date that has a time', () => {
+test('prefers the date that has a time', () => {
   expect(extractDate(buildRows(['Ordine 01/09/2026', '03/09/2026 18:20']), TODAY)).toBe(
     '2026-09-03',
   );
 });
 
-it('takes the date of issue of a ticket, not that of the journey', () => {
+test('takes the date of issue of a ticket, not that of the journey', () => {
   const rows = buildRows(['Partenza 20/09/2026 08:35', 'Emesso il 12/09/2026']);
 
   expect(extractDate(rows, TODAY)).toBe('2026-09-12');
 });
 
-it('takes the date of payment of an overnight parking receipt', () => {
+test('takes the date of payment of an overnight parking receipt', () => {
   const rows = buildRows(['Ingresso 11/09/26 22:10', 'Pagamento 12/09/26 01:05']);
 
   expect(extractDate(rows, TODAY)).toBe('2026-09-12');
 });
 
-it('accepts today', () => {
+test('accepts today', () => {
   expect(extractDate(buildRows(['15/10/2026']), TODAY)).toBe('2026-10-15');
 });
 
-it.each([
+test.each([
   ['a future date', ['16/10/2026']],
   ['a date that does not exist', ['31/02/2026']],
   ['a day that has lost a digit', ['1/04/26']],
@@ -64,6 +64,6 @@ it.each([
   expect(extractDate(buildRows(lines), TODAY)).toBeNull();
 });
 
-it('returns null for a date that was read with low confidence', () => {
+test('returns null for a date that was read with low confidence', () => {
   expect(extractDate(groupRows([buildTextBox('03/09/2026', {confidence: 0.6})]), TODAY)).toBeNull();
 });

@@ -8,69 +8,69 @@ function extractFromHeader(headerLines: string[]): string | null {
   return extractSupplier(buildRows([...headerLines, ...BODY_LINES]));
 }
 
-it('prefers the trade name to the legal name below it', () => {
+test('prefers the trade name to the legal name below it', () => {
   expect(extractFromHeader(['BAR CENTRALE', 'ROSSI S.R.L.'])).toBe('Bar Centrale');
 });
 
-it('continues a generic first line with the name below it', () => {
+test('continues a generic first line with the name below it', () => {
   expect(extractFromHeader(['RISTORANTE', 'PIZZERIA', 'DA MARIO'])).toBe('Ristorante da Mario');
 });
 
-it('continues a first line that ends with the trade', () => {
+test('continues a first line that ends with the trade', () => {
   expect(extractFromHeader(['GRAND HOTEL', 'MIRAMARE'])).toBe('Grand Hotel Miramare');
 });
 
-it('continues a first line that ends with a preposition', () => {
+test('continues a first line that ends with a preposition', () => {
   expect(extractFromHeader(['LA CASA DEL', 'COLORE'])).toBe('La Casa del Colore');
 });
 
-it('skips a greeting above the name', () => {
+test('skips a greeting above the name', () => {
   expect(extractFromHeader(['Benvenuti da', 'OTTICA NERI'])).toBe('Ottica Neri');
 });
 
-it('skips the bank of a card slip', () => {
+test('skips the bank of a card slip', () => {
   expect(extractFromHeader(['BANCA POPOLARE DI LODI', 'OTTICA NERI'])).toBe('Ottica Neri');
 });
 
-it('does not take a branch number for a postcode', () => {
+test('does not take a branch number for a postcode', () => {
   expect(extractFromHeader(['ENI STATION 04512'])).toBe('Eni Station 04512');
 });
 
-it('omits the owner below a complete name', () => {
+test('omits the owner below a complete name', () => {
   expect(extractFromHeader(['SPORT BAR', 'DI BIANCHI LUCA'])).toBe('Sport Bar');
 });
 
-it('skips the acquirer and the card scheme of a card slip', () => {
+test('skips the acquirer and the card scheme of a card slip', () => {
   expect(extractFromHeader(['nexi', 'ACQUISTO MASTERCARD', 'OTTICA NERI'])).toBe('Ottica Neri');
 });
 
-it('removes an address from the line of the name', () => {
+test('removes an address from the line of the name', () => {
   expect(extractFromHeader(['BAR SPORT - VIA ROMA 3'])).toBe('Bar Sport');
 });
 
-it('keeps a name that starts like an address', () => {
+test('keeps a name that starts like an address', () => {
   expect(extractFromHeader(['PIAZZA GRANDE'])).toBe('Piazza Grande');
 });
 
-it('ignores text beside the receipt', () => {
+test('ignores text beside the receipt', () => {
   const background = buildTextBox('GAZZETTA', {center: {x: 900, y: -24}});
   const boxes = [background, ...buildTextBoxes(['OTTICA NERI', ...BODY_LINES])];
 
   expect(extractSupplier(groupRows(boxes))).toBe('Ottica Neri');
 });
 
-it('corrects a misread trade', () => {
+test('corrects a misread trade', () => {
   expect(extractFromHeader(['FARHAC IA', 'SAN LUCA'])).toBe('Farmacia San Luca');
 });
 
-it('prefers the legal name to a logo', () => {
+test('prefers the legal name to a logo', () => {
   const logo = buildTextBox('LUMlN', {center: {x: 0, y: -60}, height: 70});
   const boxes = [logo, ...buildTextBoxes(['LA LUCE DI CASA', 'LUMINA SPA', ...BODY_LINES])];
 
   expect(extractSupplier(groupRows(boxes))).toBe('Lumina S.p.A.');
 });
 
-it.each([
+test.each([
   ['** BAR R0MA **', 'Bar Roma'],
   ['ALFA S.r.1.', 'Alfa S.r.l.'],
   ['Poste ltaliane', 'Poste Italiane'],
@@ -83,13 +83,13 @@ it.each([
   expect(extractFromHeader([line])).toBe(expectedName);
 });
 
-it('returns null when the header is outside the photo', () => {
+test('returns null when the header is outside the photo', () => {
   expect(
     extractSupplier(buildRows(['DOCUMENTO COMMERCIALE', 'DESCRIZIONE', 'PANE|2,00'])),
   ).toBeNull();
 });
 
-it('keeps a centred name above a short left-aligned amount', () => {
+test('keeps a centred name above a short left-aligned amount', () => {
   const rows = groupRows([
     buildTextBox('AUTOSTRADA DEI LAGHI', {center: {x: 200, y: 0}}),
     buildTextBox('PEDAGGIO 4,20', {center: {x: 0, y: 24}}),
@@ -98,10 +98,10 @@ it('keeps a centred name above a short left-aligned amount', () => {
   expect(extractSupplier(rows)).toBe('Autostrada dei Laghi');
 });
 
-it('does not take the table of a bill for its supplier', () => {
+test('does not take the table of a bill for its supplier', () => {
   expect(extractSupplier(buildRows(['PRECONTO', 'TAVOLO 4', 'PIZZA|9,00']))).toBeNull();
 });
 
-it('returns null for text that is not a receipt', () => {
+test('returns null for text that is not a receipt', () => {
   expect(extractSupplier(buildRows(['Capitolo primo', 'Era una notte buia']))).toBeNull();
 });

@@ -2,7 +2,7 @@ import {buildRows, buildTextBox, buildTextBoxes} from '../../../../test/factorie
 import {extractTotal} from './extractTotal';
 import {groupRows} from './groupRows';
 
-it.each([
+test.each([
   ['a documento commerciale', ['TOTALE COMPLESSIVO|12,40', 'di cui IVA|1,13'], 1240],
   ['an older scontrino', ['TOTALE EURO|18,00', 'CONTANTI|50,00', 'RESTO|32,00'], 1800],
   ['a card slip', ['ACQUISTO', 'AUT. 123456', 'IMPORTO EUR|43,20'], 4320],
@@ -25,7 +25,7 @@ it.each([
   expect(extractTotal(buildRows(lines))).toBe(expectedCents);
 });
 
-it.each([
+test.each([
   ['1.234,56', 123456],
   ['1,234.56', 123456],
   ['12, 50', 1250],
@@ -36,15 +36,15 @@ it.each([
   expect(extractTotal(buildRows([`TOTALE|${text}`]))).toBe(expectedCents);
 });
 
-it('tolerates recognition errors in the label', () => {
+test('tolerates recognition errors in the label', () => {
   expect(extractTotal(buildRows(['T0TALECOHPLESSTUO|7,20']))).toBe(720);
 });
 
-it('identifies a total with an illegible label by the payment below it', () => {
+test('identifies a total with an illegible label by the payment below it', () => {
   expect(extractTotal(buildRows(['IUIAIF|18,00', 'CONTANTI|50,00', 'RESTO|32,00']))).toBe(1800);
 });
 
-it.each([
+test.each([
   ['the sum of the items', ['Primo|12,00', 'Dolce|6,50', 'Da saldare|18,50'], 1850],
   ['a subtotal and a charge', ['SUBTOTALE|24,00', 'Servizio|2,40', 'Conto|26,40'], 2640],
   ['the taxable amount and its VAT', ['Imponibile|50,00', 'IVA|11,00', 'Lordo|61,00'], 6100],
@@ -58,26 +58,26 @@ it.each([
   expect(extractTotal(buildRows(lines))).toBe(expectedCents);
 });
 
-it('identifies a total without a label by its tall print', () => {
+test('identifies a total without a label by its tall print', () => {
   const tallAmount = buildTextBox('35,10', {center: {x: 0, y: 60}, height: 36});
   const rows = groupRows([...buildTextBoxes(['Contactless', 'VENDITA']), tallAmount]);
 
   expect(extractTotal(rows)).toBe(3510);
 });
 
-it('does not mistake unlabelled cash below the total for the total', () => {
+test('does not mistake unlabelled cash below the total for the total', () => {
   expect(extractTotal(buildRows(['TOTALE|22,10', '30,00', 'RESTO|7,90']))).toBe(2210);
 });
 
-it('does not mistake a time for an amount', () => {
+test('does not mistake a time for an amount', () => {
   expect(extractTotal(buildRows(['12/03/2025 18.25', 'EUR 4,20']))).toBe(420);
 });
 
-it('prefers the total to the subtotal before a discount', () => {
+test('prefers the total to the subtotal before a discount', () => {
   expect(extractTotal(buildRows(['SUBTOTALE|80,00', 'SCONTO|-8,00', 'TOTALE|72,00']))).toBe(7200);
 });
 
-it.each([
+test.each([
   ['a service charge', ['Servizio 10%|5,00', 'Totale|55,00'], 5500],
   ['a discount', ['Sconto|-5,00', 'Totale|45,00'], 4500],
   ['a discount without a sign', ['Sconto|5,00', 'Totale|45,00'], 4500],
@@ -85,27 +85,27 @@ it.each([
   expect(extractTotal(buildRows(['Cena|50,00', 'Totale|50,00', ...lines]))).toBe(expectedCents);
 });
 
-it('selects between two totals by the payment', () => {
+test('selects between two totals by the payment', () => {
   const lines = ['TOTALE|80,00', 'TOTALE EURO|72,00', 'CONTANTI|72,00'];
 
   expect(extractTotal(buildRows(lines))).toBe(7200);
 });
 
-it('keeps the exact total when the cash payment is rounded', () => {
+test('keeps the exact total when the cash payment is rounded', () => {
   const lines = ['TOTALE COMPLESSIVO|9,98', 'Pagamento contante|10,00', 'Importo pagato|10,00'];
 
   expect(extractTotal(buildRows(lines))).toBe(998);
 });
 
-it('ignores the total of the discounts', () => {
+test('ignores the total of the discounts', () => {
   expect(extractTotal(buildRows(['TOTALE|4,00', 'TOTALE SCONTO|6,00']))).toBe(400);
 });
 
-it('ignores the equivalent in lire', () => {
+test('ignores the equivalent in lire', () => {
   expect(extractTotal(buildRows(['TOTALE EURO|10,00', 'TOTALE L.|19.362,70']))).toBe(1000);
 });
 
-it('keeps the full total when a meal voucher pays part of it', () => {
+test('keeps the full total when a meal voucher pays part of it', () => {
   const lines = [
     'TOTALE COMPLESSIVO|15,00',
     'Pagamento contante|7,00',
@@ -116,7 +116,7 @@ it('keeps the full total when a meal voucher pays part of it', () => {
   expect(extractTotal(buildRows(lines))).toBe(1500);
 });
 
-it('keeps the full total when a gift card pays part of it', () => {
+test('keeps the full total when a gift card pays part of it', () => {
   const lines = [
     'TOTALE|90,00',
     'Regalo di Natale|50,00',
@@ -127,15 +127,15 @@ it('keeps the full total when a gift card pays part of it', () => {
   expect(extractTotal(buildRows(lines))).toBe(9000);
 });
 
-it('subtracts the change from the amount that a ticket machine calls paid', () => {
+test('subtracts the change from the amount that a ticket machine calls paid', () => {
   expect(extractTotal(buildRows(['Tariffa|4,20', 'Pagato|5,00', 'Resto|0,80']))).toBe(420);
 });
 
-it('keeps a total in euros that is also converted to another currency', () => {
+test('keeps a total in euros that is also converted to another currency', () => {
   expect(extractTotal(buildRows(['TOTALE EURO|20,00', 'Totale CHF|19,10']))).toBe(2000);
 });
 
-it('corrects a misread total from the items and the payment', () => {
+test('corrects a misread total from the items and the payment', () => {
   const lines = [
     'TONER|36,28',
     'TOTALE COMPLESSIVO|36,23',
@@ -147,15 +147,15 @@ it('corrects a misread total from the items and the payment', () => {
   expect(extractTotal(buildRows(lines))).toBe(3628);
 });
 
-it('reads an amount that is printed below its label', () => {
+test('reads an amount that is printed below its label', () => {
   expect(extractTotal(buildRows(['IMPORTO', 'EUR 15,00']))).toBe(1500);
 });
 
-it('finds the total when curled paper shifts the amounts by a row', () => {
+test('finds the total when curled paper shifts the amounts by a row', () => {
   expect(extractTotal(buildRows(['PIZZA', 'ACQUA|9,00', 'TOTALE|2,00', '11,00']))).toBe(1100);
 });
 
-it.each([
+test.each([
   ['no amount has a label', ['PANE|2,00', 'LATTE|1,50']],
   ['only a repeated item is legible', ['PIZZA|8,00', 'PIZZA|8,00']],
   ['only items priced in euros are legible', ['PANE|EUR 2,00', 'LATTE|EUR 1,50']],

@@ -7,13 +7,13 @@ function getRowTexts(boxes: TextBox[]): string[] {
   return groupRows(boxes).map(row => row.text);
 }
 
-it('orders rows from the top and boxes from the left', () => {
+test('orders rows from the top and boxes from the left', () => {
   const boxes = buildTextBoxes(['PANE|2,00', 'TOTALE|2,00']).reverse();
 
   expect(getRowTexts(boxes)).toEqual(['PANE 2,00', 'TOTALE 2,00']);
 });
 
-it('follows the slope of skewed text', () => {
+test('follows the slope of skewed text', () => {
   const boxes = buildTextBoxes(['PANE|2,00', 'LATTE|1,50', 'TOTALE|3,50']).map(box => ({
     ...box,
     center: rotatePoint(box.center, 0.1),
@@ -23,7 +23,7 @@ it('follows the slope of skewed text', () => {
   expect(getRowTexts(boxes)).toEqual(['PANE 2,00', 'LATTE 1,50', 'TOTALE 3,50']);
 });
 
-it('gives a tall label only the better aligned of two stacked amounts', () => {
+test('gives a tall label only the better aligned of two stacked amounts', () => {
   const boxes = [
     buildTextBox('TOTALE', {height: 44}),
     buildTextBox('9,90', {center: {x: 300, y: -4}}),
@@ -33,6 +33,6 @@ it('gives a tall label only the better aligned of two stacked amounts', () => {
   expect(getRowTexts(boxes)).toEqual(['TOTALE 9,90', '0,90']);
 });
 
-it('drops an illegible box', () => {
+test('drops an illegible box', () => {
   expect(getRowTexts([buildTextBox('x7;', {confidence: 0.3})])).toEqual([]);
 });

@@ -8,22 +8,22 @@ function decodeFrames(frames: Record<string, number>[]) {
   return createCtcDecoder(DICTIONARY)(Float32Array.from(probabilities));
 }
 
-it('merges consecutive frames of one character', () => {
+test('merges consecutive frames of one character', () => {
   expect(decodeFrames([{A: 1}, {A: 1}, {B: 1}]).text).toBe('AB');
 });
 
-it('keeps a double letter that a blank separates', () => {
+test('keeps a double letter that a blank separates', () => {
   expect(decodeFrames([{A: 1}, {blank: 1}, {A: 1}]).text).toBe('AA');
 });
 
-it('takes the best Latin character instead of a Chinese one', () => {
+test('takes the best Latin character instead of a Chinese one', () => {
   expect(decodeFrames([{日: 0.6, B: 0.4}]).text).toBe('B');
 });
 
-it('emits a space that ranks below the blank', () => {
+test('emits a space that ranks below the blank', () => {
   expect(decodeFrames([{A: 1}, {blank: 0.7, space: 0.3}, {B: 1}]).text).toBe('A B');
 });
 
-it('averages the confidence over the printed characters', () => {
+test('averages the confidence over the printed characters', () => {
   expect(decodeFrames([{A: 1}, {blank: 1}, {B: 0.5}]).confidence).toBe(0.75);
 });

@@ -25,33 +25,33 @@ async function renderCamera({hasDevice = true, hasTorch = true, isTorchOn = fals
   return ref.current;
 }
 
-it('renders the fallback on a phone without a back camera', async () => {
+test('renders the fallback on a phone without a back camera', async () => {
   await renderCamera({hasDevice: false});
 
   expect(screen.getByText('No camera')).toBeOnTheScreen();
 });
 
-it('returns the captured photo as a file URI', async () => {
+test('returns the captured photo as a file URI', async () => {
   const camera = await renderCamera();
   nativePhotoOutput.capturePhotoToFile.mockResolvedValueOnce({filePath: '/tmp/photo.jpg'});
 
   expect(await camera?.takePhoto()).toBe('file:///tmp/photo.jpg');
 });
 
-it('rejects with an error code when the capture fails', async () => {
+test('rejects with an error code when the capture fails', async () => {
   const camera = await renderCamera();
   nativePhotoOutput.capturePhotoToFile.mockRejectedValueOnce(new Error('Camera is closed'));
 
   await expect(camera?.takePhoto()).rejects.toMatchObject({code: 'photoCaptureFailed'});
 });
 
-it('turns the torch on', async () => {
+test('turns the torch on', async () => {
   await renderCamera({isTorchOn: true});
 
   expect(nativeCameraController.setTorchMode).toHaveBeenCalledWith('on');
 });
 
-it('sets no torch mode on a camera without a torch', async () => {
+test('sets no torch mode on a camera without a torch', async () => {
   await renderCamera({isTorchOn: true, hasTorch: false});
 
   expect(nativeCameraController.setTorchMode).not.toHaveBeenCalled();

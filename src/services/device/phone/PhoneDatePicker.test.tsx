@@ -20,13 +20,13 @@ function selectDate(date: Date): void {
   fireEvent(screen.root, 'change', {nativeEvent: {timestamp: date.getTime()}});
 }
 
-it('shows the value at noon in the device time zone', () => {
+test('shows the value at noon in the device time zone', () => {
   render(buildPicker({value: '2026-03-29'}));
 
   expect(screen.root).toHaveProp('date', new Date('2026-03-29T12:00').getTime());
 });
 
-it.each(['00:00', '23:59'])('reports the local date of a selection at %s', time => {
+test.each(['00:00', '23:59'])('reports the local date of a selection at %s', time => {
   const onChange = jest.fn();
   render(buildPicker({onChange}));
 
@@ -35,7 +35,7 @@ it.each(['00:00', '23:59'])('reports the local date of a selection at %s', time 
   expect(onChange).toHaveBeenCalledWith('2026-12-31');
 });
 
-it('keeps its callbacks stable, so that a render does not reset the Android dialog', () => {
+test('keeps its callbacks stable, so that a render does not reset the Android dialog', () => {
   render(buildPicker());
   const {onValueChange, onDismiss} = screen.UNSAFE_getByType(DateTimePicker).props;
 
@@ -44,7 +44,7 @@ it('keeps its callbacks stable, so that a render does not reset the Android dial
   expect(screen.UNSAFE_getByType(DateTimePicker).props).toMatchObject({onValueChange, onDismiss});
 });
 
-it('calls the latest onChange', () => {
+test('calls the latest onChange', () => {
   const onChange = jest.fn();
   render(buildPicker());
   screen.rerender(buildPicker({onChange}));

@@ -14,17 +14,17 @@ function requestNavigation(url: string): void {
   fireEvent(renderView(), 'shouldStartLoadWithRequest', {nativeEvent: {url, lockIdentifier: 1}});
 }
 
-it('disables scripts', () => {
+test('disables scripts', () => {
   expect(renderView()).toHaveProp('javaScriptEnabled', false);
 });
 
-it('loads the inline document', () => {
+test('loads the inline document', () => {
   requestNavigation('about:blank');
 
   expect(shouldStartLoadWithLockIdentifier).toHaveBeenCalledWith(true, 1);
 });
 
-it.each(['https://example.com', 'tel:123'])('does not follow a link to %s', url => {
+test.each(['https://example.com', 'tel:123'])('does not follow a link to %s', url => {
   requestNavigation(url);
 
   expect(shouldStartLoadWithLockIdentifier).toHaveBeenCalledWith(false, 1);

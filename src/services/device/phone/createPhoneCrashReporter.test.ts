@@ -25,7 +25,7 @@ function capturePayload(reporter: CrashReporter, error: unknown): Promise<Record
   });
 }
 
-it('sends the error with the user id', async () => {
+test('sends the error with the user id', async () => {
   const reporter = createReporter();
   reporter.setUserId('user-1');
 
@@ -35,7 +35,7 @@ it('sends the error with the user id', async () => {
   });
 });
 
-it('sends no user id after it is cleared', async () => {
+test('sends no user id after it is cleared', async () => {
   const reporter = createReporter();
   reporter.setUserId('user-1');
   reporter.setUserId(null);
@@ -45,7 +45,7 @@ it('sends no user id after it is cleared', async () => {
   expect(user).toEqual({});
 });
 
-it('removes everything about the device and the session', async () => {
+test('removes everything about the device and the session', async () => {
   const payload = await capturePayload(createReporter(), new Error('Invalid record'));
 
   expect(payload).toEqual(
@@ -54,13 +54,13 @@ it('removes everything about the device and the session', async () => {
   expect(payload.app).not.toHaveProperty('duration');
 });
 
-it('reports a thrown value that is not an Error', async () => {
+test('reports a thrown value that is not an Error', async () => {
   expect(await capturePayload(createReporter(), 'timeout')).toMatchObject({
     errors: [{errorMessage: 'timeout'}],
   });
 });
 
-it('starts in a build without an API key', () => {
+test('starts in a build without an API key', () => {
   jest.spyOn(console, 'info').mockImplementation();
   configure.mockImplementationOnce(() => {
     throw new Error('Failed to initialise the Bugsnag Cocoa client');

@@ -14,7 +14,7 @@ beforeEach(() => {
   cancelAllNotifications.mockImplementation(async () => scheduledIds.clear());
 });
 
-it('schedules a reminder with its text, data and time', async () => {
+test('schedules a reminder with its text, data and time', async () => {
   const reminder = buildReminder({
     epochMs: 4_000_000_000_000,
     title: 'F24',
@@ -29,7 +29,7 @@ it('schedules a reminder with its text, data and time', async () => {
   );
 });
 
-it('keeps only the last of two concurrent schedules', async () => {
+test('keeps only the last of two concurrent schedules', async () => {
   const notifications = createPhoneNotifications();
 
   await Promise.all([
@@ -40,7 +40,7 @@ it('keeps only the last of two concurrent schedules', async () => {
   expect([...scheduledIds]).toEqual(['new']);
 });
 
-it('cancels reminders that are still being scheduled', async () => {
+test('cancels reminders that are still being scheduled', async () => {
   const notifications = createPhoneNotifications();
 
   await Promise.all([
@@ -51,7 +51,7 @@ it('cancels reminders that are still being scheduled', async () => {
   expect(scheduledIds.size).toBe(0);
 });
 
-it('schedules again after a failure', async () => {
+test('schedules again after a failure', async () => {
   const notifications = createPhoneNotifications();
   createTriggerNotification.mockRejectedValueOnce(new Error('Not authorized'));
   await expect(notifications.replaceReminders([buildReminder()], CHANNEL_NAME)).rejects.toThrow();

@@ -45,13 +45,13 @@ beforeEach(() => {
 });
 
 describe('listProducts', () => {
-  it('returns the localized and numeric price', async () => {
+  test('returns the localized and numeric price', async () => {
     expect(await createPhonePurchases().listProducts()).toEqual([
       {productId: PRODUCT_ID, localizedPrice: '59,99 €', priceCents: 5999},
     ]);
   });
 
-  it('rejects when the store has no products', async () => {
+  test('rejects when the store has no products', async () => {
     nativeStore.fetchProducts.mockResolvedValue([]);
 
     await expect(createPhonePurchases().listProducts()).rejects.toMatchObject({
@@ -59,7 +59,7 @@ describe('listProducts', () => {
     });
   });
 
-  it('connects again after a failed connection', async () => {
+  test('connects again after a failed connection', async () => {
     const purchases = createPhonePurchases();
     nativeStore.initConnection.mockResolvedValueOnce(false);
     await expect(purchases.listProducts()).rejects.toMatchObject({code: 'storeUnavailable'});
@@ -69,7 +69,7 @@ describe('listProducts', () => {
 });
 
 describe('purchaseProduct', () => {
-  it('returns the purchase from the store event', async () => {
+  test('returns the purchase from the store event', async () => {
     mockPurchaseEvent();
 
     expect(await createPhonePurchases().purchaseProduct(PRODUCT_ID)).toEqual({
@@ -78,7 +78,7 @@ describe('purchaseProduct', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['user-cancelled', 'cancelled'],
     ['deferred-payment', 'pending'],
   ])('maps the store error %s to the status %s', async (storeCode, status) => {
@@ -87,7 +87,7 @@ describe('purchaseProduct', () => {
     expect(await createPhonePurchases().purchaseProduct(PRODUCT_ID)).toEqual({status});
   });
 
-  it.each([
+  test.each([
     ['already-owned', 'storeProductAlreadyOwned'],
     ['network-error', 'networkUnavailable'],
     ['billing-unavailable', 'storeUnavailable'],
@@ -98,7 +98,7 @@ describe('purchaseProduct', () => {
     await expect(createPhonePurchases().purchaseProduct(PRODUCT_ID)).rejects.toMatchObject({code});
   });
 
-  it('leaves the transaction unfinished', async () => {
+  test('leaves the transaction unfinished', async () => {
     mockPurchaseEvent();
 
     await createPhonePurchases().purchaseProduct(PRODUCT_ID);
@@ -108,7 +108,7 @@ describe('purchaseProduct', () => {
 });
 
 describe('subscribeToPurchases', () => {
-  it('reports a purchase made outside the app', async () => {
+  test('reports a purchase made outside the app', async () => {
     const listener = await subscribeListener();
 
     emitPurchase(buildNativePurchase());
@@ -116,7 +116,7 @@ describe('subscribeToPurchases', () => {
     expect(listener).toHaveBeenCalledWith(APP_STORE_PURCHASE);
   });
 
-  it('omits a purchase that purchaseProduct returned', async () => {
+  test('omits a purchase that purchaseProduct returned', async () => {
     const purchases = createPhonePurchases();
     const listener = await subscribeListener(purchases);
     mockPurchaseEvent();
@@ -128,13 +128,13 @@ describe('subscribeToPurchases', () => {
 });
 
 describe('restorePurchases', () => {
-  it('returns the active subscriptions', async () => {
+  test('returns the active subscriptions', async () => {
     nativeStore.getAvailablePurchases.mockResolvedValue([buildNativePurchase()]);
 
     expect(await createPhonePurchases().restorePurchases()).toEqual([APP_STORE_PURCHASE]);
   });
 
-  it('does not fail when the user dismisses the App Store sign-in', async () => {
+  test('does not fail when the user dismisses the App Store sign-in', async () => {
     nativeStore.syncIOS.mockRejectedValueOnce(
       new Error('{"code":"user-cancelled","message":"Cancelled"}'),
     );
@@ -144,7 +144,7 @@ describe('restorePurchases', () => {
 });
 
 describe('finishPurchase', () => {
-  it('finishes the App Store transaction by its id', async () => {
+  test('finishes the App Store transaction by its id', async () => {
     const purchases = createPhonePurchases();
     mockPurchaseEvent({id: '2000000042'});
     await purchases.purchaseProduct(PRODUCT_ID);
@@ -160,7 +160,7 @@ describe('finishPurchase', () => {
 describe('on Android', () => {
   setUpPlatform('android');
 
-  it('requests the subscription with its offer token', async () => {
+  test('requests the subscription with its offer token', async () => {
     const subscriptionOffers = JSON.stringify([{id: 'base', offerTokenAndroid: 'offer-1'}]);
     nativeStore.fetchProducts.mockResolvedValue([
       buildNativeProduct({platform: 'android', subscriptionOffers}),
@@ -175,13 +175,13 @@ describe('on Android', () => {
     });
   });
 
-  it('returns pending for a purchase that awaits payment', async () => {
+  test('returns pending for a purchase that awaits payment', async () => {
     mockPurchaseEvent({store: 'google', purchaseState: 'pending'});
 
     expect(await createPhonePurchases().purchaseProduct(PRODUCT_ID)).toEqual({status: 'pending'});
   });
 
-  it('reports only the unacknowledged purchases of an earlier run', async () => {
+  test('reports only the unacknowledged purchases of an earlier run', async () => {
     nativeStore.getAvailablePurchases.mockResolvedValueOnce([
       buildNativePurchase({
         store: 'google',

@@ -18,7 +18,7 @@ function subscribeListener(subscribeToTaps = createTapSubscriber()) {
   return {listener, unsubscribe: subscribeToTaps(listener)};
 }
 
-it.each([FOREGROUND_EVENT, BACKGROUND_EVENT])('reports a tap from %s', eventName => {
+test.each([FOREGROUND_EVENT, BACKGROUND_EVENT])('reports a tap from %s', eventName => {
   const {listener} = subscribeListener();
 
   emitEvent(eventName);
@@ -26,7 +26,7 @@ it.each([FOREGROUND_EVENT, BACKGROUND_EVENT])('reports a tap from %s', eventName
   expect(listener).toHaveBeenCalledWith({deadlineId: 'june'});
 });
 
-it('ignores the delivery of a notification', () => {
+test('ignores the delivery of a notification', () => {
   const {listener} = subscribeListener();
 
   emitEvent(FOREGROUND_EVENT, EventType.DELIVERED);
@@ -34,7 +34,7 @@ it('ignores the delivery of a notification', () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-it('buffers a tap until a listener subscribes', () => {
+test('buffers a tap until a listener subscribes', () => {
   const subscribeToTaps = createTapSubscriber();
   emitEvent(FOREGROUND_EVENT);
 
@@ -43,7 +43,7 @@ it('buffers a tap until a listener subscribes', () => {
   expect(listener).toHaveBeenCalledWith({deadlineId: 'june'});
 });
 
-it('reports the tap that launched the app', async () => {
+test('reports the tap that launched the app', async () => {
   getInitialNotification.mockResolvedValueOnce({notification});
 
   const {listener} = subscribeListener();
@@ -52,7 +52,7 @@ it('reports the tap that launched the app', async () => {
   expect(listener).toHaveBeenCalledWith({deadlineId: 'june'});
 });
 
-it('reports a launch tap once when it also arrives as an event', async () => {
+test('reports a launch tap once when it also arrives as an event', async () => {
   getInitialNotification.mockResolvedValueOnce({notification});
   const {listener} = subscribeListener();
   await flushPromises();
@@ -62,7 +62,7 @@ it('reports a launch tap once when it also arrives as an event', async () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-it('reports nothing after unsubscribing', () => {
+test('reports nothing after unsubscribing', () => {
   const {listener, unsubscribe} = subscribeListener();
   unsubscribe();
 

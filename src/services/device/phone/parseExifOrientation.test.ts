@@ -1,11 +1,11 @@
 import {buildJpegHeader} from '../../../../test/factories/device';
 import {parseExifOrientation} from './parseExifOrientation';
 
-it('reads a big-endian orientation that follows a JFIF segment', () => {
+test('reads a big-endian orientation that follows a JFIF segment', () => {
   expect(parseExifOrientation(buildJpegHeader(6))).toBe(6);
 });
 
-it('reads a little-endian orientation', () => {
+test('reads a little-endian orientation', () => {
   const header = Buffer.from(
     'ffd8ffe1002245786966000049492a0008000000010012010300010000000800000000000000',
     'hex',
@@ -14,7 +14,7 @@ it('reads a little-endian orientation', () => {
   expect(parseExifOrientation(header)).toBe(8);
 });
 
-it.each([
+test.each([
   ['a PNG', Buffer.from('89504e470d0a1a0a', 'hex')],
   ['a JPEG without EXIF', buildJpegHeader(6).subarray(0, 20)],
   ['truncated EXIF', buildJpegHeader(6).subarray(0, 45)],

@@ -3,7 +3,7 @@ import {phoneCamera} from './phoneCamera';
 
 const {CameraFactory} = mockHybridObjects;
 
-it.each([
+test.each([
   ['not-determined', 'undetermined'],
   ['authorized', 'granted'],
   ['denied', 'denied'],
@@ -14,7 +14,7 @@ it.each([
   expect(await phoneCamera.getPermissionStatus()).toBe(expectedStatus);
 });
 
-it('returns denied when the user refuses the prompt', async () => {
+test('returns denied when the user refuses the prompt', async () => {
   CameraFactory.requestCameraPermission.mockResolvedValueOnce(false);
 
   expect(await phoneCamera.requestPermission()).toBe('denied');

@@ -8,7 +8,7 @@ function pickImports() {
   return phoneDocumentPicker.pickDocuments({kind: 'import', allowsMultiple: true});
 }
 
-it('returns the name, size and type of a file', async () => {
+test('returns the name, size and type of a file', async () => {
   pick.mockResolvedValueOnce([
     {uri: 'file:///tmp/a.csv', name: 'a.csv', size: 3, type: 'text/csv'},
   ]);
@@ -16,7 +16,7 @@ it('returns the name, size and type of a file', async () => {
   expect(await pickImports()).toMatchObject([{name: 'a.csv', byteCount: 3, mimeType: 'text/csv'}]);
 });
 
-it.each([
+test.each([
   ['file:///tmp/estratto%20conto.csv', '/tmp/estratto conto.csv'],
   ['content://downloads/document/msf%3A12', 'content://downloads/document/msf%3A12'],
 ])('reads the content of %s', async (uri, nativePath) => {
@@ -28,7 +28,7 @@ it.each([
   expect(await pickedDocument?.readBase64()).toBe('YWJj');
 });
 
-it('offers only PDF files for an attachment', async () => {
+test('offers only PDF files for an attachment', async () => {
   pick.mockResolvedValueOnce([]);
 
   await phoneDocumentPicker.pickDocuments({kind: 'pdf', allowsMultiple: false});
@@ -36,13 +36,13 @@ it('offers only PDF files for an attachment', async () => {
   expect(pick).toHaveBeenCalledWith(expect.objectContaining({type: ['com.adobe.pdf']}));
 });
 
-it('returns no files when the user cancels', async () => {
+test('returns no files when the user cancels', async () => {
   pick.mockRejectedValueOnce({code: 'OPERATION_CANCELED'});
 
   expect(await pickImports()).toEqual([]);
 });
 
-it('rejects with an error code when the picker fails', async () => {
+test('rejects with an error code when the picker fails', async () => {
   pick.mockRejectedValueOnce({code: 'UNABLE_TO_OPEN_FILE_TYPE'});
 
   await expect(pickImports()).rejects.toMatchObject({code: 'fileSelectionFailed'});

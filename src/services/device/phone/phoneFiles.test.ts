@@ -20,13 +20,13 @@ function mockDownload({statusCode = 200, contentLength = 8} = {}): void {
 }
 
 describe('writing', () => {
-  it('creates the parent directory', async () => {
+  test('creates the parent directory', async () => {
     await phoneFiles.write('user-1/exports/note.txt', 'Caffè', 'utf8');
 
     expect(readText('user-1/exports/note.txt')).toBe('Caffè');
   });
 
-  it('excludes the directory from iCloud backups', async () => {
+  test('excludes the directory from iCloud backups', async () => {
     await phoneFiles.write('user-1/note.txt', '', 'utf8');
 
     expect(mkdir).toHaveBeenCalledWith('/documents/storage/user-1', {
@@ -34,13 +34,13 @@ describe('writing', () => {
     });
   });
 
-  it('reads back base64 content', async () => {
+  test('reads back base64 content', async () => {
     await phoneFiles.write('export.zip', 'YWJj', 'base64');
 
     expect(await phoneFiles.readBase64('export.zip')).toBe('YWJj');
   });
 
-  it('reports a full disk as a storage failure', async () => {
+  test('reports a full disk as a storage failure', async () => {
     writeFile.mockRejectedValueOnce(new Error('ENOSPC'));
 
     await expect(phoneFiles.write('note.txt', '', 'utf8')).rejects.toMatchObject({
@@ -50,7 +50,7 @@ describe('writing', () => {
 });
 
 describe('importFile', () => {
-  it('decodes a percent-encoded source URI', async () => {
+  test('decodes a percent-encoded source URI', async () => {
     nativeFiles.set('/tmp/my photo.jpg', Buffer.from('photo'));
 
     await phoneFiles.importFile('file:///tmp/my%20photo.jpg', 'user-1/receipt.jpg');
@@ -58,7 +58,7 @@ describe('importFile', () => {
     expect(readText('user-1/receipt.jpg')).toBe('photo');
   });
 
-  it('replaces an existing file', async () => {
+  test('replaces an existing file', async () => {
     nativeFiles.set('/tmp/photo.jpg', Buffer.from('new'));
     await phoneFiles.write('receipt.jpg', 'old', 'utf8');
 
@@ -69,7 +69,7 @@ describe('importFile', () => {
 });
 
 describe('download', () => {
-  it('stores the response at the path', async () => {
+  test('stores the response at the path', async () => {
     mockDownload();
 
     await phoneFiles.download(DOWNLOAD_URL, 'export.zip');
@@ -77,7 +77,7 @@ describe('download', () => {
     expect(readText('export.zip')).toBe('response');
   });
 
-  it('reports progress as a fraction', async () => {
+  test('reports progress as a fraction', async () => {
     const onProgress = jest.fn();
     mockDownload({contentLength: 8});
 
@@ -86,7 +86,7 @@ describe('download', () => {
     expect(onProgress).toHaveBeenCalledWith(0.25);
   });
 
-  it('reports no progress for a response of unknown length', async () => {
+  test('reports no progress for a response of unknown length', async () => {
     const onProgress = jest.fn();
     mockDownload({contentLength: -1});
 
@@ -95,7 +95,7 @@ describe('download', () => {
     expect(onProgress).not.toHaveBeenCalled();
   });
 
-  it('leaves no file after an HTTP error', async () => {
+  test('leaves no file after an HTTP error', async () => {
     mockDownload({statusCode: 410});
 
     await expect(phoneFiles.download(DOWNLOAD_URL, 'export.zip')).rejects.toMatchObject({
@@ -106,11 +106,11 @@ describe('download', () => {
 });
 
 describe('removing', () => {
-  it('accepts a missing file', async () => {
+  test('accepts a missing file', async () => {
     await expect(phoneFiles.remove('missing.jpg')).resolves.toBeUndefined();
   });
 
-  it('removes only the given directory', async () => {
+  test('removes only the given directory', async () => {
     await phoneFiles.write('user-1/receipt.jpg', '', 'utf8');
     await phoneFiles.write('user-10/receipt.jpg', '', 'utf8');
 
@@ -126,13 +126,13 @@ describe('removeTemporaryFiles', () => {
     nativeFiles.set('/tmp/subdirectory/file', Buffer.from('content'));
   });
 
-  it('empties the temporary directory on iOS', async () => {
+  test('empties the temporary directory on iOS', async () => {
     await phoneFiles.removeTemporaryFiles();
 
     expect(nativeFiles.size).toBe(0);
   });
 
-  it('keeps the subdirectories on Android', async () => {
+  test('keeps the subdirectories on Android', async () => {
     const platform = jest.replaceProperty(Platform, 'OS', 'android');
 
     await phoneFiles.removeTemporaryFiles();

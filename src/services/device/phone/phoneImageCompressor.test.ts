@@ -25,7 +25,7 @@ function setUpPhoto({width = 4000, height = 3000, orientation = 1} = {}) {
   return bitmap;
 }
 
-it('returns the URI and size of the encoded file', async () => {
+test('returns the URI and size of the encoded file', async () => {
   setUpPhoto();
 
   expect(await phoneImageCompressor.compressImage(PHOTO_URI)).toEqual({
@@ -34,7 +34,7 @@ it('returns the URI and size of the encoded file', async () => {
   });
 });
 
-it('reduces a 12-megapixel photo to 3 megapixels', async () => {
+test('reduces a 12-megapixel photo to 3 megapixels', async () => {
   const bitmap = setUpPhoto({width: 4000, height: 3000});
 
   await phoneImageCompressor.compressImage(PHOTO_URI);
@@ -42,7 +42,7 @@ it('reduces a 12-megapixel photo to 3 megapixels', async () => {
   expect(bitmap.resizeAsync).toHaveBeenCalledWith(2000, 1500);
 });
 
-it('refuses a 108-megapixel photo without decoding it', async () => {
+test('refuses a 108-megapixel photo without decoding it', async () => {
   setUpPhoto({width: 12_000, height: 9_000});
 
   await expect(phoneImageCompressor.compressImage(PHOTO_URI)).rejects.toMatchObject({
@@ -51,7 +51,7 @@ it('refuses a 108-megapixel photo without decoding it', async () => {
   expect(loadFromFileAsync).not.toHaveBeenCalled();
 });
 
-it('reports a file that cannot be decoded as corrupt', async () => {
+test('reports a file that cannot be decoded as corrupt', async () => {
   setUpPhoto();
   loadFromFileAsync.mockRejectedValueOnce(new Error('Failed to load Image from file!'));
 
@@ -60,7 +60,7 @@ it('reports a file that cannot be decoded as corrupt', async () => {
   });
 });
 
-it('leaves the EXIF orientation to the decoder on iOS', async () => {
+test('leaves the EXIF orientation to the decoder on iOS', async () => {
   const bitmap = setUpPhoto({orientation: 6});
 
   await phoneImageCompressor.compressImage(PHOTO_URI);
@@ -71,7 +71,7 @@ it('leaves the EXIF orientation to the decoder on iOS', async () => {
 describe('on Android', () => {
   setUpPlatform('android');
 
-  it.each([
+  test.each([
     [3, 180],
     [6, 90],
     [8, 270],
@@ -83,7 +83,7 @@ describe('on Android', () => {
     expect(bitmap.rotateAsync).toHaveBeenCalledWith(expectedDegrees);
   });
 
-  it('mirrors EXIF orientation 2', async () => {
+  test('mirrors EXIF orientation 2', async () => {
     const bitmap = setUpPhoto({orientation: 2});
 
     await phoneImageCompressor.compressImage(PHOTO_URI);

@@ -8,19 +8,19 @@ function mockResponse(response: ImagePickerResponse): void {
   );
 }
 
-it('returns the URI of the selected photo', async () => {
+test('returns the URI of the selected photo', async () => {
   mockResponse({assets: [{uri: 'file:///tmp/photo.jpg'}]});
 
   expect(await phoneImagePicker.pickImage()).toBe('file:///tmp/photo.jpg');
 });
 
-it('returns null when the user cancels', async () => {
+test('returns null when the user cancels', async () => {
   mockResponse({didCancel: true});
 
   expect(await phoneImagePicker.pickImage()).toBeNull();
 });
 
-it('rejects when the response holds an error', async () => {
+test('rejects when the response holds an error', async () => {
   mockResponse({errorCode: 'others', errorMessage: 'Unsupported file type'});
 
   await expect(phoneImagePicker.pickImage()).rejects.toMatchObject({code: 'fileSelectionFailed'});

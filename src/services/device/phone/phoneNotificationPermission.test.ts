@@ -13,7 +13,7 @@ function mockStatus(authorizationStatus: AuthorizationStatus): void {
 
 beforeEach(() => AsyncStorage.clear());
 
-it.each([
+test.each([
   [AuthorizationStatus.NOT_DETERMINED, 'undetermined'],
   [AuthorizationStatus.DENIED, 'denied'],
   [AuthorizationStatus.AUTHORIZED, 'granted'],
@@ -27,13 +27,13 @@ it.each([
 describe('on Android', () => {
   setUpPlatform('android');
 
-  it('is undetermined before the first request', async () => {
+  test('is undetermined before the first request', async () => {
     mockStatus(AuthorizationStatus.DENIED);
 
     expect(await phoneNotificationPermission.getPermissionStatus()).toBe('undetermined');
   });
 
-  it('is denied after a refused request', async () => {
+  test('is denied after a refused request', async () => {
     mockStatus(AuthorizationStatus.DENIED);
 
     await phoneNotificationPermission.requestPermission();

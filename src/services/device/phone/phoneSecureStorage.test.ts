@@ -3,11 +3,11 @@ import {phoneSecureStorage} from './phoneSecureStorage';
 
 const {getItem, removeItem} = nativeModules.RNEncryptedStorage;
 
-it('returns null for a missing key', async () => {
+test('returns null for a missing key', async () => {
   expect(await phoneSecureStorage.getItem('session')).toBeNull();
 });
 
-it('removes a stored key', async () => {
+test('removes a stored key', async () => {
   getItem.mockResolvedValueOnce('token');
 
   await phoneSecureStorage.removeItem('session');
@@ -15,7 +15,7 @@ it('removes a stored key', async () => {
   expect(removeItem).toHaveBeenCalledWith('session');
 });
 
-it('does not ask the Keychain to remove a missing key', async () => {
+test('does not ask the Keychain to remove a missing key', async () => {
   await phoneSecureStorage.removeItem('session');
 
   expect(removeItem).not.toHaveBeenCalled();

@@ -3,7 +3,7 @@ import {phoneSharing} from './phoneSharing';
 
 const {open} = nativeModules.RNShare;
 
-it('shares a file by its encoded absolute URI', async () => {
+test('shares a file by its encoded absolute URI', async () => {
   await phoneSharing.shareFiles([{path: 'user-1/Fattura #1.pdf', mimeType: 'application/pdf'}]);
 
   expect(open).toHaveBeenCalledWith(
@@ -14,7 +14,7 @@ it('shares a file by its encoded absolute URI', async () => {
   );
 });
 
-it('uses the wildcard MIME type for files of different types', async () => {
+test('uses the wildcard MIME type for files of different types', async () => {
   await phoneSharing.shareFiles([
     {path: 'invoice.pdf', mimeType: 'application/pdf'},
     {path: 'invoice.xml', mimeType: 'application/xml'},
@@ -23,13 +23,13 @@ it('uses the wildcard MIME type for files of different types', async () => {
   expect(open).toHaveBeenCalledWith(expect.objectContaining({type: '*/*'}));
 });
 
-it('resolves with cancelled when the user closes the sheet', async () => {
+test('resolves with cancelled when the user closes the sheet', async () => {
   open.mockResolvedValueOnce({success: false, message: 'CANCELED'});
 
   expect(await phoneSharing.shareText('IBAN')).toBe('cancelled');
 });
 
-it('rejects with an error code when the sheet fails', async () => {
+test('rejects with an error code when the sheet fails', async () => {
   open.mockRejectedValueOnce(new Error('not_available'));
 
   await expect(phoneSharing.shareText('IBAN')).rejects.toMatchObject({code: 'shareSheetFailed'});

@@ -6,7 +6,7 @@ import {phoneStatusBar} from './phoneStatusBar';
 describe('on iOS', () => {
   setUpPlatform('ios');
 
-  it('writes the style to the key that the root view controller observes', () => {
+  test('writes the style to the key that the root view controller observes', () => {
     phoneStatusBar.setStyle('dark-content');
 
     expect(nativeModules.SettingsManager.setValues).toHaveBeenCalledWith({
@@ -18,7 +18,7 @@ describe('on iOS', () => {
 describe('on Android', () => {
   setUpPlatform('android');
 
-  it('sets the style through React Native', () => {
+  test('sets the style through React Native', () => {
     const setBarStyle = jest.spyOn(StatusBar, 'setBarStyle').mockReturnValue();
 
     phoneStatusBar.setStyle('dark-content');
