@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // Server dependencies that ship only as ES modules, which Jest must transform.
 const ESM_PACKAGES = [
   '@exodus',
@@ -26,6 +28,8 @@ const nodeProject = {
 };
 
 module.exports = {
+  // The default leaves one core idle, although the server tests mostly wait for the emulators.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   projects: [
     {...nodeProject, displayName: 'domain', testMatch: ['<rootDir>/domain/**/*.test.ts']},

@@ -16,11 +16,11 @@ export function useAutomaticSync(): void {
   useEffect(
     () =>
       network.subscribe(isConnected => {
-        if (isConnected) {
-          void synchronize();
-        } else {
+        if (!isConnected) {
           store.setState({isOnline: false, pullError: {code: 'networkUnavailable'}});
         }
+        // The system can report no connection while the server is reachable, so a request decides.
+        void synchronize();
       }),
     [network, store, synchronize],
   );
