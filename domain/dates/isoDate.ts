@@ -64,3 +64,8 @@ export function addMonths(date: IsoDate, monthCount: number): IsoDate {
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
   return toDayjs(endDate).diff(toDayjs(startDate), 'day');
 }
+
+/** Includes both `firstYear` and `lastYear`. */
+export function listYears(firstYear: number, lastYear: number): number[] {
+  return Array.from({length: lastYear - firstYear + 1}, (_, index) => firstYear + index);
+}

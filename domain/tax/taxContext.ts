@@ -1,6 +1,6 @@
 import type {Deadline} from '../calendar/deadline';
 import {indexDeadlines, type DeadlineIndex} from '../calendar/deadlineIndex';
-import {getYear, type IsoDate} from '../dates/isoDate';
+import {getYear, listYears, type IsoDate} from '../dates/isoDate';
 import type {SetAside} from '../setAside/setAside';
 import type {OpeningFigures, TaxProfile} from '../taxProfile/taxProfile';
 import type {Transaction} from '../transactions/transaction';
@@ -84,5 +84,5 @@ export function isBeforeSetup({profile: {openingFigures}}: TaxContext, date: Iso
 
 /** Returns the tax years before the current one that have an estimate, in ascending order. */
 export function listFinishedYears({firstYear, currentYear}: TaxContext): number[] {
-  return Array.from({length: currentYear - firstYear}, (_, index) => firstYear + index);
+  return listYears(firstYear, currentYear - 1);
 }

@@ -1,4 +1,4 @@
-import {getYear} from '../dates/isoDate';
+import {getYear, listYears} from '../dates/isoDate';
 import type {TaxPosition} from '../tax/computeTaxPosition';
 import {getYearRules} from '../tax/estimate/yearRules';
 import type {Answers} from './answers';
@@ -7,10 +7,6 @@ import {listInpsReductions} from './settingsOptions';
 import type {Regime} from './taxProfile';
 
 export const OTHER_REGIMES = {forfettario: 'ordinario', ordinario: 'forfettario'} as const;
-
-function listYears(firstYear: number, lastYear: number): number[] {
-  return Array.from({length: lastYear - firstYear + 1}, (_, index) => firstYear + index);
-}
 
 /** Returns the years after the start year from which a change of settings can apply. */
 export function listChangeYears({context}: TaxPosition): number[] {

@@ -1,10 +1,9 @@
+import {MINUTE_MS} from '../../../domain/dates/romeTime';
 import type {CollectionName, RecordInput} from '../../../domain/records/collections';
 import {SINGLETON_ID} from '../../../domain/records/defineRecord';
 import type {SetAside} from '../../../domain/setAside/setAside';
 import {buildIncomeInput, openTestRepository, USER_ID} from '../../../test/factories/repository';
 import {watchRuleTransfers} from './watchRuleTransfers';
-
-const MINUTE_MS = 60_000;
 
 async function setUpWatcher({isRuleEnabled = true} = {}) {
   const repository = await openTestRepository();

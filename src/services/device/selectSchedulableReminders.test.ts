@@ -1,7 +1,6 @@
+import {MINUTE_MS} from '../../../domain/dates/romeTime';
 import {buildReminder} from '../../../test/factories/device';
 import {selectSchedulableReminders} from './selectSchedulableReminders';
-
-const MINUTE_MS = 60_000;
 
 test('skips a reminder in the past', () => {
   expect(selectSchedulableReminders([buildReminder({epochMs: MINUTE_MS})], 2 * MINUTE_MS)).toEqual(

@@ -8,6 +8,6 @@ const MIN_LEAD_TIME_MS = 5_000;
 export function selectSchedulableReminders(reminders: Reminder[], nowMs: number): Reminder[] {
   return reminders
     .filter(reminder => reminder.epochMs >= nowMs + MIN_LEAD_TIME_MS)
-    .sort((first, second) => first.epochMs - second.epochMs)
+    .sort((left, right) => left.epochMs - right.epochMs)
     .slice(0, MAX_REMINDER_COUNT);
 }

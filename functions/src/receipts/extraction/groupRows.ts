@@ -44,7 +44,7 @@ function listAlignedPairs(boxes: TextBox[]) {
         .map(right => ({left, right, offsetRatio: getOffsetRatio(left, right, slope)}))
         .filter(pair => pair.offsetRatio <= MAX_OFFSET_RATIO);
     })
-    .sort((first, second) => first.offsetRatio - second.offsetRatio);
+    .sort((left, right) => left.offsetRatio - right.offsetRatio);
 }
 
 function canMergeGroups(first: TextBox[], second: TextBox[]): boolean {
@@ -68,7 +68,7 @@ export function groupRows(textBoxes: readonly TextBox[]): Row[] {
     }
   }
   return [...new Set(groupByBox.values())]
-    .sort((first, second) => getMeanY(first) - getMeanY(second))
+    .sort((left, right) => getMeanY(left) - getMeanY(right))
     .map(group => group.toSorted((left, right) => left.center.x - right.center.x))
     .map(boxes => ({boxes, text: boxes.map(box => box.text).join(' ')}));
 }
