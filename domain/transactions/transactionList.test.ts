@@ -29,7 +29,7 @@ describe('createTransactionSearch', () => {
   const searchTransactions = createTransactionSearch([COFFEE, FEE, TRAIN], texts.categories);
 
   test.each([
-    ['a name in any month', 'roma', [COFFEE, FEE]],
+    ['a name in any month, newest first', 'roma', [FEE, COFFEE]],
     ['a name without its accent', 'CAFFE', [COFFEE]],
     ['every word, across fields', 'logo roma', [FEE]],
     ['the label of a category', 'hotels', [COFFEE]],

@@ -33,7 +33,7 @@ export function listActiveMonths(transactions: readonly Transaction[]): IsoMonth
 
 /**
  * Indexes `transactions` once. The result returns those in which every word of `query` occurs in
- * the counterparty, the note, the category's label or the amount.
+ * the counterparty, the note, the category's label or the amount, newest first.
  */
 export function createTransactionSearch(
   transactions: readonly Transaction[],
@@ -42,7 +42,7 @@ export function createTransactionSearch(
   // Names and labels repeat, and removing their accents is the slow step.
   const getSearchText = memoizeByText(toSearchText);
 
-  const entries = transactions.map(transaction => {
+  const entries = [...transactions].sort(compareNewestFirst).map(transaction => {
     const {counterparty, note, category, amountCents} = transaction;
     return {
       transaction,

@@ -62,7 +62,11 @@ export function TransactionListScreen({
   const {formatDate} = useFormatters();
   const {month, typeFilter, isSearching} = filters;
   const [query, setQuery] = useState('');
-  const {items, totals, activeMonths, hasQuery} = useTransactionList(transactions, filters, query);
+  const {items, totals, activeMonths, hasQuery, showMoreResults} = useTransactionList(
+    transactions,
+    filters,
+    query,
+  );
   const list = useRef<FlashListRef<ListItem>>(null);
 
   useEffect(() => {
@@ -108,6 +112,7 @@ export function TransactionListScreen({
         getItemType={getItemType}
         renderItem={renderItem}
         keyboardDismissMode="on-drag"
+        onEndReached={showMoreResults}
         ListHeaderComponent={showsReceipts ? <PendingReceipts {...pendingReceipts} /> : null}
         ListEmptyComponent={
           <EmptyTransactionList
