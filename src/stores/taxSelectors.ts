@@ -1,21 +1,26 @@
 import type {IsoDate} from '../../domain/dates/isoDate';
+import type {Invoice} from '../../domain/invoices/invoice';
 import {listIssuedInvoiceFigures} from '../../domain/invoices/issuedFigures';
 import {SINGLETON_ID} from '../../domain/records/defineRecord';
 import {computeTaxPosition, type TaxPosition} from '../../domain/tax/computeTaxPosition';
 import type {TaxInput} from '../../domain/tax/taxContext';
-import type {TaxProfile} from '../../domain/taxProfile/taxProfile';
+import {memoizeBySources} from './memoizeBySources';
 import {selectRecord, selectRecords} from './recordSelectors';
 import type {RecordsState} from './recordsStore';
-import {shallow} from 'zustand/vanilla/shallow';
+
+interface TaxSources extends Omit<TaxInput, 'invoices'> {
+  invoices: readonly Invoice[];
+}
 
 interface TaxSelection {
-  sources: object;
   input: TaxInput;
   position: TaxPosition;
 }
 
-// Keyed by the profile, so that nothing stays in memory after its user signs out.
-const lastSelections = new WeakMap<TaxProfile, TaxSelection>();
+const computeTaxSelection = memoizeBySources((sources: TaxSources): TaxSelection => {
+  const input = {...sources, invoices: listIssuedInvoiceFigures(sources.invoices)};
+  return {input, position: computeTaxPosition(input)};
+});
 
 /** Computes the tax position once per change of its records or of `today`, for all screens. */
 export function selectTax(state: RecordsState, today: IsoDate): TaxSelection {
@@ -23,19 +28,12 @@ export function selectTax(state: RecordsState, today: IsoDate): TaxSelection {
   if (!profile) {
     throw new Error('selectTax requires a tax profile');
   }
-  const sources = {
+  return computeTaxSelection({
     profile,
     today,
     transactions: selectRecords(state, 'transactions'),
     deadlines: selectRecords(state, 'deadlines'),
     setAsides: selectRecords(state, 'setAsides'),
     invoices: selectRecords(state, 'invoices'),
-  };
-  let selection = lastSelections.get(profile);
-  if (!selection || !shallow(selection.sources, sources)) {
-    const input = {...sources, invoices: listIssuedInvoiceFigures(sources.invoices)};
-    selection = {sources, input, position: computeTaxPosition(input)};
-    lastSelections.set(profile, selection);
-  }
-  return selection;
+  });
 }
