@@ -41,26 +41,37 @@ function allowBlank(schema: z.ZodType<string, string>) {
     .transform(text => text ?? '');
 }
 
+// Built once, because a form asks for the shape of its client on every render.
+const businessNameShape = {name: createRequiredLatinTextSchema(80)};
+const optionalBusinessShape = {
+  vatOrCf: z.string(),
+  codiceFiscale: allowBlank(codiceFiscaleSchema),
+  sdiCode: allowBlank(sdiCodeSchema),
+  pec: allowBlank(pecSchema),
+};
+const requiredPecSchema = z.string().min(1, withErrorCode('pecRequired'));
+const requiredSdiCodeSchema = z
+  .string()
+  .min(1, withErrorCode('sdiCodeRequired'))
+  .pipe(sdiCodeSchema);
+
 function getItalianBusinessShape(client: ClientDetails): ClientShape {
   // A condominium or an association has only a codice fiscale, and need not have a channel.
   const hasOnlyCodiceFiscale = client.vatOrCf === '' && client.codiceFiscale !== '';
-  const shape = {
-    vatOrCf: hasOnlyCodiceFiscale ? z.string() : partitaIvaSchema,
-    codiceFiscale: allowBlank(codiceFiscaleSchema),
-    sdiCode: allowBlank(sdiCodeSchema),
-    pec: allowBlank(pecSchema),
-  };
+  const shape = hasOnlyCodiceFiscale
+    ? optionalBusinessShape
+    : {...optionalBusinessShape, vatOrCf: partitaIvaSchema};
   if (hasOnlyCodiceFiscale || client.pec !== '') {
     return shape;
   }
   return normalizeCode(client.sdiCode) === DEFAULT_SDI_CODE
-    ? {...shape, pec: z.string().min(1, withErrorCode('pecRequired'))}
-    : {...shape, sdiCode: z.string().min(1, withErrorCode('sdiCodeRequired')).pipe(sdiCodeSchema)};
+    ? {...shape, pec: requiredPecSchema}
+    : {...shape, sdiCode: requiredSdiCodeSchema};
 }
 
 function getClientShape(client: ClientDetails): ClientShape {
   const isPerson = client.type === 'person';
-  const nameShape = isPerson ? personNameShape : {name: createRequiredLatinTextSchema(80)};
+  const nameShape = isPerson ? personNameShape : businessNameShape;
   if (client.country !== 'IT') {
     return {...nameShape, ...foreignShape};
   }
