@@ -1,6 +1,8 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {GuideTargetId} from '../../domain/guide/guideSteps';
 import {AppText} from '../components/common/AppText';
 import {Icon, type IconName} from '../components/common/Icon';
 import {Touchable} from '../components/common/Touchable';
@@ -18,6 +20,32 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Account: 'user',
 };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabParams;
+  isSelected: boolean;
+  guideTargetId: GuideTargetId | false;
+}
+
+const TabButton = memo(({name, isSelected, guideTargetId, navigation}: TabButtonProps) => {
+  const styles = useStyles();
+  const {t} = useTranslation();
+  const color = isSelected ? 'accent' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      style={styles.tab}
+      onPress={() => navigation.navigate(name, undefined, {merge: true})}>
+      <GuideTarget id={guideTargetId} style={styles.tabContent}>
+        <Icon name={TAB_ICONS[name]} size={22} color={color} />
+        <AppText color={color} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
+          {t(`common.tabs.${name}`)}
+        </AppText>
+      </GuideTarget>
+    </Touchable>
+  );
+});
+
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
   const styles = useStyles();
   const {t} = useTranslation();
@@ -31,32 +59,15 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         role="tablist"
         aria-label={t('common.mainNavigation')}
         style={[styles.bar, {paddingBottom: insets.bottom}]}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabParams;
-          const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'secondary';
-          return (
-            <Touchable
-              key={route.key}
-              role="tab"
-              aria-selected={isSelected}
-              style={styles.tab}
-              onPress={() => navigation.navigate(name, route.params)}>
-              <GuideTarget
-                id={isOnHome && name === 'Taxes' && 'taxesTab'}
-                style={styles.tabContent}>
-                <Icon name={TAB_ICONS[name]} size={22} color={color} />
-                <AppText
-                  color={color}
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.2}
-                  style={styles.label}>
-                  {t(`common.tabs.${name}`)}
-                </AppText>
-              </GuideTarget>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as keyof TabParams}
+            isSelected={index === state.index}
+            guideTargetId={isOnHome && route.name === 'Taxes' && 'taxesTab'}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </>
   );
