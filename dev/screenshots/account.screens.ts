@@ -1,6 +1,6 @@
 import {expect, test} from '../../test/e2e/support/fixtures';
 import {buildSubscription} from '../../test/factories/billing';
-import {createExpense} from '../../test/factories/tax';
+import {buildExpense} from '../../test/factories/tax';
 import {storeDocuments} from '../../test/server/storeDocuments';
 import {captureScreen} from './captureScreen';
 
@@ -10,7 +10,7 @@ test('privacy, export and deletion', async ({page, app, t, seedAccount}) => {
   const account = await seedAccount('empty', {plan: 'premium', subscription: buildSubscription()});
   await storeDocuments(account.dependencies, account.userId);
   await account.saveRecords('transactions', [
-    createExpense('2026-08-03', 1200, {attachmentKey: 'never-uploaded-jpg'}),
+    buildExpense('2026-08-03', 1200, {attachmentKey: 'never-uploaded-jpg'}),
   ]);
   await app.signIn(account);
   await app.openTab('Account', 'settings');

@@ -1,6 +1,6 @@
 import {buildRequest, buildSentRequest, buildTaxPractice} from '../../test/factories/accountant';
 import {buildInvoice} from '../../test/factories/invoices';
-import {createExpense} from '../../test/factories/tax';
+import {buildExpense} from '../../test/factories/tax';
 import {expect, test} from '../../test/e2e/support/fixtures';
 import {chooseFile, PDF_FILE} from '../../test/e2e/support/transactionSteps';
 import {STORED_DOCUMENT_IDS, storeDocuments} from '../../test/server/storeDocuments';
@@ -16,8 +16,8 @@ test('a first request', async ({page, app, t, seedAccount}) => {
   await storeDocuments(account.dependencies, account.userId);
   await account.saveRecords('invoices', [buildInvoice({id: 'draft', date: '2026-09-28'})]);
   await account.saveRecords('transactions', [
-    createExpense('2026-07-03', 123_456_789, {counterparty: LONG_NAME}),
-    createExpense('2026-09-01', 25_000, {counterparty: 'Coworking Navigli'}),
+    buildExpense('2026-07-03', 123_456_789, {counterparty: LONG_NAME}),
+    buildExpense('2026-09-01', 25_000, {counterparty: 'Coworking Navigli'}),
   ]);
   await app.signIn(account);
   await app.openTab('Taxes', 'accountant');
@@ -71,8 +71,8 @@ test('a first request', async ({page, app, t, seedAccount}) => {
 test('requests and a tax practice', async ({page, app, t, seedAccount}) => {
   const account = await seedAccount('empty', {plan: 'premium', today: TODAY});
   await account.saveRecords('transactions', [
-    createExpense('2026-08-03', 1200, {attachmentKey: 'never-uploaded-jpg'}),
-    createExpense('2026-08-04', 900),
+    buildExpense('2026-08-03', 1200, {attachmentKey: 'never-uploaded-jpg'}),
+    buildExpense('2026-08-04', 900),
   ]);
   await account.saveRecords('taxPractice', [buildTaxPractice()]);
   await account.saveRecords('accountantRequests', [
@@ -126,7 +126,7 @@ test('attaching the last missing receipt', async ({page, app, t, seedAccount}) =
   const account = await seedAccount('empty', {plan: 'premium', today: TODAY});
   await account.saveRecords('accountantRequests', [buildRequest()]);
   await account.saveRecords('transactions', [
-    createExpense('2026-09-01', 25_000, {counterparty: 'Coworking Navigli'}),
+    buildExpense('2026-09-01', 25_000, {counterparty: 'Coworking Navigli'}),
   ]);
   await app.signIn(account);
   await app.openTab('Taxes', 'accountant');

@@ -3,7 +3,7 @@ import {expect, test} from '../../test/e2e/support/fixtures';
 import {buildCsv, openImport, pickFiles} from '../../test/e2e/support/importSteps';
 import {seedTaxProfile} from '../../test/e2e/support/taxRecords';
 import {buildFatturaPaXml, buildZip} from '../../test/factories/importFiles';
-import {createCustomDeadline} from '../../test/factories/tax';
+import {buildCustomDeadline} from '../../test/factories/tax';
 import {captureScreen} from './captureScreen';
 
 const TODAY = '2026-10-15';
@@ -142,7 +142,7 @@ test('questions', async ({page, app, t, seedAccount}) => {
 test('review', async ({page, app, t, seedAccount}) => {
   const account = await seedAccount('empty', {today: TODAY});
   await openImport(app, t, account);
-  await account.saveRecords('deadlines', [createCustomDeadline('2026-09-16', 320_00)]);
+  await account.saveRecords('deadlines', [buildCustomDeadline('2026-09-16', 320_00)]);
   await pickFiles(app, t, {'movimenti.csv': STATEMENT, 'fatture.zip': INVOICES});
   await pressRow(page, 'Libreria del Corso');
   await captureScreen(page, 'imports-paid-date');

@@ -7,7 +7,7 @@ import {renderSharePage} from '../../functions/src/accountant/page/renderSharePa
 import {test} from '../../test/e2e/support/fixtures';
 import {buildRequest} from '../../test/factories/accountant';
 import {buildForeignDetails, buildIssuedInvoice, buildLine} from '../../test/factories/invoices';
-import {createExpense, createIncome} from '../../test/factories/tax';
+import {buildExpense, buildIncome} from '../../test/factories/tax';
 import {createMemoryMailer} from '../../test/fakes/memoryMailer';
 import {storeDocuments, withMediaStore} from '../../test/server/storeDocuments';
 import {getLocalUrl, PROJECT_ID} from '../config';
@@ -38,8 +38,8 @@ test('what the accountant receives', async ({page, seedAccount}) => {
     }),
   ]);
   await account.saveRecords('transactions', [
-    createIncome('2026-09-29', 1_200_200, {counterparty: 'Nordlicht GmbH'}),
-    createExpense('2026-07-10', 25_000, {counterparty: 'Coworking Navigli', category: 'workspace'}),
+    buildIncome('2026-09-29', 1_200_200, {counterparty: 'Nordlicht GmbH'}),
+    buildExpense('2026-07-10', 25_000, {counterparty: 'Coworking Navigli', category: 'workspace'}),
   ]);
   const mailer = createMemoryMailer();
   const documents = listMatchingDocuments(request, await loadDocumentSources(account));
@@ -62,7 +62,7 @@ test('a large package under regime ordinario', async ({page, seedAccount}) => {
   const account = await seedAccount('ordinario', {today: '2026-10-15'});
   const counterparty = 'Società Cooperativa Agricola Produttori Riuniti della Val di Non';
   await account.saveRecords('transactions', [
-    createIncome('2026-07-01', 123_456_789, {counterparty}),
+    buildIncome('2026-07-01', 123_456_789, {counterparty}),
   ]);
   const request = buildRequest({
     userId: account.userId,

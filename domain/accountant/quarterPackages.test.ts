@@ -1,9 +1,9 @@
 import {buildReviewSources, buildTaxPractice} from '../../test/factories/accountant';
-import {createIncome, listQuarterlyDates} from '../../test/factories/tax';
+import {buildIncome, listQuarterlyDates} from '../../test/factories/tax';
 import {listQuarterPackages} from './quarterPackages';
 
 function listPackageIds(overrides: Partial<Parameters<typeof listQuarterPackages>[0]> = {}) {
-  const transactions = listQuarterlyDates(2026, 2027).map(date => createIncome(date, 100_000));
+  const transactions = listQuarterlyDates(2026, 2027).map(date => buildIncome(date, 100_000));
   return listQuarterPackages({
     practice: buildTaxPractice({enabledDate: '2026-10-15'}),
     storedRequestIds: [],

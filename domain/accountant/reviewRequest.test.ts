@@ -1,13 +1,13 @@
 import {buildRequest, buildReviewSources, buildSentRequest} from '../../test/factories/accountant';
 import {buildInvoice, buildIssuedInvoice} from '../../test/factories/invoices';
-import {createExpense, createIncome, createPayment} from '../../test/factories/tax';
+import {buildExpense, buildIncome, buildPaidDeadline} from '../../test/factories/tax';
 import {reviewRequest} from './reviewRequest';
 
-const EXPENSE_WITH_RECEIPT = createExpense('2026-08-01', 100, {id: 'a', attachmentKey: 'a-jpg'});
+const EXPENSE_WITH_RECEIPT = buildExpense('2026-08-01', 100, {id: 'a', attachmentKey: 'a-jpg'});
 
 test('selects the first and last day of the period, and nothing outside it', () => {
   const dates = ['2026-06-30', '2026-07-01', '2026-09-30', '2026-10-01'];
-  const transactions = dates.map(date => createIncome(date, 100, {id: date}));
+  const transactions = dates.map(date => buildIncome(date, 100, {id: date}));
 
   const {documentIds} = reviewRequest(buildRequest(), buildReviewSources({transactions}));
 
@@ -31,7 +31,7 @@ test('excludes a receipt without excluding its transaction', () => {
 });
 
 test('dates an F24 by its payment and not by its deadline', () => {
-  const payment = createPayment('2026-07-02', {
+  const payment = buildPaidDeadline('2026-07-02', {
     taxYear: 2025,
     levy: 'incomeTax',
     paymentKind: 'saldo',
@@ -57,8 +57,8 @@ test('reports a draft and a submitted invoice as missing instead of selecting th
 test('reports the expenses that have no receipt', () => {
   const transactions = [
     EXPENSE_WITH_RECEIPT,
-    createExpense('2026-08-02', 100),
-    createIncome('2026-08-03', 100),
+    buildExpense('2026-08-02', 100),
+    buildIncome('2026-08-03', 100),
   ];
 
   const {missingItems} = reviewRequest(buildRequest(), buildReviewSources({transactions}));
@@ -67,7 +67,7 @@ test('reports the expenses that have no receipt', () => {
 });
 
 test('reports no missing receipt when receipts are not needed', () => {
-  const sources = buildReviewSources({transactions: [createExpense('2026-08-02', 100)]});
+  const sources = buildReviewSources({transactions: [buildExpense('2026-08-02', 100)]});
 
   expect(reviewRequest(buildRequest({neededKinds: ['transaction']}), sources).missingItems).toEqual(
     [],

@@ -1,10 +1,10 @@
 import {
-  createCustomDeadline,
-  createIncome,
-  createPosition,
-  createSecondYearInput,
-  createSetAside,
-  createTaxProfile,
+  buildCustomDeadline,
+  buildIncome,
+  buildPosition,
+  buildSecondYearInput,
+  buildSetAside,
+  buildTaxProfile,
   getEntry,
   payEntry,
 } from '../../test/factories/tax';
@@ -16,15 +16,15 @@ test.each([
   [10_000_00, ['partlyCovered', 'notCovered']],
   [15_000_00, ['covered', 'partlyCovered']],
 ])('covers deadlines in date order with a balance of %d cents', (balanceCents, expected) => {
-  const position = createPosition(
-    createSecondYearInput({setAsides: [createSetAside('2027-01-05', balanceCents)]}),
+  const position = buildPosition(
+    buildSecondYearInput({setAsides: [buildSetAside('2027-01-05', balanceCents)]}),
   );
 
   expect(['2027-06-30', '2027-11-30'].map(id => getEntry(position, id).state)).toEqual(expected);
 });
 
 test('marks a deadline overdue on the day after it', () => {
-  const position = createPosition(createSecondYearInput({today: '2027-07-01'}));
+  const position = buildPosition(buildSecondYearInput({today: '2027-07-01'}));
 
   expect(getEntry(position, '2027-06-30').state).toBe('overdue');
 });
@@ -33,7 +33,7 @@ test.each([
   ['2026-12-31', true],
   ['2027-01-01', false],
 ])('marks the saldo as an estimate until its year ends: %s', (today, expected) => {
-  expect(getEntry(createPosition(createSecondYearInput({today})), '2027-06-30').isEstimate).toBe(
+  expect(getEntry(buildPosition(buildSecondYearInput({today})), '2027-06-30').isEstimate).toBe(
     expected,
   );
 });
@@ -56,7 +56,7 @@ test.each([
 ] as const)(
   'gives the section, code and year of each June row of %s',
   (_title, settings, expected) => {
-    const position = createPosition(createSecondYearInput({profile: createTaxProfile(settings)}));
+    const position = buildPosition(buildSecondYearInput({profile: buildTaxProfile(settings)}));
 
     const {rows} = getEntry(position, '2027-06-30');
 
@@ -70,14 +70,14 @@ test.each([
   ['forfettario', ['incomeTaxReturn']],
   ['ordinario', ['lipe', 'lipe', 'lipe', 'lipe', 'vatReturn', 'incomeTaxReturn']],
 ] as const)('lists only the filings of regime %s', (regime, expected) => {
-  const {calendar} = createPosition({profile: createTaxProfile({regime})});
+  const {calendar} = buildPosition({profile: buildTaxProfile({regime})});
 
   expect(calendar.flatMap(entry => entry.topics)).toEqual(expected);
 });
 
 test('keeps a user-added deadline apart from an F24 of the same date', () => {
-  const {calendar} = createPosition(
-    createSecondYearInput({deadlines: [createCustomDeadline('2027-06-30', 180_00)]}),
+  const {calendar} = buildPosition(
+    buildSecondYearInput({deadlines: [buildCustomDeadline('2027-06-30', 180_00)]}),
   );
 
   expect(calendar.filter(entry => entry.date === '2027-06-30')).toMatchObject([
@@ -87,7 +87,7 @@ test('keeps a user-added deadline apart from an F24 of the same date', () => {
 });
 
 test('leaves a paid deadline out of the pending ones', () => {
-  const {calendar} = createPosition(payEntry(createSecondYearInput(), '2027-06-30'));
+  const {calendar} = buildPosition(payEntry(buildSecondYearInput(), '2027-06-30'));
 
   expect(listPendingEntries(calendar, '2027-06-30')[0]?.date).toBe('2027-11-02');
 });
@@ -96,9 +96,9 @@ test.each([
   ['an ordinario', 'ordinario'],
   ['a forfettario above the exit limit', 'forfettario'],
 ] as const)('gives no June extension without an ISA to %s', (_title, regime) => {
-  const {context} = createPosition({
-    profile: createTaxProfile({regime, hasIsa: false, startDate: '2025-01-01'}),
-    transactions: [createIncome('2025-05-10', 110_000_00)],
+  const {context} = buildPosition({
+    profile: buildTaxProfile({regime, hasIsa: false, startDate: '2025-01-01'}),
+    transactions: [buildIncome('2025-05-10', 110_000_00)],
   });
 
   expect(getSaldoDueDate(context, 2026)).toBe('2026-06-30');

@@ -1,11 +1,11 @@
-import {createIncome, createPosition, createTaxProfile} from '../../test/factories/tax';
+import {buildIncome, buildPosition, buildTaxProfile} from '../../test/factories/tax';
 import {listNextEntries} from './calendarEntry';
 
 test('the next entries include the next payment when three filings precede it', () => {
   const today = '2027-01-08';
-  const {calendar} = createPosition({
-    profile: createTaxProfile({regime: 'ordinario'}),
-    transactions: [createIncome('2026-02-10', 40_000_00)],
+  const {calendar} = buildPosition({
+    profile: buildTaxProfile({regime: 'ordinario'}),
+    transactions: [buildIncome('2026-02-10', 40_000_00)],
     today,
   });
 

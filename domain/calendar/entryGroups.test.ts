@@ -1,4 +1,4 @@
-import {createPosition, createSecondYearInput, payEntry} from '../../test/factories/tax';
+import {buildPosition, buildSecondYearInput, payEntry} from '../../test/factories/tax';
 import {
   getInitialMonth,
   groupAllEntries,
@@ -8,8 +8,8 @@ import {
 
 const TODAY = '2027-10-15';
 
-const input = createSecondYearInput({today: TODAY});
-const {calendar} = createPosition(input);
+const input = buildSecondYearInput({today: TODAY});
+const {calendar} = buildPosition(input);
 
 function summarizeGroups(groups: EntryGroup[]) {
   return groups.map(({kind, entries}) => [kind, ...entries.map(entry => entry.id)]);
@@ -24,7 +24,7 @@ test('lists overdue deadlines first, then the coming ones by year', () => {
 });
 
 test('lists a paid deadline last', () => {
-  const position = createPosition(payEntry(input, '2027-06-30'));
+  const position = buildPosition(payEntry(input, '2027-06-30'));
 
   expect(summarizeGroups(groupAllEntries(position.calendar, TODAY)).pop()).toEqual([
     'past',
@@ -54,5 +54,5 @@ test.each([
   ['the month of a deadline that is due soon', '2027-10-15', '2027-11'],
   ['the current month when the next deadline is far off', '2027-01-08', '2027-01'],
 ])('opens on %s', (_title, today, expectedMonth) => {
-  expect(getInitialMonth(createPosition({...input, today}).calendar, today)).toBe(expectedMonth);
+  expect(getInitialMonth(buildPosition({...input, today}).calendar, today)).toBe(expectedMonth);
 });

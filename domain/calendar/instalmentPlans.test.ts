@@ -1,12 +1,12 @@
-import {createPosition, createSecondYearInput, getEntry, payEntry} from '../../test/factories/tax';
+import {buildPosition, buildSecondYearInput, getEntry, payEntry} from '../../test/factories/tax';
 import {sumCents} from '../money/cents';
 import {listInstalmentTerms} from '../tax/schedule/instalments';
 import {buildInstalmentPlan, listInstalmentCounts} from './instalmentPlans';
 
 const JUNE = '2027-06-30';
 
-const input = createSecondYearInput();
-const position = createPosition(input);
+const input = buildSecondYearInput();
+const position = buildPosition(input);
 const plan = buildInstalmentPlan(position, getEntry(position, JUNE), 3);
 const splitInput = {...input, deadlines: [plan.record]};
 
@@ -36,7 +36,7 @@ test('loses no cent of the principal', () => {
 });
 
 test('gives an instalment its codes, and its interest rows of at least €1.03', () => {
-  const {rows} = getEntry(createPosition(splitInput), '2027-07-16');
+  const {rows} = getEntry(buildPosition(splitInput), '2027-07-16');
 
   expect(
     rows.map(({fields, amount}) => [fields?.code, fields?.instalmentCode, amount.amountCents]),
@@ -57,7 +57,7 @@ test('refuses to split the November acconto', () => {
 });
 
 test('allows no change after an instalment was paid', () => {
-  const paidPosition = createPosition(payEntry(splitInput, JUNE));
+  const paidPosition = buildPosition(payEntry(splitInput, JUNE));
 
   expect(listInstalmentCounts(paidPosition, getEntry(paidPosition, JUNE))).toEqual([]);
 });
@@ -65,5 +65,5 @@ test('allows no change after an instalment was paid', () => {
 test('still counts a paid instalment after the plan is removed', () => {
   const deadlines = payEntry(splitInput, JUNE).deadlines.filter(({kind}) => kind === 'payment');
 
-  expect(getEntry(createPosition({...input, deadlines}), JUNE).total.amountCents).toBe(9_151_70);
+  expect(getEntry(buildPosition({...input, deadlines}), JUNE).total.amountCents).toBe(9_151_70);
 });

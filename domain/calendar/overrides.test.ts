@@ -1,19 +1,19 @@
-import {createCreditInput} from '../../test/factories/calendar';
+import {buildCreditInput} from '../../test/factories/calendar';
 import {
-  createPosition,
-  createSecondYearInput,
-  createTaxProfile,
+  buildPosition,
+  buildSecondYearInput,
+  buildTaxProfile,
   getEntry,
   getOpenAmounts,
 } from '../../test/factories/tax';
 import {buildOverride, listOverridableRows} from './overrides';
 import type {RowAmounts} from './payments';
 
-const input = createSecondYearInput();
-const position = createPosition(input);
+const input = buildSecondYearInput();
+const position = buildPosition(input);
 
 function applyOverride(entryId: string, amounts: RowAmounts) {
-  return createPosition({
+  return buildPosition({
     ...input,
     deadlines: [buildOverride(position, getEntry(position, entryId), amounts)],
   });
@@ -53,7 +53,7 @@ test('keeps a deadline that was overridden to zero, so that the override can be 
 });
 
 test('restores the estimate of a row whose amount is null', () => {
-  const overridden = createPosition(createCreditInput());
+  const overridden = buildPosition(buildCreditInput());
   const entry = getEntry(overridden, '2027-06-30');
 
   expect(buildOverride(overridden, entry, {'2026-incomeTax-saldo': null}).rows).toEqual([]);
@@ -70,9 +70,9 @@ test('derives November’s acconti from the accountant’s first acconti', () =>
 
 test('derives a 60% second acconto from the accountant’s 40% first acconto', () => {
   const amounts = {'2027-incomeTax-acconto1': 800_00};
-  const overridden = createPosition({
+  const overridden = buildPosition({
     ...input,
-    profile: createTaxProfile({hasIsa: false}),
+    profile: buildTaxProfile({hasIsa: false}),
     deadlines: [buildOverride(position, getEntry(position, '2027-06-30'), amounts)],
   });
 

@@ -1,8 +1,8 @@
-import {createPosition, createTaxInput, createTaxProfile} from '../../test/factories/tax';
+import {buildPosition, buildTaxInput, buildTaxProfile} from '../../test/factories/tax';
 import {listPastDeadlines} from './pastDeadlines';
 
-const input = createTaxInput({
-  profile: createTaxProfile({
+const input = buildTaxInput({
+  profile: buildTaxProfile({
     startDate: '2025-01-01',
     inpsFund: 'artcom',
     coefficient: 0.67,
@@ -13,7 +13,7 @@ const input = createTaxInput({
 
 function listOverdueDates(unpaidEntryIds: string[]): string[] {
   const deadlines = listPastDeadlines(input, unpaidEntryIds).flatMap(({payment}) => payment ?? []);
-  const {calendar} = createPosition({...input, deadlines});
+  const {calendar} = buildPosition({...input, deadlines});
   return calendar.filter(entry => entry.state === 'overdue').map(entry => entry.date);
 }
 

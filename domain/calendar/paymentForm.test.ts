@@ -1,5 +1,5 @@
-import {createCreditInput} from '../../test/factories/calendar';
-import {createPosition, createSecondYearInput, getEntry} from '../../test/factories/tax';
+import {buildCreditInput} from '../../test/factories/calendar';
+import {buildPosition, buildSecondYearInput, getEntry} from '../../test/factories/tax';
 import {createPaymentFormSchema, previewPaymentForm} from './paymentForm';
 
 const JUNE = '2027-06-30';
@@ -11,7 +11,7 @@ const FULL_AMOUNTS = {
   '2027-inps-acconto1': '3253.54',
 };
 
-const position = createPosition(createCreditInput());
+const position = buildPosition(buildCreditInput());
 const entry = getEntry(position, JUNE);
 
 const FORM_VALUES = {
@@ -54,7 +54,7 @@ test('previews a blank amount as zero', () => {
 });
 
 test('reports no shortfall on an estimate, which a payment cannot close', () => {
-  const earlyPosition = createPosition(createSecondYearInput({today: '2026-10-15'}));
+  const earlyPosition = buildPosition(buildSecondYearInput({today: '2026-10-15'}));
 
   expect(
     previewPaymentForm(earlyPosition, getEntry(earlyPosition, JUNE), {...FORM_VALUES, amounts: {}})

@@ -1,6 +1,6 @@
 import {getScrollDistance, placeCard, type Rect} from './guideGeometry';
 
-const createTarget = (fields: Partial<Rect>): Rect => ({
+const buildTarget = (fields: Partial<Rect>): Rect => ({
   x: 100,
   y: 100,
   width: 40,
@@ -18,7 +18,7 @@ describe('getScrollDistance', () => {
     ['scrolls down past a target that the bottom edge cuts', {y: 480}, 44],
     ['stops at the top of a target taller than the viewport', {y: 300, height: 500}, 200],
   ])('%s', (_title, fields, expected) => {
-    expect(getScrollDistance(createTarget(fields), viewport)).toBe(expected);
+    expect(getScrollDistance(buildTarget(fields), viewport)).toBe(expected);
   });
 });
 
@@ -27,20 +27,20 @@ describe('placeCard', () => {
   const bounds = {x: 16, y: 40, width: 358, height: 584};
 
   test('places the card below a target in the upper half', () => {
-    expect(placeCard(card, createTarget({y: 100}), bounds)).toMatchObject({side: 'below', y: 166});
+    expect(placeCard(card, buildTarget({y: 100}), bounds)).toMatchObject({side: 'below', y: 166});
   });
 
   test('places the card above a target in the lower half', () => {
-    expect(placeCard(card, createTarget({y: 500}), bounds)).toMatchObject({side: 'above', y: 274});
+    expect(placeCard(card, buildTarget({y: 500}), bounds)).toMatchObject({side: 'above', y: 274});
   });
 
   test('keeps the card within the bounds and its arrow on the target', () => {
-    expect(placeCard(card, createTarget({x: 320}), bounds)).toMatchObject({x: 86, arrowX: 254});
+    expect(placeCard(card, buildTarget({x: 320}), bounds)).toMatchObject({x: 86, arrowX: 254});
   });
 
   test('covers no 100-point target at any position on a 640-point screen', () => {
     const targets = Array.from({length: 517}, (_, index) =>
-      createTarget({y: 24 + index, height: 100}),
+      buildTarget({y: 24 + index, height: 100}),
     );
 
     const coveredTargets = targets.filter(target => {

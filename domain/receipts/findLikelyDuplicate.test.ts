@@ -1,4 +1,4 @@
-import {createExpense} from '../../test/factories/tax';
+import {buildExpense} from '../../test/factories/tax';
 import type {Transaction} from '../transactions/transaction';
 import {findLikelyDuplicate} from './findLikelyDuplicate';
 
@@ -8,7 +8,7 @@ type Case = [description: string, differences: Partial<Transaction>];
 
 function isReportedAsDuplicate(differences: Partial<Transaction>): boolean {
   const {date, amountCents, counterparty} = NEW_EXPENSE;
-  const existing = createExpense(date, amountCents, {counterparty, ...differences});
+  const existing = buildExpense(date, amountCents, {counterparty, ...differences});
   return findLikelyDuplicate(NEW_EXPENSE, [existing]) === existing;
 }
 

@@ -1,9 +1,9 @@
-import {createSetAside} from '../../test/factories/tax';
+import {buildSetAside} from '../../test/factories/tax';
 import {createTransferFormSchema, isEditableSetAside} from './transferForm';
 
 const history = [
-  createSetAside('2026-09-01', 500_00, {id: 'transfer'}),
-  createSetAside('2026-09-02', 200_00, {id: 'withdrawal', kind: 'withdrawal'}),
+  buildSetAside('2026-09-01', 500_00, {id: 'transfer'}),
+  buildSetAside('2026-09-02', 200_00, {id: 'withdrawal', kind: 'withdrawal'}),
 ];
 
 function parseForm(values: Record<string, string>, editedId: string | null = null) {
@@ -49,6 +49,6 @@ test('lowers a transfer to its spent part', () => {
 test.each([{source: 'auto'}, {kind: 'taxPayment'}] as const)(
   'a record with %j is not editable',
   fields => {
-    expect(isEditableSetAside(createSetAside('2026-09-01', 500_00, fields))).toBe(false);
+    expect(isEditableSetAside(buildSetAside('2026-09-01', 500_00, fields))).toBe(false);
   },
 );

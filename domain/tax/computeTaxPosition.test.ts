@@ -1,34 +1,34 @@
 import {
-  createExpense,
-  createIncome,
-  createPosition,
-  createTaxProfile,
+  buildExpense,
+  buildIncome,
+  buildPosition,
+  buildTaxProfile,
   getEstimate,
   getOpenAmounts,
 } from '../../test/factories/tax';
 
 test('estimates €390 of tax on a first-year forfettario’s €10,000', () => {
-  const position = createPosition({transactions: [createIncome('2026-03-01', 10_000_00)]});
+  const position = buildPosition({transactions: [buildIncome('2026-03-01', 10_000_00)]});
 
   expect(getEstimate(position, 2026).taxCents).toBe(390_00);
 });
 
 test('reduces the net income of an empty account by a €500 expense', () => {
-  const position = createPosition({transactions: [createExpense('2026-03-01', 500_00)]});
+  const position = buildPosition({transactions: [buildExpense('2026-03-01', 500_00)]});
 
   expect(position.currentYear.netIncome.amountCents).toBe(-500_00);
 });
 
 test('ignores deleted transactions', () => {
-  const deleted = createIncome('2026-03-01', 10_000_00, {deletedAt: '2026-03-02T10:00:00Z'});
+  const deleted = buildIncome('2026-03-01', 10_000_00, {deletedAt: '2026-03-02T10:00:00Z'});
 
-  expect(createPosition({transactions: [deleted]}).currentYear.revenue.amountCents).toBe(0);
+  expect(buildPosition({transactions: [deleted]}).currentYear.revenue.amountCents).toBe(0);
 });
 
 test('subtracts a refund from revenue', () => {
-  const transactions = [createIncome('2026-03-01', 1_000_00), createIncome('2026-04-01', -300_00)];
+  const transactions = [buildIncome('2026-03-01', 1_000_00), buildIncome('2026-04-01', -300_00)];
 
-  expect(createPosition({transactions}).currentYear.revenue.amountCents).toBe(700_00);
+  expect(buildPosition({transactions}).currentYear.revenue.amountCents).toBe(700_00);
 });
 
 test.each([
@@ -37,9 +37,9 @@ test.each([
 ] as const)(
   'totals a month’s expenses net of the VAT that a %s recovers',
   (regime, expenseCents) => {
-    const position = createPosition({
-      profile: createTaxProfile({regime}),
-      transactions: [createExpense('2026-03-31', 122_00, {vatCents: 22_00})],
+    const position = buildPosition({
+      profile: buildTaxProfile({regime}),
+      transactions: [buildExpense('2026-03-31', 122_00, {vatCents: 22_00})],
     });
 
     expect(position.currentYear.months[2]).toMatchObject({
@@ -51,13 +51,13 @@ test.each([
 );
 
 test('reports a year without published parameters as provisional', () => {
-  expect(createPosition({today: '2027-01-08'}).notices.provisionalYears).toEqual([2027]);
+  expect(buildPosition({today: '2027-01-08'}).notices.provisionalYears).toEqual([2027]);
 });
 
 describe('a year before 2024', () => {
-  const position = createPosition({
-    profile: createTaxProfile({startDate: '2017-01-01'}),
-    transactions: [createIncome('2019-05-10', 30_000_00), createExpense('2019-06-10', 2_000_00)],
+  const position = buildPosition({
+    profile: buildTaxProfile({startDate: '2017-01-01'}),
+    transactions: [buildIncome('2019-05-10', 30_000_00), buildExpense('2019-06-10', 2_000_00)],
   });
 
   test('shows its income and expenses without an estimate', () => {
@@ -74,11 +74,11 @@ describe('a year before 2024', () => {
 });
 
 describe('a December invoice that is paid in January', () => {
-  const position = createPosition({
+  const position = buildPosition({
     today: '2027-01-20',
-    profile: createTaxProfile({regime: 'ordinario'}),
+    profile: buildTaxProfile({regime: 'ordinario'}),
     invoices: [{id: 'invoice', date: '2026-12-20', vatCents: 220_00, hasBollo: false}],
-    transactions: [createIncome('2027-01-15', 1_220_00, {vatCents: 220_00, invoiceId: 'invoice'})],
+    transactions: [buildIncome('2027-01-15', 1_220_00, {vatCents: 220_00, invoiceId: 'invoice'})],
   });
 
   test('is revenue of the new year', () => {

@@ -1,8 +1,8 @@
 import {
-  createExpense,
-  createIncome,
-  createTaxInput,
-  createTaxProfile,
+  buildExpense,
+  buildIncome,
+  buildTaxInput,
+  buildTaxProfile,
   listQuarterlyDates,
   payEntry,
 } from '../../test/factories/tax';
@@ -38,9 +38,9 @@ function payDeadlinesUntil(initialInput: TaxInput, endDate: IsoDate): Record<Iso
 describe('a forfettario who joins in October of the second year', () => {
   const cutoffDate = '2026-10-15';
   const transactions = [
-    ...listQuarterlyDates(2025).map(date => createIncome(date, 7_500_00)),
-    ...listQuarterlyDates(2026).map(date => createIncome(date, 12_000_00)),
-    ...listQuarterlyDates(2027, 2028).map(date => createIncome(date, 10_000_00)),
+    ...listQuarterlyDates(2025).map(date => buildIncome(date, 7_500_00)),
+    ...listQuarterlyDates(2026).map(date => buildIncome(date, 12_000_00)),
+    ...listQuarterlyDates(2027, 2028).map(date => buildIncome(date, 10_000_00)),
   ];
   const expectedAfterSetup = {
     '2026-11-30': 3_025_15,
@@ -51,7 +51,7 @@ describe('a forfettario who joins in October of the second year', () => {
   };
 
   test('pays each deadline of the next two years from opening figures alone', () => {
-    const profile = createTaxProfile({
+    const profile = buildTaxProfile({
       startDate: '2025-01-01',
       openingFigures: {
         cutoffDate,
@@ -59,7 +59,7 @@ describe('a forfettario who joins in October of the second year', () => {
         currentYear: {revenueCents: 36_000_00},
       },
     });
-    const setupInput = createTaxInput({profile, today: cutoffDate});
+    const setupInput = buildTaxInput({profile, today: cutoffDate});
     const input = {
       ...setupInput,
       deadlines: listPastDeadlines(setupInput).flatMap(({payment}) => payment ?? []),
@@ -70,8 +70,8 @@ describe('a forfettario who joins in October of the second year', () => {
   });
 
   test('gets the same deadlines when every transaction was entered', () => {
-    const profile = createTaxProfile({startDate: '2025-01-01'});
-    const input = createTaxInput({profile, transactions, today: '2025-01-01'});
+    const profile = buildTaxProfile({startDate: '2025-01-01'});
+    const input = buildTaxInput({profile, transactions, today: '2025-01-01'});
 
     expect(payDeadlinesUntil(input, '2028-12-31')).toEqual({
       '2026-07-20': 10_295_15,
@@ -81,15 +81,15 @@ describe('a forfettario who joins in October of the second year', () => {
 });
 
 test('an artigiano pays fixed contributions, saldi and acconti for two years', () => {
-  const input = createTaxInput({
+  const input = buildTaxInput({
     today: '2025-01-01',
-    profile: createTaxProfile({
+    profile: buildTaxProfile({
       startDate: '2025-01-01',
       coefficient: 0.67,
       inpsFund: 'artcom',
       isStartupRateEligible: false,
     }),
-    transactions: listQuarterlyDates(2025, 2026).map(date => createIncome(date, 10_000_00)),
+    transactions: listQuarterlyDates(2025, 2026).map(date => buildIncome(date, 10_000_00)),
   });
 
   expect(payDeadlinesUntil(input, '2027-06-30')).toEqual({
@@ -109,12 +109,12 @@ test('an artigiano pays fixed contributions, saldi and acconti for two years', (
 });
 
 test('an ordinario with ritenute pays VAT, saldi and acconti for two years', () => {
-  const input = createTaxInput({
+  const input = buildTaxInput({
     today: '2025-01-01',
-    profile: createTaxProfile({startDate: '2025-01-01', regime: 'ordinario'}),
+    profile: buildTaxProfile({startDate: '2025-01-01', regime: 'ordinario'}),
     transactions: listQuarterlyDates(2025, 2026).flatMap(date => [
-      createIncome(date, 12_200_00, {vatCents: 2_200_00, withholdingCents: 2_000_00}),
-      createExpense(date, 1_830_00, {vatCents: 330_00}),
+      buildIncome(date, 12_200_00, {vatCents: 2_200_00, withholdingCents: 2_000_00}),
+      buildExpense(date, 1_830_00, {vatCents: 330_00}),
     ]),
   });
 

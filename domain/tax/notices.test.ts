@@ -1,4 +1,4 @@
-import {createPosition, createTaxProfile} from '../../test/factories/tax';
+import {buildPosition, buildTaxProfile} from '../../test/factories/tax';
 import type {OpeningFigures} from '../taxProfile/taxProfile';
 import {confirmAssumptions} from './notices';
 
@@ -7,8 +7,8 @@ function getNotices(
   priorYear: Partial<OpeningFigures['priorYear']>,
   today = '2027-01-08',
 ) {
-  const profile = createTaxProfile({startDate, openingFigures: {cutoffDate: today, priorYear}});
-  return createPosition({profile, today}).notices;
+  const profile = buildTaxProfile({startDate, openingFigures: {cutoffDate: today, priorYear}});
+  return buildPosition({profile, today}).notices;
 }
 
 test('lists the blank payments of the prior year as assumptions', () => {
@@ -49,12 +49,12 @@ test('reports an unpaid deadline from before setup', () => {
 
 describe('confirming the assumptions', () => {
   const today = '2027-01-08';
-  const profile = createTaxProfile({
+  const profile = buildTaxProfile({
     startDate: '2019-01-01',
     openingFigures: {cutoffDate: today, priorYear: {revenueCents: 40_000_00}},
   });
-  const assumed = createPosition({profile, today});
-  const confirmed = createPosition({
+  const assumed = buildPosition({profile, today});
+  const confirmed = buildPosition({
     profile: confirmAssumptions(profile, assumed.notices.assumptions),
     today,
   });

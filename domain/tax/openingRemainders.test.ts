@@ -1,11 +1,11 @@
 import {
-  createIncome,
-  createPosition,
-  createTaxProfile,
+  buildIncome,
+  buildPosition,
+  buildTaxProfile,
   getOpenAmounts,
 } from '../../test/factories/tax';
 
-const profile = createTaxProfile({
+const profile = buildTaxProfile({
   regime: 'ordinario',
   openingFigures: {
     cutoffDate: '2026-10-15',
@@ -18,22 +18,22 @@ test.each([
   ['counts earlier income that exceeds the opening revenue', '2026-10-14', 31_000_00, 31_000_00],
   ['adds an income of the day of setup', '2026-10-15', 5_000_00, 35_000_00],
 ])('%s', (_title, date, amountCents, expectedCents) => {
-  const position = createPosition({profile, transactions: [createIncome(date, amountCents)]});
+  const position = buildPosition({profile, transactions: [buildIncome(date, amountCents)]});
 
   expect(position.currentYear.revenue.amountCents).toBe(expectedCents);
 });
 
 test('schedules the opening VAT on the next VAT deadline', () => {
-  expect(getOpenAmounts(createPosition({profile}), 'vat')).toEqual({'2026-vat-q3': 2_020_00});
+  expect(getOpenAmounts(buildPosition({profile}), 'vat')).toEqual({'2026-vat-q3': 2_020_00});
 });
 
 test.each([
   ['of the unpaid quarter', '2026-08-10'],
   ['of a quarter that fell due before setup', '2026-02-10'],
 ])('owes no further VAT for an itemised income %s', (_title, date) => {
-  const transactions = [createIncome(date, 1_220_00, {vatCents: 220_00})];
+  const transactions = [buildIncome(date, 1_220_00, {vatCents: 220_00})];
 
-  expect(getOpenAmounts(createPosition({profile, transactions}), 'vat')).toEqual({
+  expect(getOpenAmounts(buildPosition({profile, transactions}), 'vat')).toEqual({
     '2026-vat-q3': 2_020_00,
   });
 });
@@ -42,8 +42,8 @@ describe('last year’s fourth-quarter VAT', () => {
   function buildPositionWithCutoff(cutoffDate: string) {
     const priorYear = {lastQuarterVatCents: 2_000_00, vatAccontoPaidCents: 1_500_00};
     const openingFigures = {cutoffDate, priorYear};
-    return createPosition({
-      profile: createTaxProfile({regime: 'ordinario', startDate: '2020-01-01', openingFigures}),
+    return buildPosition({
+      profile: buildTaxProfile({regime: 'ordinario', startDate: '2020-01-01', openingFigures}),
       today: cutoffDate,
     });
   }
@@ -74,8 +74,8 @@ test('keeps the addizionali of a year whose IRPEF the user entered', () => {
   const priorYear = {revenueCents: 40_000_00, taxCents: 2_000_00};
   const openingFigures = {cutoffDate: '2027-01-08', priorYear};
 
-  const position = createPosition({
-    profile: createTaxProfile({regime: 'ordinario', regionalRate: 0.0173, openingFigures}),
+  const position = buildPosition({
+    profile: buildTaxProfile({regime: 'ordinario', regionalRate: 0.0173, openingFigures}),
     today: '2027-01-08',
   });
 

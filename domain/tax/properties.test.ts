@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import {
-  createCustomDeadline,
-  createExpense,
-  createIncome,
-  createSetAside,
-  createTaxInput,
-  createTaxProfile,
+  buildCustomDeadline,
+  buildExpense,
+  buildIncome,
+  buildSetAside,
+  buildTaxInput,
+  buildTaxProfile,
   payEntry,
 } from '../../test/factories/tax';
 import {buildInstalmentPlan, listInstalmentCounts} from '../calendar/instalmentPlans';
@@ -41,8 +41,8 @@ const transactionArbitrary = fc
     const vatCents = extractVat(amountCents, vatRate);
     const withholdingCents = multiplyCents(amountCents - vatCents, withholdingRate);
     return isIncome
-      ? createIncome(date, amountCents, {vatCents, withholdingCents})
-      : createExpense(date, amountCents, {vatCents, ...expenseFields});
+      ? buildIncome(date, amountCents, {vatCents, withholdingCents})
+      : buildExpense(date, amountCents, {vatCents, ...expenseFields});
   });
 
 const openingYearArbitrary = fc.record({
@@ -68,7 +68,7 @@ const profileArbitrary = fc
       {freq: 2},
     ),
   })
-  .map(createTaxProfile);
+  .map(buildTaxProfile);
 
 const ACTIONS = ['pay', 'payHalf', 'split', 'override'] as const;
 
@@ -112,16 +112,16 @@ const inputArbitrary = fc
       }),
     ),
     setAsides: fc.array(
-      fc.tuple(dateArbitrary, centsArbitrary).map(args => createSetAside(...args)),
+      fc.tuple(dateArbitrary, centsArbitrary).map(args => buildSetAside(...args)),
       {maxLength: 2},
     ),
     deadlines: fc.array(
-      fc.tuple(dateArbitrary, centsArbitrary).map(args => createCustomDeadline(...args)),
+      fc.tuple(dateArbitrary, centsArbitrary).map(args => buildCustomDeadline(...args)),
       {maxLength: 1},
     ),
     actions: fc.array(fc.constantFrom(...ACTIONS), {maxLength: 12}),
   })
-  .map(({actions, ...fields}) => actions.reduce(applyAction, createTaxInput(fields)));
+  .map(({actions, ...fields}) => actions.reduce(applyAction, buildTaxInput(fields)));
 
 const samples = fc
   .sample(inputArbitrary, {seed: 20270108, numRuns: 150})
@@ -229,7 +229,7 @@ test('the order of the records changes no amount', () => {
 
 test('the split of an income predicts the estimate after it is saved', () => {
   for (const {input, position} of samples) {
-    const income = createIncome(input.today, 2_440_00, {vatCents: 440_00});
+    const income = buildIncome(input.today, 2_440_00, {vatCents: 440_00});
     const saved = computeTaxPosition({...input, transactions: [...input.transactions, income]});
 
     expect(splitIncome(position, income).taxAndInpsCents).toBe(

@@ -1,10 +1,10 @@
 // Worked examples from INPS circulars, F24 forms, guides and other projects' tests, in euro.
 import {
-  createExpense,
-  createIncome,
-  createPayment,
-  createPosition,
-  createTaxProfile,
+  buildExpense,
+  buildIncome,
+  buildPaidDeadline,
+  buildPosition,
+  buildTaxProfile,
   getEstimate,
 } from '../../test/factories/tax';
 import publishedYears from '../../test/fixtures/tax/publishedYears.json';
@@ -27,9 +27,9 @@ function toCents(euro = 0): number {
   return Math.round(euro * 100);
 }
 
-function createProfile(inputs: Inputs) {
+function buildProfile(inputs: Inputs) {
   const {taxYear, fund = 'separata', activeMonths = 12, reductionPercent} = inputs;
-  return createTaxProfile({
+  return buildTaxProfile({
     startDate: buildDate(reductionPercent === 50 ? 2025 : taxYear, 13 - activeMonths, 1),
     regime: inputs.regime === 'ordinario' ? 'ordinario' : 'forfettario',
     coefficient: inputs.coefficient,
@@ -42,34 +42,34 @@ function createProfile(inputs: Inputs) {
   });
 }
 
-function createPublishedPosition(inputs: Inputs) {
+function buildPublishedPosition(inputs: Inputs) {
   const {taxYear} = inputs;
   const date = buildDate(taxYear, 12, 1);
   const today = buildDate(taxYear + 1, 1, 10);
   const acconto = {taxYear, paymentKind: 'acconto1'} as const;
-  return createPosition({
+  return buildPosition({
     today,
-    profile: createProfile(inputs),
+    profile: buildProfile(inputs),
     transactions: [
-      createIncome(date, toCents(inputs.revenue), {withholdingCents: toCents(inputs.withholding)}),
-      createExpense(date, toCents(inputs.deductibleCosts)),
-      createExpense(date, toCents(inputs.hotelAndMeals), {category: 'meals'}),
-      createExpense(date, toCents(inputs.training), {category: 'training'}),
+      buildIncome(date, toCents(inputs.revenue), {withholdingCents: toCents(inputs.withholding)}),
+      buildExpense(date, toCents(inputs.deductibleCosts)),
+      buildExpense(date, toCents(inputs.hotelAndMeals), {category: 'meals'}),
+      buildExpense(date, toCents(inputs.training), {category: 'training'}),
     ],
     deadlines: [
-      createPayment(date, {
+      buildPaidDeadline(date, {
         taxYear: taxYear - 1,
         levy: 'inps',
         paymentKind: 'saldo',
         amountCents: toCents(inputs.inpsPaid),
       }),
       // Dated after the year, because `inpsPaid` already includes the INPS acconti.
-      createPayment(today, {
+      buildPaidDeadline(today, {
         ...acconto,
         levy: 'inps',
         amountCents: toCents(inputs.inpsAccontiPaid),
       }),
-      createPayment(today, {
+      buildPaidDeadline(today, {
         ...acconto,
         levy: 'incomeTax',
         amountCents: toCents(inputs.taxAccontiPaid),
@@ -86,7 +86,7 @@ function listSteps({steps}: Calculation): Step[] {
 
 function computeFigureCents(inputs: Inputs): Record<string, number | undefined> {
   const {taxYear} = inputs;
-  const position = createPublishedPosition(inputs);
+  const position = buildPublishedPosition(inputs);
   const estimate = getEstimate(position, taxYear);
   const getRowCents = (id: string) =>
     position.schedule.rows.find(row => row.id === id)?.amount.amountCents;

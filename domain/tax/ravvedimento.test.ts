@@ -1,7 +1,7 @@
 import {
-  createPosition,
-  createSecondYearInput,
-  createTaxProfile,
+  buildPosition,
+  buildSecondYearInput,
+  buildTaxProfile,
   getEntry,
 } from '../../test/factories/tax';
 import {addDays} from '../dates/isoDate';
@@ -11,8 +11,8 @@ const DUE_DATE = '2026-07-20';
 
 function getLateSaldo(taxCents: number, daysLate: number) {
   const openingFigures = {cutoffDate: '2026-01-10', priorYear: {taxCents}};
-  const position = createPosition({
-    profile: createTaxProfile({startDate: '2025-01-01', openingFigures}),
+  const position = buildPosition({
+    profile: buildTaxProfile({startDate: '2025-01-01', openingFigures}),
     today: addDays(DUE_DATE, daysLate),
   });
   return computeRavvedimento(position, getEntry(position, DUE_DATE))?.lateRows[0];
@@ -49,7 +49,7 @@ test('applies each calendar year’s legal rate to its own days', () => {
 });
 
 test('leaves the penalties on INPS rows to INPS', () => {
-  const position = createPosition(createSecondYearInput({today: '2027-07-10'}));
+  const position = buildPosition(buildSecondYearInput({today: '2027-07-10'}));
 
   expect(computeRavvedimento(position, getEntry(position, '2027-06-30'))).toMatchObject({
     lateRows: [{row: {id: '2026-incomeTax-saldo'}}, {row: {id: '2027-incomeTax-acconto1'}}],

@@ -1,8 +1,8 @@
 import {
-  createIncome,
-  createPosition,
-  createSecondYearInput,
-  createTaxProfile,
+  buildIncome,
+  buildPosition,
+  buildSecondYearInput,
+  buildTaxProfile,
 } from '../../test/factories/tax';
 import {projectYearRevenue, simulateYear} from './simulateYear';
 
@@ -11,15 +11,15 @@ test.each([
   ['the days since a start in mid-year', '2026-07-01', '2026-09-30', 20_000_00],
   ['at least 60 days in early January', '2026-01-01', '2026-01-05', 70_000_00],
 ])('projects €10,000 over %s', (_title, startDate, today, expectedCents) => {
-  const transactions = [createIncome(today, 10_000_00)];
-  const position = createPosition({profile: createTaxProfile({startDate}), transactions, today});
+  const transactions = [buildIncome(today, 10_000_00)];
+  const position = buildPosition({profile: buildTaxProfile({startDate}), transactions, today});
 
   expect(projectYearRevenue(position)).toBe(expectedCents);
 });
 
 describe('a second year simulated at €50,000', () => {
   const simulation = simulateYear(
-    createPosition(createSecondYearInput({today: '2027-03-01'})),
+    buildPosition(buildSecondYearInput({today: '2027-03-01'})),
     50_000_00,
   );
 
@@ -37,8 +37,8 @@ describe('a second year simulated at €50,000', () => {
 });
 
 test('counts the whole year’s fixed contribution in the simulated net income', () => {
-  const position = createPosition({
-    profile: createTaxProfile({inpsFund: 'artcom'}),
+  const position = buildPosition({
+    profile: buildTaxProfile({inpsFund: 'artcom'}),
     today: '2026-02-01',
   });
 
@@ -46,7 +46,7 @@ test('counts the whole year’s fixed contribution in the simulated net income',
 });
 
 test('counts four quarters of fixed INPS in next year’s payments', () => {
-  const position = createPosition({profile: createTaxProfile({inpsFund: 'artcom'})});
+  const position = buildPosition({profile: buildTaxProfile({inpsFund: 'artcom'})});
 
   expect(simulateYear(position, 0).nextYearTotal.amountCents).toBe(4_521_36);
 });

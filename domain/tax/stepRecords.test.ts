@@ -1,9 +1,4 @@
-import {
-  createExpense,
-  createIncome,
-  createTaxInput,
-  createTaxProfile,
-} from '../../test/factories/tax';
+import {buildExpense, buildIncome, buildTaxInput, buildTaxProfile} from '../../test/factories/tax';
 import type {Calculation, Step} from './calculation/calculation';
 import {computeTaxPosition} from './computeTaxPosition';
 import {listStepRecords, sumStepRecords} from './stepRecords';
@@ -15,22 +10,22 @@ function listNestedSteps({steps}: Calculation): Step[] {
   );
 }
 
-const input = createTaxInput({
-  profile: createTaxProfile({regime: 'ordinario'}),
+const input = buildTaxInput({
+  profile: buildTaxProfile({regime: 'ordinario'}),
   invoices: [
     {id: 'taxable', date: '2026-02-01', vatCents: 2_200_00, hasBollo: false},
     {id: 'exempt', date: '2026-03-01', vatCents: 0, hasBollo: true},
   ],
   transactions: [
-    createIncome('2026-02-10', 12_200_00, {
+    buildIncome('2026-02-10', 12_200_00, {
       vatCents: 2_200_00,
       withholdingCents: 2_000_00,
       invoiceId: 'taxable',
     }),
-    createIncome('2026-03-10', 24_400_00, {vatCents: 4_400_00}),
-    createExpense('2026-03-11', 122_00, {vatCents: 22_00, category: 'phone'}),
-    createExpense('2026-03-12', 100_00, {isForeignService: true, category: 'phone'}),
-    createExpense('2026-03-13', 2_440_00, {vatCents: 440_00, category: 'equipment'}),
+    buildIncome('2026-03-10', 24_400_00, {vatCents: 4_400_00}),
+    buildExpense('2026-03-11', 122_00, {vatCents: 22_00, category: 'phone'}),
+    buildExpense('2026-03-12', 100_00, {isForeignService: true, category: 'phone'}),
+    buildExpense('2026-03-13', 2_440_00, {vatCents: 440_00, category: 'equipment'}),
   ],
 });
 const {context, currentYear, setAside} = computeTaxPosition(input);

@@ -1,11 +1,11 @@
-import {createSetup, type AnswerChanges} from '../../test/factories/questionnaire';
+import {buildSetup, type AnswerChanges} from '../../test/factories/questionnaire';
 import type {IsoDate} from '../dates/isoDate';
 import {getOpeningStatus} from './openingStatus';
 import {buildProfileChange} from './profileChange';
 
 /** By default an ordinario in the second year who entered revenue and VAT for both years. */
 function getStatusAfterSetup(changes: AnswerChanges, today?: IsoDate) {
-  const setup = createSetup(
+  const setup = buildSetup(
     {
       settings: {regime: 'ordinario'},
       ...changes,

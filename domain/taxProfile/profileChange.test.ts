@@ -1,5 +1,5 @@
-import {createAnswers, createSetup, type AnswerChanges} from '../../test/factories/questionnaire';
-import {createPayment, createTaxInput} from '../../test/factories/tax';
+import {buildAnswers, buildSetup, type AnswerChanges} from '../../test/factories/questionnaire';
+import {buildPaidDeadline, buildTaxInput} from '../../test/factories/tax';
 import type {TaxInput} from '../tax/taxContext';
 import {asksPastDeadlines, buildProfileChange, previewAssumptions} from './profileChange';
 import {createQuestionnaire, type ProfilePart} from './questionnaire';
@@ -12,8 +12,8 @@ const OCTOBER_JOINER: AnswerChanges = {
 };
 
 function completeSetup(changes: AnswerChanges = OCTOBER_JOINER): TaxInput {
-  const {profile, deadlines, setAsides} = buildProfileChange(...createSetup(changes));
-  return createTaxInput({
+  const {profile, deadlines, setAsides} = buildProfileChange(...buildSetup(changes));
+  return buildTaxInput({
     profile,
     deadlines: deadlines.saved,
     setAsides: setAsides.saved,
@@ -21,30 +21,30 @@ function completeSetup(changes: AnswerChanges = OCTOBER_JOINER): TaxInput {
   });
 }
 
-function createEdit(part: ProfilePart, changes: AnswerChanges, input = completeSetup()) {
+function buildEdit(part: ProfilePart, changes: AnswerChanges, input = completeSetup()) {
   const questionnaire = createQuestionnaire(part, input);
-  return [questionnaire, createAnswers(questionnaire, changes)] as const;
+  return [questionnaire, buildAnswers(questionnaire, changes)] as const;
 }
 
-function editProfile(...args: Parameters<typeof createEdit>) {
-  return buildProfileChange(...createEdit(...args));
+function editProfile(...args: Parameters<typeof buildEdit>) {
+  return buildProfileChange(...buildEdit(...args));
 }
 
 describe('setup', () => {
   test('gives a setup in October the target of a full history', () => {
-    const {position} = buildProfileChange(...createSetup(OCTOBER_JOINER));
+    const {position} = buildProfileChange(...buildSetup(OCTOBER_JOINER));
 
     expect(position.setAside.target.amountCents).toBe(1_072_15);
   });
 
   test('yields the November acconto from prior-year tax alone', () => {
-    const {position} = buildProfileChange(...createSetup({priorYear: {taxCents: '1.170'}}));
+    const {position} = buildProfileChange(...buildSetup({priorYear: {taxCents: '1.170'}}));
 
     expect(position.calendar.find(({id}) => id === '2026-11-30')?.total.amountCents).toBe(585_00);
   });
 
   test('makes no credit of INPS acconti that are entered without revenue', () => {
-    const setup = createSetup(
+    const setup = buildSetup(
       {
         profile: {startDate: '2022-03-01'},
         priorYear: {taxCents: '3000', inpsAccontiPaidCents: '6500'},
@@ -72,7 +72,7 @@ describe('setup', () => {
   });
 
   test('previews an assumption for each blank prior-year payment', () => {
-    const setup = createSetup({
+    const setup = buildSetup({
       profile: {startDate: '2023-01-01'},
       priorYear: {revenueCents: '30000', taxAccontiPaidCents: '900'},
     });
@@ -121,11 +121,11 @@ describe('a change of settings', () => {
   });
 
   test('asks about the past deadlines that it creates', () => {
-    expect(asksPastDeadlines(...createEdit('pension', {settings: {fund: 'artigiano'}}))).toBe(true);
+    expect(asksPastDeadlines(...buildEdit('pension', {settings: {fund: 'artigiano'}}))).toBe(true);
   });
 
   test('does not ask about past deadlines that it leaves alone', () => {
-    expect(asksPastDeadlines(...createEdit('activity', {settings: {coefficient: 0.67}}))).toBe(
+    expect(asksPastDeadlines(...buildEdit('activity', {settings: {coefficient: 0.67}}))).toBe(
       false,
     );
   });
@@ -167,7 +167,7 @@ describe('a change of opening figures', () => {
   });
 
   test('leaves a payment that the user recorded untouched', () => {
-    const payment = createPayment('2026-07-20', {
+    const payment = buildPaidDeadline('2026-07-20', {
       taxYear: 2025,
       levy: 'incomeTax',
       paymentKind: 'saldo',

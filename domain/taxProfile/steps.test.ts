@@ -1,22 +1,22 @@
-import {createSetup, type AnswerChanges} from '../../test/factories/questionnaire';
+import {buildSetup, type AnswerChanges} from '../../test/factories/questionnaire';
 import {listQuestions, type StepName} from './questions';
 import {createStepSchema, listSteps} from './steps';
 
 function listErrorCodes(step: StepName, changes: AnswerChanges): string[] {
-  const [questionnaire, answers] = createSetup(changes);
+  const [questionnaire, answers] = buildSetup(changes);
   const {error} = createStepSchema(step, questionnaire).safeParse(answers);
   return error?.issues.map(issue => issue.message) ?? [];
 }
 
 describe('which questions apply', () => {
   test('asks a business started this year nothing about last year', () => {
-    const steps = listSteps(...createSetup({profile: {startDate: '2026-03-02'}}));
+    const steps = listSteps(...buildSetup({profile: {startDate: '2026-03-02'}}));
 
     expect(steps).toEqual(['business', 'activity', 'startupRate', 'pension', 'currentYear']);
   });
 
   test('asks for last year’s payments from the third year on', () => {
-    const setup = createSetup({
+    const setup = buildSetup({
       profile: {startDate: '2024-12-31'},
       priorYear: {revenueCents: '30000'},
     });
@@ -25,29 +25,27 @@ describe('which questions apply', () => {
   });
 
   test('omits last year’s payments while its revenue and tax are blank', () => {
-    const setup = createSetup({profile: {startDate: '2024-12-31'}});
+    const setup = buildSetup({profile: {startDate: '2024-12-31'}});
 
     expect(listSteps(...setup)).not.toContain('priorPayments');
   });
 
   test('asks about the start-up rate when last year was its fifth', () => {
-    expect(listSteps(...createSetup({profile: {startDate: '2021-06-01'}}))).toContain(
-      'startupRate',
-    );
+    expect(listSteps(...buildSetup({profile: {startDate: '2021-06-01'}}))).toContain('startupRate');
   });
 
   test('omits the start-up rate once no estimated year can have it', () => {
-    expect(listSteps(...createSetup({profile: {startDate: '2020-06-01'}}))).not.toContain(
+    expect(listSteps(...buildSetup({profile: {startDate: '2020-06-01'}}))).not.toContain(
       'startupRate',
     );
   });
 
   test('asks an ordinario for addizionali instead of the start-up rate', () => {
-    expect(listSteps(...createSetup({settings: {regime: 'ordinario'}}))[2]).toBe('addizionali');
+    expect(listSteps(...buildSetup({settings: {regime: 'ordinario'}}))[2]).toBe('addizionali');
   });
 
   test('asks an ordinario for a coefficient when last year was forfettario', () => {
-    const setup = createSetup({settings: {regime: 'ordinario'}, period: {hasChangedRegime: true}});
+    const setup = buildSetup({settings: {regime: 'ordinario'}, period: {hasChangedRegime: true}});
 
     expect(listQuestions('activity', ...setup)).toContain('settings.coefficient');
   });
@@ -56,7 +54,7 @@ describe('which questions apply', () => {
     ['2026-03-16', true],
     ['2026-03-17', false],
   ])('on %s, asking for last year’s VAT acconto is %s', (today, expected) => {
-    const setup = createSetup({settings: {regime: 'ordinario'}}, today);
+    const setup = buildSetup({settings: {regime: 'ordinario'}}, today);
 
     expect(listQuestions('priorYear', ...setup).includes('priorYear.vatAccontoPaidCents')).toBe(
       expected,
@@ -64,7 +62,7 @@ describe('which questions apply', () => {
   });
 
   test('asks a business that starts today only for money set aside', () => {
-    const setup = createSetup({profile: {startDate: '2026-10-15'}});
+    const setup = buildSetup({profile: {startDate: '2026-10-15'}});
 
     expect(listQuestions('currentYear', ...setup)).toEqual(['opening.balanceCents']);
   });

@@ -1,11 +1,11 @@
-import {createExpense, createIncome} from '../../test/factories/tax';
+import {buildExpense, buildIncome} from '../../test/factories/tax';
 import {filterTransactions, type TransactionFilter} from './filterTransactions';
 
 const transactions = [
-  createIncome('2026-04-10', 1_220_00, {id: 'fee', vatCents: 220_00, invoiceDate: '2026-03-31'}),
-  createExpense('2025-06-10', 2_000_00, {id: 'laptop', category: 'equipment'}),
-  createExpense('2026-04-12', 20_00, {id: 'hosting', isForeignService: true}),
-  createIncome('2026-04-10', 100_00, {id: 'deleted', deletedAt: '2026-04-11T10:00:00Z'}),
+  buildIncome('2026-04-10', 1_220_00, {id: 'fee', vatCents: 220_00, invoiceDate: '2026-03-31'}),
+  buildExpense('2025-06-10', 2_000_00, {id: 'laptop', category: 'equipment'}),
+  buildExpense('2026-04-12', 20_00, {id: 'hosting', isForeignService: true}),
+  buildIncome('2026-04-10', 100_00, {id: 'deleted', deletedAt: '2026-04-11T10:00:00Z'}),
 ];
 
 test.each<[TransactionFilter, string[]]>([

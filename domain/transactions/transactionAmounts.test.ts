@@ -1,4 +1,4 @@
-import {createExpense, createIncome} from '../../test/factories/tax';
+import {buildExpense, buildIncome} from '../../test/factories/tax';
 import {
   computeStandardWithholding,
   extractVat,
@@ -20,20 +20,20 @@ test('withholds 20% of the amount net of VAT', () => {
 test.each([
   [
     'an income less its ritenuta',
-    createIncome(DATE, 1_220_00, {withholdingCents: 200_00}),
+    buildIncome(DATE, 1_220_00, {withholdingCents: 200_00}),
     1_020_00,
   ],
-  ['an expense', createExpense(DATE, 50_00), -50_00],
-  ['a refunded expense', createExpense(DATE, -50_00), 50_00],
+  ['an expense', buildExpense(DATE, 50_00), -50_00],
+  ['a refunded expense', buildExpense(DATE, -50_00), 50_00],
 ])('gives the cash flow of %s', (_title, transaction, expectedCents) => {
   expect(getCashFlowCents(transaction)).toBe(expectedCents);
 });
 
 test('sums income and expenses separately, less refunds', () => {
   const transactions = [
-    createIncome(DATE, 900_00),
-    createExpense(DATE, 50_00),
-    createExpense(DATE, -20_00),
+    buildIncome(DATE, 900_00),
+    buildExpense(DATE, 50_00),
+    buildExpense(DATE, -20_00),
   ];
 
   expect(sumTransactions(transactions)).toEqual({incomeCents: 900_00, expenseCents: 30_00});

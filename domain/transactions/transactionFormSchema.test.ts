@@ -1,9 +1,4 @@
-import {
-  createPosition,
-  createExpense,
-  createIncome,
-  createTaxProfile,
-} from '../../test/factories/tax';
+import {buildPosition, buildExpense, buildIncome, buildTaxProfile} from '../../test/factories/tax';
 import {formatPlainAmount} from '../money/formatAmount';
 import type {Regime} from '../taxProfile/taxProfile';
 import type {Transaction} from './transaction';
@@ -23,7 +18,7 @@ function submitForm(
   edits: Partial<TransactionFormValues>,
   savedTransaction: Transaction | null = null,
 ) {
-  const position = createPosition({today: TODAY, profile: createTaxProfile({regime})});
+  const position = buildPosition({today: TODAY, profile: buildTaxProfile({regime})});
   const values = savedTransaction
     ? toFormValues(savedTransaction, FORMATTERS)
     : {...buildBlankValues({type: 'income', date: TODAY}), amount: '1220'};
@@ -104,19 +99,16 @@ describe.each(['forfettario', 'ordinario'] as const)('saving without edits under
   test.each([
     [
       'mixed VAT and ritenuta',
-      createIncome(TODAY, 1500_00, {vatCents: 187_31, withholdingCents: 57_50}),
+      buildIncome(TODAY, 1500_00, {vatCents: 187_31, withholdingCents: 57_50}),
     ],
-    ['no VAT', createIncome(TODAY, 1500_00)],
-    [
-      'negative amounts',
-      createIncome(TODAY, -122_00, {vatCents: -22_00, withholdingCents: -20_00}),
-    ],
-    ['VAT on a till receipt', createExpense(TODAY, 11_00, {vatCents: 1_00, hasInvoice: false})],
-    ['a supplier’s ritenuta', createExpense(TODAY, 610_00, {withholdingCents: 100_00})],
-    ['an invoice date', createExpense(TODAY, 50_00, {invoiceDate: '2026-09-30'})],
+    ['no VAT', buildIncome(TODAY, 1500_00)],
+    ['negative amounts', buildIncome(TODAY, -122_00, {vatCents: -22_00, withholdingCents: -20_00})],
+    ['VAT on a till receipt', buildExpense(TODAY, 11_00, {vatCents: 1_00, hasInvoice: false})],
+    ['a supplier’s ritenuta', buildExpense(TODAY, 610_00, {withholdingCents: 100_00})],
+    ['an invoice date', buildExpense(TODAY, 50_00, {invoiceDate: '2026-09-30'})],
     [
       'a depreciation rate',
-      createExpense(TODAY, 900_00, {category: 'equipment', depreciationRate: 0.12}),
+      buildExpense(TODAY, 900_00, {category: 'equipment', depreciationRate: 0.12}),
     ],
   ])('keeps a transaction with %s', (_description, saved) => {
     const {id, userId, deletedAt, importId, invoiceId} = saved;

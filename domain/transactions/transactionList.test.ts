@@ -1,18 +1,18 @@
 import {transactions as texts} from '../../src/i18n/en/transactions';
-import {createExpense, createIncome} from '../../test/factories/tax';
+import {buildExpense, buildIncome} from '../../test/factories/tax';
 import {createTransactionSearch, groupByDay, listActiveMonths} from './transactionList';
 
-const COFFEE = createExpense('2025-03-02', 2_40, {
+const COFFEE = buildExpense('2025-03-02', 2_40, {
   id: 'a',
   counterparty: 'Caffè Roma',
   category: 'meals',
 });
-const FEE = createIncome('2026-10-05', 1234_56, {
+const FEE = buildIncome('2026-10-05', 1234_56, {
   id: 'b',
   counterparty: 'Studio Roma',
   note: 'Logo',
 });
-const TRAIN = createExpense('2026-10-05', 63_80, {id: 'c', category: 'travel'});
+const TRAIN = buildExpense('2026-10-05', 63_80, {id: 'c', category: 'travel'});
 
 test('groups by day, with the newest day and the newest id first', () => {
   expect(groupByDay([FEE, COFFEE, TRAIN])).toEqual([

@@ -1,5 +1,5 @@
 import type {SeededAccount} from '../../dev/seed/createAccount';
-import {createPayment} from '../factories/tax';
+import {buildPaidDeadline} from '../factories/tax';
 import type {AppDriver} from './support/AppDriver';
 import {expect, test as base} from './support/fixtures';
 import {seedIncome} from './support/taxRecords';
@@ -100,7 +100,7 @@ test('a tax payment in the history opens its deadline', async ({app, account}) =
     paymentKind: 'acconto1',
     amountCents: 100_00,
   } as const;
-  const payment = {...createPayment('2026-07-20', row), userId: account.userId};
+  const payment = {...buildPaidDeadline('2026-07-20', row), userId: account.userId};
   await account.saveRecords('deadlines', [payment]);
   await account.saveRecords('setAsides', [
     transfer,

@@ -9,7 +9,7 @@ import {revertImport} from '../../functions/src/imports/revertImport';
 import {getCounterReference, getLastNumber} from '../../functions/src/invoices/invoiceCounters';
 import {setUpBackend} from '../server/setUpBackend';
 import {buildImportContext} from './imports';
-import {createTaxProfile} from './tax';
+import {buildTaxProfile} from './tax';
 
 /** Creates accounts in the emulator that import files as the app does. */
 export function setUpImportAccounts() {
@@ -22,7 +22,7 @@ export function setUpImportAccounts() {
       openCollection(firestore, userId, name);
     const commitInput = (input: Parameters<typeof commitImport>[2]) =>
       commitImport(dependencies, userId, input);
-    await openRecords('taxProfile').setRecord(createTaxProfile());
+    await openRecords('taxProfile').setRecord(buildTaxProfile());
 
     async function buildInput(importId: string, files: ParsedFile[]) {
       const context = buildImportContext({

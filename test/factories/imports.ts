@@ -5,7 +5,7 @@ import {buildImportPlan} from '../../domain/imports/plan/buildImportPlan';
 import {applyImportRecords, buildImportRecords} from '../../domain/imports/plan/buildImportRecords';
 import type {ImportContext} from '../../domain/imports/plan/importPlan';
 import type {StatementRow} from '../../domain/imports/statement';
-import {createTaxProfile} from './tax';
+import {buildTaxProfile} from './tax';
 
 export function buildParty(name: string, vatNumber: string): DocumentParty {
   const address = {
@@ -34,7 +34,7 @@ export function buildImportContext(overrides: Partial<ImportContext> = {}): Impo
     userId: 'user',
     importId: 'import-1',
     today: '2026-10-15',
-    profile: createTaxProfile(),
+    profile: buildTaxProfile(),
     issuer: null,
     transactions: [],
     invoices: [],

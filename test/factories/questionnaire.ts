@@ -11,7 +11,7 @@ const FORMATTERS: InputFormatters = {
   formatPercentInput: rate => (rate * 100).toFixed(2),
 };
 
-export function createAnswers(questionnaire: Questionnaire, changes: AnswerChanges = {}): Answers {
+export function buildAnswers(questionnaire: Questionnaire, changes: AnswerChanges = {}): Answers {
   const answers = getInitialAnswers(questionnaire, FORMATTERS);
   return {
     profile: {...answers.profile, ...changes.profile},
@@ -25,9 +25,9 @@ export function createAnswers(questionnaire: Questionnaire, changes: AnswerChang
 }
 
 /** By default a forfettario at 78% and 5%, in gestione separata, with an ISA, since 2025. */
-export function createSetup(changes: AnswerChanges = {}, today: IsoDate = '2026-10-15') {
+export function buildSetup(changes: AnswerChanges = {}, today: IsoDate = '2026-10-15') {
   const questionnaire = createSetupQuestionnaire('user', today);
-  const answers = createAnswers(questionnaire, {
+  const answers = buildAnswers(questionnaire, {
     activity: {isChosen: true},
     ...changes,
     profile: {

@@ -18,7 +18,7 @@ import {transactionRecord, type Transaction} from '../../domain/transactions/tra
 
 let recordCount = 0;
 
-function createEnvelope() {
+function buildEnvelope() {
   return {id: `record-${++recordCount}`, userId: 'user'};
 }
 
@@ -29,10 +29,10 @@ type ProfileFields = Partial<YearSettings> & {
 };
 
 /** By default a forfettario at 78% and 5%, in gestione separata, with an ISA, since 2026. */
-export function createTaxProfile(fields: ProfileFields = {}): TaxProfile {
+export function buildTaxProfile(fields: ProfileFields = {}): TaxProfile {
   const {startDate = '2026-01-01', isStartupRateEligible, openingFigures, ...settings} = fields;
   return taxProfileRecord.schema.parse({
-    ...createEnvelope(),
+    ...buildEnvelope(),
     id: SINGLETON_ID,
     partitaIva: '12345678903',
     startDate,
@@ -50,21 +50,17 @@ export function createTaxProfile(fields: ProfileFields = {}): TaxProfile {
   });
 }
 
-export function createIncome(
-  date: IsoDate,
-  amountCents: number,
-  fields: Partial<Transaction> = {},
-) {
-  const defaults = {...createEnvelope(), type: 'income', category: 'services'};
+export function buildIncome(date: IsoDate, amountCents: number, fields: Partial<Transaction> = {}) {
+  const defaults = {...buildEnvelope(), type: 'income', category: 'services'};
   return transactionRecord.schema.parse({...defaults, date, amountCents, ...fields});
 }
 
-export function createExpense(
+export function buildExpense(
   date: IsoDate,
   amountCents: number,
   fields: Partial<Transaction> = {},
 ) {
-  return createIncome(date, amountCents, {type: 'expense', category: 'general', ...fields});
+  return buildIncome(date, amountCents, {type: 'expense', category: 'general', ...fields});
 }
 
 /** Returns the 10th of the middle month of each quarter of `years`. */
@@ -72,9 +68,9 @@ export function listQuarterlyDates(...years: number[]): IsoDate[] {
   return years.flatMap(year => [2, 5, 8, 11].map(month => buildDate(year, month, 10)));
 }
 
-export function createSetAside(date: IsoDate, amountCents: number, fields: Partial<SetAside> = {}) {
+export function buildSetAside(date: IsoDate, amountCents: number, fields: Partial<SetAside> = {}) {
   return setAsideRecord.schema.parse({
-    ...createEnvelope(),
+    ...buildEnvelope(),
     kind: 'transfer',
     date,
     amountCents,
@@ -82,9 +78,9 @@ export function createSetAside(date: IsoDate, amountCents: number, fields: Parti
   });
 }
 
-export function createPayment(paidDate: IsoDate, row: Partial<RecordedRow>): Deadline {
+export function buildPaidDeadline(paidDate: IsoDate, row: Partial<RecordedRow>): Deadline {
   return deadlineRecord.schema.parse({
-    ...createEnvelope(),
+    ...buildEnvelope(),
     kind: 'payment',
     date: paidDate,
     paidDate,
@@ -92,9 +88,9 @@ export function createPayment(paidDate: IsoDate, row: Partial<RecordedRow>): Dea
   });
 }
 
-export function createCustomDeadline(date: IsoDate, amountCents: number | null): Deadline {
+export function buildCustomDeadline(date: IsoDate, amountCents: number | null): Deadline {
   return deadlineRecord.schema.parse({
-    ...createEnvelope(),
+    ...buildEnvelope(),
     kind: 'custom',
     title: 'INAIL',
     date,
@@ -102,22 +98,22 @@ export function createCustomDeadline(date: IsoDate, amountCents: number | null):
   });
 }
 
-export function createTaxInput(fields: Partial<TaxInput> = {}): TaxInput {
+export function buildTaxInput(fields: Partial<TaxInput> = {}): TaxInput {
   const records = {transactions: [], deadlines: [], setAsides: [], invoices: []};
-  return {profile: createTaxProfile(), today: '2026-10-15', ...records, ...fields};
+  return {profile: buildTaxProfile(), today: '2026-10-15', ...records, ...fields};
 }
 
 /**
  * A forfettario who collected €40,000 in 2026. On 30 June 2027, today, €13,727.54 is due: saldi of
  * €1,560 (tax) and €8,134 (INPS), and acconti of €780 and €3,253.54, which recur on 30 November.
  */
-export function createSecondYearInput(fields: Partial<TaxInput> = {}): TaxInput {
-  const transactions = [createIncome('2026-05-10', 40_000_00)];
-  return createTaxInput({transactions, today: '2027-06-30', ...fields});
+export function buildSecondYearInput(fields: Partial<TaxInput> = {}): TaxInput {
+  const transactions = [buildIncome('2026-05-10', 40_000_00)];
+  return buildTaxInput({transactions, today: '2027-06-30', ...fields});
 }
 
-export function createPosition(fields: Partial<TaxInput> = {}): TaxPosition {
-  return computeTaxPosition(createTaxInput(fields));
+export function buildPosition(fields: Partial<TaxInput> = {}): TaxPosition {
+  return computeTaxPosition(buildTaxInput(fields));
 }
 
 export function getEntry(position: TaxPosition, entryId: string): CalendarEntry {

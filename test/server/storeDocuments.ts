@@ -3,7 +3,7 @@ import {openCollection} from '../../functions/src/core/records';
 import {getInvoiceFileReference} from '../../functions/src/invoices/invoiceFiles';
 import {createMediaDependencies} from '../../functions/src/media/mediaDependencies';
 import {buildIssuedInvoice, buildIssuer} from '../factories/invoices';
-import {createExpense, createPayment, createTaxProfile} from '../factories/tax';
+import {buildExpense, buildPaidDeadline, buildTaxProfile} from '../factories/tax';
 
 export const INVOICE_XML = '<FatturaElettronica/>';
 export const RECEIPT_CONTENT = 'photo of a receipt';
@@ -28,14 +28,14 @@ export async function storeDocuments(core: CoreDependencies, userId: string): Pr
     counterparty: 'Caffè Centrale',
     attachmentKey: RECEIPT_KEY,
   };
-  const payment = createPayment('2026-07-20', {
+  const payment = buildPaidDeadline('2026-07-20', {
     taxYear: 2026,
     levy: 'incomeTax',
     paymentKind: 'acconto1',
     amountCents: 58_500,
   });
   await Promise.all([
-    openCollection(firestore, userId, 'taxProfile').setRecord(createTaxProfile()),
+    openCollection(firestore, userId, 'taxProfile').setRecord(buildTaxProfile()),
     openCollection(firestore, userId, 'issuer').setRecord(buildIssuer()),
     openCollection(firestore, userId, 'invoices').setRecord(
       buildIssuedInvoice({date: '2026-09-10'}),
@@ -45,7 +45,7 @@ export async function storeDocuments(core: CoreDependencies, userId: string): Pr
       content: Buffer.from(INVOICE_XML),
     }),
     openCollection(firestore, userId, 'transactions').setRecord(
-      createExpense('2026-08-28', 4250, expenseFields),
+      buildExpense('2026-08-28', 4250, expenseFields),
     ),
     mediaStore.put(
       {userId, key: RECEIPT_KEY},

@@ -9,7 +9,7 @@ import {
   importFiles,
 } from '../../../test/factories/imports';
 import {buildClient, buildIssuedInvoice, buildIssuer} from '../../../test/factories/invoices';
-import {createExpense, createIncome} from '../../../test/factories/tax';
+import {buildExpense, buildIncome} from '../../../test/factories/tax';
 import type {InvoiceDocument} from '../invoiceDocument';
 import type {StatementRow} from '../statement';
 import {buildImportPlan} from './buildImportPlan';
@@ -76,7 +76,7 @@ describe('statement rows', () => {
   });
 
   test('excludes a payment that was entered manually two days earlier', () => {
-    const context = buildImportContext({transactions: [createIncome('2026-04-18', 1000_00)]});
+    const context = buildImportContext({transactions: [buildIncome('2026-04-18', 1000_00)]});
 
     expect(planRows([CREDIT], context).items).toMatchObject([
       {action: 'exclude', suggestion: {kind: 'duplicate'}},
@@ -84,7 +84,7 @@ describe('statement rows', () => {
   });
 
   test('compares a hand-entered income net of its ritenuta', () => {
-    const transactions = [createIncome('2026-04-20', 1250_00, {withholdingCents: 250_00})];
+    const transactions = [buildIncome('2026-04-20', 1250_00, {withholdingCents: 250_00})];
 
     expect(planRows([CREDIT], buildImportContext({transactions})).items).toMatchObject([
       {action: 'exclude'},
@@ -92,7 +92,7 @@ describe('statement rows', () => {
   });
 
   test('lets one hand-entered payment explain only one row', () => {
-    const context = buildImportContext({transactions: [createIncome('2026-04-20', 1000_00)]});
+    const context = buildImportContext({transactions: [buildIncome('2026-04-20', 1000_00)]});
 
     expect(planRows([CREDIT, CREDIT], context).items).toMatchObject([
       {action: 'exclude'},
@@ -101,7 +101,7 @@ describe('statement rows', () => {
   });
 
   test('adds a payment of the same amount a month later', () => {
-    const context = buildImportContext({transactions: [createIncome('2026-03-20', 1000_00)]});
+    const context = buildImportContext({transactions: [buildIncome('2026-03-20', 1000_00)]});
 
     expect(planRows([CREDIT], context).items).toMatchObject([{action: 'add'}]);
   });
@@ -149,7 +149,7 @@ describe('statement rows', () => {
 
   test('suggests the category last used for a supplier', () => {
     const transactions = [
-      createExpense('2026-01-05', 9_00, {counterparty: 'Acme', category: 'training'}),
+      buildExpense('2026-01-05', 9_00, {counterparty: 'Acme', category: 'training'}),
     ];
     const row = buildRow('2026-04-20', -30_00, {counterparty: 'ACME SRL'});
 

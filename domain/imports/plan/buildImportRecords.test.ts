@@ -9,7 +9,7 @@ import {
   importInTurn,
   listImportOrders,
 } from '../../../test/factories/imports';
-import {createSecondYearInput, createSetAside} from '../../../test/factories/tax';
+import {buildSecondYearInput, buildSetAside} from '../../../test/factories/tax';
 
 describe('an invoice and its bank payment', () => {
   test.each(
@@ -117,8 +117,8 @@ describe('a credit note', () => {
 
 describe('an F24 debit of the amount of a deadline', () => {
   function importF24() {
-    const setAsides = [createSetAside('2027-01-10', 5000_00)];
-    const context = buildImportContext({...createSecondYearInput({setAsides}), invoices: []});
+    const setAsides = [buildSetAside('2027-01-10', 5000_00)];
+    const context = buildImportContext({...buildSecondYearInput({setAsides}), invoices: []});
     return importFiles(
       [buildStatementFile([buildRow('2027-06-29', -13_727_54, {description: 'Delega F24'})])],
       context,

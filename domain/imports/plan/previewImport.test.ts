@@ -5,7 +5,7 @@ import {
   buildRow,
   buildStatementFile,
 } from '../../../test/factories/imports';
-import {createTaxProfile} from '../../../test/factories/tax';
+import {buildTaxProfile} from '../../../test/factories/tax';
 import type {ParsedFile} from '../parsedFile';
 import {buildImportPlan} from './buildImportPlan';
 import {setAction, setCategory, setPaidDate, setRates} from './itemActions';
@@ -13,7 +13,7 @@ import {buildImportChanges, previewImport} from './previewImport';
 
 const STATEMENT = buildStatementFile([buildRow('2026-04-20', 10_000_00)]);
 
-function startReview(file: ParsedFile, profile = createTaxProfile()) {
+function startReview(file: ParsedFile, profile = buildTaxProfile()) {
   const context = buildImportContext({profile});
   const {items} = buildImportPlan([file], context);
   return {context, items, ids: new Set(items.map(({id}) => id))};
@@ -31,14 +31,14 @@ describe('the target', () => {
 
   test('stays the same when the income itemises the opening figure', () => {
     const openingFigures = {cutoffDate: '2026-10-01', currentYear: {revenueCents: 10_000_00}};
-    const {items, context} = startReview(STATEMENT, createTaxProfile({openingFigures}));
+    const {items, context} = startReview(STATEMENT, buildTaxProfile({openingFigures}));
 
     expect(previewImport(items, context).targetChangeCents).toBe(0);
   });
 
   test('reports how much of the opening figure the income replaces', () => {
     const openingFigures = {cutoffDate: '2026-10-01', currentYear: {revenueCents: 12_000_00}};
-    const {items, context} = startReview(STATEMENT, createTaxProfile({openingFigures}));
+    const {items, context} = startReview(STATEMENT, buildTaxProfile({openingFigures}));
 
     expect(previewImport(items, context).replacedOpeningCents).toBe(10_000_00);
   });
@@ -53,7 +53,7 @@ describe('the target', () => {
 describe('a credit under regime ordinario', () => {
   const {items, ids, context} = startReview(
     buildStatementFile([buildRow('2026-04-20', 1020_00)]),
-    createTaxProfile({regime: 'ordinario'}),
+    buildTaxProfile({regime: 'ordinario'}),
   );
 
   test('cannot be confirmed without rates', () => {

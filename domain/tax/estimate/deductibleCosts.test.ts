@@ -1,14 +1,14 @@
-import {createExpense, createPosition, createTaxProfile} from '../../../test/factories/tax';
+import {buildExpense, buildPosition, buildTaxProfile} from '../../../test/factories/tax';
 import {applyYearSettings, getYearSettings} from '../../taxProfile/yearSettings';
 import type {Transaction} from '../../transactions/transaction';
 import {computeDeductibleCosts} from './deductibleCosts';
 
 const REVENUE_CENTS = 50_000_00;
 
-const ordinarioProfile = createTaxProfile({regime: 'ordinario'});
+const ordinarioProfile = buildTaxProfile({regime: 'ordinario'});
 
 function getDeductionCents(expense: Transaction, year: number, profile = ordinarioProfile): number {
-  const {context} = createPosition({profile, transactions: [expense]});
+  const {context} = buildPosition({profile, transactions: [expense]});
   return computeDeductibleCosts(context, year, REVENUE_CENTS).amountCents;
 }
 
@@ -26,19 +26,19 @@ test.each([
   ['equipment', 516_41, 52_00],
   ['nonDeductible', 1_000_00, 0],
 ] as const)('deducts from %s of %d cents %d', (category, amountCents, expectedCents) => {
-  expect(getDeductionCents(createExpense('2026-05-10', amountCents, {category}), 2026)).toBe(
+  expect(getDeductionCents(buildExpense('2026-05-10', amountCents, {category}), 2026)).toBe(
     expectedCents,
   );
 });
 
 test('counts the VAT of a till receipt as a cost', () => {
-  const expense = createExpense('2026-05-10', 122_00, {vatCents: 22_00, hasInvoice: false});
+  const expense = buildExpense('2026-05-10', 122_00, {vatCents: 22_00, hasInvoice: false});
 
   expect(getDeductionCents(expense, 2026)).toBe(122_00);
 });
 
 test('depreciates an asset at the user’s rate, halved in the first year, until it is used up', () => {
-  const asset = createExpense('2026-05-10', 2_000_00, {
+  const asset = buildExpense('2026-05-10', 2_000_00, {
     category: 'equipment',
     depreciationRate: 0.5,
   });
@@ -49,11 +49,11 @@ test('depreciates an asset at the user’s rate, halved in the first year, until
 });
 
 test('does not depreciate an asset that was bought under regime forfettario', () => {
-  const profile = applyYearSettings(createTaxProfile(), {
+  const profile = applyYearSettings(buildTaxProfile(), {
     ...getYearSettings(ordinarioProfile, 2027),
     fromYear: 2027,
   });
-  const asset = createExpense('2026-05-10', 2_000_00, {category: 'equipment'});
+  const asset = buildExpense('2026-05-10', 2_000_00, {category: 'equipment'});
 
   expect(getDeductionCents(asset, 2027, profile)).toBe(0);
 });

@@ -1,21 +1,21 @@
 import {
-  createExpense,
-  createIncome,
-  createPayment,
-  createPosition,
-  createTaxProfile,
+  buildExpense,
+  buildIncome,
+  buildPaidDeadline,
+  buildPosition,
+  buildTaxProfile,
   getEstimate,
 } from '../../../test/factories/tax';
 import {applyYearSettings, getYearSettings} from '../../taxProfile/yearSettings';
 
-const transactions = [createIncome('2026-05-10', 40_000_00)];
+const transactions = [buildIncome('2026-05-10', 40_000_00)];
 
 const inpsSaldo = {taxYear: 2025, levy: 'inps', paymentKind: 'saldo'} as const;
 
 test('deducts the INPS paid in the year, not the INPS accrued for it', () => {
-  const deadlines = [createPayment('2026-07-20', {...inpsSaldo, amountCents: 1_200_00})];
+  const deadlines = [buildPaidDeadline('2026-07-20', {...inpsSaldo, amountCents: 1_200_00})];
 
-  expect(getEstimate(createPosition({transactions, deadlines}), 2026)).toMatchObject({
+  expect(getEstimate(buildPosition({transactions, deadlines}), 2026)).toMatchObject({
     taxCents: 1_500_00,
     inpsCents: 8_134_00,
   });
@@ -23,17 +23,17 @@ test('deducts the INPS paid in the year, not the INPS accrued for it', () => {
 
 test('does not deduct the interest on INPS instalments', () => {
   const interest = {...inpsSaldo, instalmentNumber: 2, isInterest: true, amountCents: 20_00};
-  const position = createPosition({
+  const position = buildPosition({
     transactions,
-    deadlines: [createPayment('2026-08-20', interest)],
+    deadlines: [buildPaidDeadline('2026-08-20', interest)],
   });
 
   expect(getEstimate(position, 2026).inpsPaid.amountCents).toBe(0);
 });
 
 test('does not lower a forfettario’s tax for expenses', () => {
-  const position = createPosition({
-    transactions: [...transactions, createExpense('2026-06-01', 9_000_00)],
+  const position = buildPosition({
+    transactions: [...transactions, buildExpense('2026-06-01', 9_000_00)],
   });
 
   expect(getEstimate(position, 2026).taxCents).toBe(1_560_00);
@@ -44,18 +44,18 @@ test.each([
   ['15% in the sixth year', {startDate: '2021-12-01'}, 4_680_00],
   ['15% to a newcomer who is not eligible', {isStartupRateEligible: false}, 4_680_00],
 ])('applies %s', (_title, fields, expectedCents) => {
-  const position = createPosition({profile: createTaxProfile(fields), transactions});
+  const position = buildPosition({profile: buildTaxProfile(fields), transactions});
 
   expect(getEstimate(position, 2026).taxCents).toBe(expectedCents);
 });
 
 test('leaves earlier years as they were after a change of coefficient', () => {
-  const profile = createTaxProfile();
+  const profile = buildTaxProfile();
   const settings = {...getYearSettings(profile, 2027), fromYear: 2027, coefficient: 0.67};
 
-  const {schedule} = createPosition({
+  const {schedule} = buildPosition({
     profile: applyYearSettings(profile, settings),
-    transactions: [...transactions, createIncome('2027-01-05', 40_000_00)],
+    transactions: [...transactions, buildIncome('2027-01-05', 40_000_00)],
     today: '2027-01-08',
   });
 
@@ -63,14 +63,14 @@ test('leaves earlier years as they were after a change of coefficient', () => {
 });
 
 test('explains the imposta sostitutiva step by step', () => {
-  const deadlines = [createPayment('2026-07-20', {...inpsSaldo, amountCents: 1_200_00})];
+  const deadlines = [buildPaidDeadline('2026-07-20', {...inpsSaldo, amountCents: 1_200_00})];
 
-  expect(
-    getEstimate(createPosition({transactions, deadlines}), 2026).incomeTax.steps,
-  ).toMatchObject([
-    {kind: 'add', label: 'income', amountCents: 31_200_00},
-    {kind: 'add', label: 'inpsPaid', amountCents: -1_200_00, params: {year: 2026}},
-    {kind: 'subtotal', label: 'taxBase', amountCents: 30_000_00},
-    {kind: 'multiply', label: 'startupRate', rate: 0.05, params: {lastYear: 2030}},
-  ]);
+  expect(getEstimate(buildPosition({transactions, deadlines}), 2026).incomeTax.steps).toMatchObject(
+    [
+      {kind: 'add', label: 'income', amountCents: 31_200_00},
+      {kind: 'add', label: 'inpsPaid', amountCents: -1_200_00, params: {year: 2026}},
+      {kind: 'subtotal', label: 'taxBase', amountCents: 30_000_00},
+      {kind: 'multiply', label: 'startupRate', rate: 0.05, params: {lastYear: 2030}},
+    ],
+  );
 });

@@ -1,7 +1,7 @@
 import {
-  createIncome,
-  createPosition,
-  createTaxProfile,
+  buildIncome,
+  buildPosition,
+  buildTaxProfile,
   getEstimate,
 } from '../../../test/factories/tax';
 import {applyYearSettings, getYearSettings} from '../../taxProfile/yearSettings';
@@ -12,15 +12,15 @@ test.each([
   [100_000_00, 'aboveLimit'],
   [100_000_01, 'aboveExitLimit'],
 ])('compares revenue, not income, with the limits: %d cents is %s', (revenueCents, expected) => {
-  const position = createPosition({transactions: [createIncome('2026-05-10', revenueCents)]});
+  const position = buildPosition({transactions: [buildIncome('2026-05-10', revenueCents)]});
 
   expect(position.currentYear.revenueLimits?.state).toBe(expected);
 });
 
 // The example in Namirial's release notes 2.8.0.0.
 test('pro-rates only the lower limit in the start year', () => {
-  const position = createPosition({
-    profile: createTaxProfile({startDate: '2024-03-01'}),
+  const position = buildPosition({
+    profile: buildTaxProfile({startDate: '2024-03-01'}),
     today: '2024-06-01',
   });
 
@@ -32,7 +32,7 @@ test('pro-rates only the lower limit in the start year', () => {
 });
 
 test('estimates a year above the exit limit under IRPEF', () => {
-  const position = createPosition({transactions: [createIncome('2026-05-10', 110_000_00)]});
+  const position = buildPosition({transactions: [buildIncome('2026-05-10', 110_000_00)]});
 
   expect(getEstimate(position, 2026)).toMatchObject({
     regimeChangeReason: 'aboveExitLimit',
@@ -41,16 +41,16 @@ test('estimates a year above the exit limit under IRPEF', () => {
 });
 
 describe('the year after one above the lower limit', () => {
-  const fields = {transactions: [createIncome('2026-05-10', 90_000_00)], today: '2027-01-08'};
+  const fields = {transactions: [buildIncome('2026-05-10', 90_000_00)], today: '2027-01-08'};
 
   test('is estimated as ordinario', () => {
-    const {estimates} = createPosition(fields).schedule;
+    const {estimates} = buildPosition(fields).schedule;
 
     expect(estimates.map(({regime}) => regime)).toEqual(['forfettario', 'ordinario']);
   });
 
   test('stays ordinario when its settings only inherit the regime', () => {
-    const initialProfile = createTaxProfile();
+    const initialProfile = buildTaxProfile();
     const inheritedSettings = {
       ...getYearSettings(initialProfile, 2027),
       fromYear: 2027,
@@ -61,16 +61,16 @@ describe('the year after one above the lower limit', () => {
       yearSettings: [...initialProfile.yearSettings, inheritedSettings],
     };
 
-    expect(createPosition({...fields, profile}).currentYear.regime).toBe('ordinario');
+    expect(buildPosition({...fields, profile}).currentYear.regime).toBe('ordinario');
   });
 
   test('keeps the regime that the user confirms for it', () => {
-    const initialProfile = createTaxProfile();
+    const initialProfile = buildTaxProfile();
     const profile = applyYearSettings(initialProfile, {
       ...getYearSettings(initialProfile, 2027),
       fromYear: 2027,
     });
 
-    expect(createPosition({...fields, profile}).currentYear.regime).toBe('forfettario');
+    expect(buildPosition({...fields, profile}).currentYear.regime).toBe('forfettario');
   });
 });

@@ -1,7 +1,7 @@
 import {
-  createIncome,
-  createPosition,
-  createTaxProfile,
+  buildIncome,
+  buildPosition,
+  buildTaxProfile,
   getOpenAmounts,
 } from '../../../test/factories/tax';
 import type {TaxPosition} from '../computeTaxPosition';
@@ -23,15 +23,15 @@ test.each([
 ])('splits a prior-year tax of %d cents (ISA: %s) into %j', (taxCents, hasIsa, expected) => {
   const today = '2026-01-10';
   const openingFigures = {cutoffDate: today, priorYear: {taxCents}};
-  const profile = createTaxProfile({startDate: '2020-01-01', hasIsa, openingFigures});
+  const profile = buildTaxProfile({startDate: '2020-01-01', hasIsa, openingFigures});
 
-  expect(getTaxAcconti(createPosition({profile, today}), 2026)).toEqual(expected);
+  expect(getTaxAcconti(buildPosition({profile, today}), 2026)).toEqual(expected);
 });
 
 test('leaves the addizionali out of the IRPEF acconto base', () => {
-  const position = createPosition({
-    profile: createTaxProfile({regime: 'ordinario'}),
-    transactions: [createIncome('2026-05-10', 50_000_00)],
+  const position = buildPosition({
+    profile: buildTaxProfile({regime: 'ordinario'}),
+    transactions: [buildIncome('2026-05-10', 50_000_00)],
   });
 
   // IRPEF is €13,700, and the addizionali a further €1,265.
@@ -44,7 +44,7 @@ test('does not subtract ritenute again from a declared prior-year tax', () => {
     cutoffDate: today,
     priorYear: {taxCents: 1_000_00, withholdingCents: 8_000_00},
   };
-  const profile = createTaxProfile({regime: 'ordinario', openingFigures});
+  const profile = buildTaxProfile({regime: 'ordinario', openingFigures});
 
-  expect(getTaxAcconti(createPosition({profile, today}), 2027)).toEqual([500_00, 500_00]);
+  expect(getTaxAcconti(buildPosition({profile, today}), 2027)).toEqual([500_00, 500_00]);
 });

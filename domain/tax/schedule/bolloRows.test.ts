@@ -1,6 +1,6 @@
-import {createPosition} from '../../../test/factories/tax';
+import {buildPosition} from '../../../test/factories/tax';
 
-function createInvoices(date: string, count: number) {
+function buildInvoices(date: string, count: number) {
   return Array.from({length: count}, (_, index) => ({
     id: `${date}-${index}`,
     date,
@@ -14,7 +14,7 @@ test.each([
   ['does not defer a first quarter above €5,000', '2026-02-10', 2501, '2026-06-01', 5_002_00],
   ['schedules the fourth quarter for the end of February', '2026-10-10', 1, '2027-03-01', 2_00],
 ])('%s', (_title, date, count, dueDate, openCents) => {
-  const {rows} = createPosition({invoices: createInvoices(date, count)}).schedule;
+  const {rows} = buildPosition({invoices: buildInvoices(date, count)}).schedule;
 
   expect(rows.filter(row => row.key.levy === 'bollo')).toMatchObject([{dueDate, openCents}]);
 });

@@ -1,8 +1,8 @@
 import {
-  createIncome,
-  createPayment,
-  createPosition,
-  createSecondYearInput,
+  buildIncome,
+  buildPaidDeadline,
+  buildPosition,
+  buildSecondYearInput,
   getEntry,
   payEntry,
 } from '../../../test/factories/tax';
@@ -10,19 +10,19 @@ import {buildCreditClaim} from '../../calendar/overrides';
 import {explainCreditToClaim} from './credits';
 
 /** Overpays the €8,134 of INPS for 2026 by `creditCents`. June's debits are then €5,593.54. */
-function createInputWithCredit(creditCents: number) {
+function buildInputWithCredit(creditCents: number) {
   const amountCents = 8_134_00 + creditCents;
-  const payment = createPayment('2027-01-02', {
+  const payment = buildPaidDeadline('2027-01-02', {
     taxYear: 2026,
     levy: 'inps',
     paymentKind: 'acconto2',
     amountCents,
   });
-  return createSecondYearInput({deadlines: [payment]});
+  return buildSecondYearInput({deadlines: [payment]});
 }
 
 test('shows a credit as a negative F24 row', () => {
-  const entry = getEntry(createPosition(createInputWithCredit(500_00)), '2027-06-30');
+  const entry = getEntry(buildPosition(buildInputWithCredit(500_00)), '2027-06-30');
 
   expect(entry.rows.map(row => row.amount.amountCents)).toEqual([
     1_560_00, 780_00, 3_253_54, -500_00,
@@ -30,19 +30,19 @@ test('shows a credit as a negative F24 row', () => {
 });
 
 test('offsets at most €5,000 of one credit', () => {
-  const position = createPosition(createInputWithCredit(7_000_00));
+  const position = buildPosition(buildInputWithCredit(7_000_00));
 
   expect(getEntry(position, '2027-06-30').total.amountCents).toBe(593_54);
 });
 
 test('counts the part already used toward the €5,000', () => {
-  const position = createPosition(payEntry(createInputWithCredit(7_000_00), '2027-06-30'));
+  const position = buildPosition(payEntry(buildInputWithCredit(7_000_00), '2027-06-30'));
 
   expect(getEntry(position, '2027-11-30').total.amountCents).toBe(4_033_54);
 });
 
 test('reports the rest as a credit to claim', () => {
-  const {notices} = createPosition(createInputWithCredit(7_000_00));
+  const {notices} = buildPosition(buildInputWithCredit(7_000_00));
 
   expect(notices.creditsToClaim).toMatchObject([
     {row: {id: '2026-inps-saldo'}, amountCents: 2_000_00},
@@ -50,7 +50,7 @@ test('reports the rest as a credit to claim', () => {
 });
 
 test('explains a credit to claim as the whole credit less the part used', () => {
-  const {notices} = createPosition(createInputWithCredit(7_000_00));
+  const {notices} = buildPosition(buildInputWithCredit(7_000_00));
 
   expect(notices.creditsToClaim.map(explainCreditToClaim)).toMatchObject([
     {steps: [{amountCents: 7_000_00}, {amountCents: -5_000_00}], amountCents: 2_000_00},
@@ -58,11 +58,11 @@ test('explains a credit to claim as the whole credit less the part used', () => 
 });
 
 test('stops reporting a credit that was claimed', () => {
-  const input = createInputWithCredit(7_000_00);
-  const position = createPosition(input);
+  const input = buildInputWithCredit(7_000_00);
+  const position = buildPosition(input);
   const claims = position.notices.creditsToClaim.map(credit => buildCreditClaim(position, credit));
 
-  const {notices} = createPosition({...input, deadlines: [...input.deadlines, ...claims]});
+  const {notices} = buildPosition({...input, deadlines: [...input.deadlines, ...claims]});
 
   expect(notices.creditsToClaim).toEqual([]);
 });
@@ -71,13 +71,13 @@ test.each([
   ['a year that is still running', '2027-06-30'],
   ['acconti that were never paid', '2028-01-10'],
 ])('reports no credit from %s', (_title, today) => {
-  expect(createPosition(createSecondYearInput({today})).notices.creditsToClaim).toEqual([]);
+  expect(buildPosition(buildSecondYearInput({today})).notices.creditsToClaim).toEqual([]);
 });
 
 test('keeps an F24 that a credit brings to zero, since it must be filed', () => {
-  const transactions = [createIncome('2026-05-10', 10_000_00)];
+  const transactions = [buildIncome('2026-05-10', 10_000_00)];
 
-  const entry = getEntry(createPosition({...createInputWithCredit(0), transactions}), '2027-06-30');
+  const entry = getEntry(buildPosition({...buildInputWithCredit(0), transactions}), '2027-06-30');
 
   expect(entry).toMatchObject({state: 'covered', total: {amountCents: 0}});
 });

@@ -1,27 +1,27 @@
 import {
-  createExpense,
-  createIncome,
-  createPosition,
-  createTaxInput,
-  createTaxProfile,
+  buildExpense,
+  buildIncome,
+  buildPosition,
+  buildTaxInput,
+  buildTaxProfile,
   getEntry,
   getOpenAmounts,
   payEntry,
 } from '../../../test/factories/tax';
 import type {Transaction} from '../../transactions/transaction';
 
-const profile = createTaxProfile({regime: 'ordinario', startDate: '2025-01-01'});
+const profile = buildTaxProfile({regime: 'ordinario', startDate: '2025-01-01'});
 
-function createSale(date: string, vatCents: number, fields: Partial<Transaction> = {}) {
-  return createIncome(date, vatCents * 6, {vatCents, ...fields});
+function buildSale(date: string, vatCents: number, fields: Partial<Transaction> = {}) {
+  return buildIncome(date, vatCents * 6, {vatCents, ...fields});
 }
 
-function createPurchase(date: string, vatCents: number, fields: Partial<Transaction> = {}) {
-  return createExpense(date, vatCents * 6, {vatCents, ...fields});
+function buildPurchase(date: string, vatCents: number, fields: Partial<Transaction> = {}) {
+  return buildExpense(date, vatCents * 6, {vatCents, ...fields});
 }
 
 function getVatRows(...transactions: Transaction[]) {
-  return getOpenAmounts(createPosition({profile, transactions}), 'vat');
+  return getOpenAmounts(buildPosition({profile, transactions}), 'vat');
 }
 
 // Published in openaccountants/openaccountants and devcode-it/openstamanager, as is the next case.
@@ -33,9 +33,9 @@ test.each([
   'settles output %d, input %d and credit %d as %d',
   (outputCents, inputCents, creditCents, expected) => {
     const rows = getVatRows(
-      createPurchase('2025-12-10', creditCents),
-      createSale('2026-02-10', outputCents),
-      createPurchase('2026-02-10', inputCents),
+      buildPurchase('2025-12-10', creditCents),
+      buildSale('2026-02-10', outputCents),
+      buildPurchase('2026-02-10', inputCents),
     );
 
     expect(rows).toEqual({'2026-vat-q1': expected});
@@ -43,17 +43,17 @@ test.each([
 );
 
 test('subtracts the acconto from the fourth quarter before the interest', () => {
-  const rows = getVatRows(createSale('2025-11-10', 6_500_00), createSale('2026-10-10', 8_220_00));
+  const rows = getVatRows(buildSale('2025-11-10', 6_500_00), buildSale('2026-10-10', 8_220_00));
 
   expect(rows).toMatchObject({'2026-vat-acconto1': 5_720_00, '2026-vat-q4': 2_525_00});
 });
 
 test('carries a debit of €100 forward until the third quarter', () => {
-  expect(getVatRows(createSale('2026-02-10', 100_00))).toEqual({'2026-vat-q3': 101_00});
+  expect(getVatRows(buildSale('2026-02-10', 100_00))).toEqual({'2026-vat-q3': 101_00});
 });
 
 test('drops an annual balance of €10', () => {
-  expect(getVatRows(createSale('2026-10-10', 10_00))).toEqual({});
+  expect(getVatRows(buildSale('2026-10-10', 10_00))).toEqual({});
 });
 
 test.each([
@@ -62,15 +62,15 @@ test.each([
   ['50% for a phone', {category: 'phone'}, 959_50],
 ] as const)('recovers of the input VAT %s', (_title, fields, expectedCents) => {
   const rows = getVatRows(
-    createSale('2026-02-10', 1_000_00),
-    createPurchase('2026-02-10', 100_00, fields),
+    buildSale('2026-02-10', 1_000_00),
+    buildPurchase('2026-02-10', 100_00, fields),
   );
 
   expect(rows).toEqual({'2026-vat-q1': expectedCents});
 });
 
 test('follows the date of an invoice from outside the app', () => {
-  const sale = createSale('2026-04-10', 200_00, {invoiceDate: '2026-03-31'});
+  const sale = buildSale('2026-04-10', 200_00, {invoiceDate: '2026-03-31'});
 
   expect(getVatRows(sale)).toEqual({'2026-vat-q1': 202_00});
 });
@@ -81,18 +81,18 @@ test('subtracts the VAT of a credit note', () => {
     {id: 'credit-note', date: '2026-03-10', vatCents: -200_00, hasBollo: false},
   ];
 
-  expect(getOpenAmounts(createPosition({profile, invoices}), 'vat')).toEqual({
+  expect(getOpenAmounts(buildPosition({profile, invoices}), 'vat')).toEqual({
     '2026-vat-q1': 303_00,
   });
 });
 
 describe('VAT that is recorded after its quarter was paid', () => {
-  const sale = createSale('2026-02-10', 1_000_00);
-  const input = createTaxInput({profile, transactions: [sale]});
-  const transactions = [sale, createSale('2026-03-10', 200_00)];
+  const sale = buildSale('2026-02-10', 1_000_00);
+  const input = buildTaxInput({profile, transactions: [sale]});
+  const transactions = [sale, buildSale('2026-03-10', 200_00)];
 
   test('joins the next unpaid quarter', () => {
-    const position = createPosition({...payEntry(input, '2026-05-18'), transactions});
+    const position = buildPosition({...payEntry(input, '2026-05-18'), transactions});
 
     expect(getOpenAmounts(position, 'vat')).toEqual({'2026-vat-q2': 202_00});
   });
@@ -100,21 +100,21 @@ describe('VAT that is recorded after its quarter was paid', () => {
   test('is not owed again when the real F24 already included it', () => {
     const paidInput = payEntry(input, '2026-05-18', {amounts: {'2026-vat-q1': 1_212_00}});
 
-    expect(getOpenAmounts(createPosition({...paidInput, transactions}), 'vat')).toEqual({});
+    expect(getOpenAmounts(buildPosition({...paidInput, transactions}), 'vat')).toEqual({});
   });
 });
 
 describe('a service bought from abroad', () => {
-  const subscription = createExpense('2026-10-01', 100_00, {isForeignService: true});
+  const subscription = buildExpense('2026-10-01', 100_00, {isForeignService: true});
 
   test('costs a forfettario 22% on the 16th of the second month after the quarter', () => {
-    const entry = getEntry(createPosition({transactions: [subscription]}), '2027-02-16');
+    const entry = getEntry(buildPosition({transactions: [subscription]}), '2027-02-16');
 
     expect(entry).toMatchObject({topics: ['reverseChargeVat'], total: {amountCents: 22_00}});
   });
 
   test('joins a forfettario’s target', () => {
-    expect(createPosition({transactions: [subscription]}).setAside.target.amountCents).toBe(22_00);
+    expect(buildPosition({transactions: [subscription]}).setAside.target.amountCents).toBe(22_00);
   });
 
   test('is neutral for an ordinario', () => {

@@ -1,5 +1,5 @@
 import {logger} from 'firebase-functions';
-import {createExpense} from '../../../test/factories/tax';
+import {buildExpense} from '../../../test/factories/tax';
 import {setUpSharing} from '../../../test/server/setUpSharing';
 import {RECEIPT_KEY} from '../../../test/server/storeDocuments';
 import {queryShares} from './shares';
@@ -96,7 +96,7 @@ test('refuses the id of another user’s document', async () => {
   const otherUser = await createSender();
   await otherUser
     .getCollection('transactions')
-    .setRecord(createExpense('2026-08-01', 100, {id: 'private'}));
+    .setRecord(buildExpense('2026-08-01', 100, {id: 'private'}));
   const {sendShare} = await createSender();
 
   await expect(sendShare({documentIds: ['transaction:private']})).rejects.toMatchObject({

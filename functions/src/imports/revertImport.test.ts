@@ -7,7 +7,7 @@ import {
   buildStatementFile,
 } from '../../../test/factories/imports';
 import {buildInvoice, buildIssuedInvoice, buildIssuer} from '../../../test/factories/invoices';
-import {createCustomDeadline, createExpense, createSetAside} from '../../../test/factories/tax';
+import {buildCustomDeadline, buildExpense, buildSetAside} from '../../../test/factories/tax';
 
 const {createAccount} = setUpImportAccounts();
 
@@ -64,7 +64,7 @@ test('leaves a second import of the same files alone when it is replayed', async
 test('restores an expense that took the VAT of a received invoice', async () => {
   const account = await createAccount();
   const transactions = account.openRecords('transactions');
-  await transactions.setRecord(createExpense('2026-03-12', 122_00));
+  await transactions.setRecord(buildExpense('2026-03-12', 122_00));
   await account.importFiles('first', [buildInvoiceFile(buildReceivedDocument())]);
   expect(await transactions.listRecords()).toMatchObject([{vatCents: 22_00}]);
 
@@ -75,8 +75,8 @@ test('restores an expense that took the VAT of a received invoice', async () => 
 
 test('removes a deadline payment with its withdrawal', async () => {
   const account = await createAccount();
-  await account.openRecords('deadlines').setRecord(createCustomDeadline('2026-05-18', 90_00));
-  await account.openRecords('setAsides').setRecord(createSetAside('2026-01-10', 500_00));
+  await account.openRecords('deadlines').setRecord(buildCustomDeadline('2026-05-18', 90_00));
+  await account.openRecords('setAsides').setRecord(buildSetAside('2026-01-10', 500_00));
   await account.importFiles('first', [
     buildStatementFile([buildRow('2026-05-18', -90_00, {description: 'F24'})]),
   ]);

@@ -1,13 +1,13 @@
 import {screen, userEvent} from '@testing-library/react-native';
 import type {Regime} from '../../../domain/taxProfile/taxProfile';
 import {renderScreen} from '../../../test/app/renderScreen';
-import {createIncome, createPosition, createTaxProfile} from '../../../test/factories/tax';
+import {buildIncome, buildPosition, buildTaxProfile} from '../../../test/factories/tax';
 import {BreakdownSheet} from './BreakdownSheet';
 
 async function renderEstimate(regime: Regime = 'forfettario') {
-  const {schedule} = createPosition({
-    profile: createTaxProfile({regime}),
-    transactions: [createIncome('2026-03-10', 10_000_00)],
+  const {schedule} = buildPosition({
+    profile: buildTaxProfile({regime}),
+    transactions: [buildIncome('2026-03-10', 10_000_00)],
   });
   const onOpenScreen = jest.fn();
   await renderScreen(

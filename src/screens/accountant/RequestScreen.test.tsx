@@ -3,12 +3,12 @@ import {reviewRequest} from '../../../domain/accountant/reviewRequest';
 import type {RecordSyncState} from '../../../domain/records/RecordSyncState';
 import {renderScreen} from '../../../test/app/renderScreen';
 import {buildRequest, buildReviewSources} from '../../../test/factories/accountant';
-import {createIncome} from '../../../test/factories/tax';
+import {buildIncome} from '../../../test/factories/tax';
 import {RequestScreen} from './RequestScreen';
 
 function renderRequest(syncState?: RecordSyncState) {
   const request = buildRequest();
-  const sources = buildReviewSources({transactions: [createIncome('2026-08-01', 100_00)]});
+  const sources = buildReviewSources({transactions: [buildIncome('2026-08-01', 100_00)]});
   return renderScreen(
     <RequestScreen
       request={request}

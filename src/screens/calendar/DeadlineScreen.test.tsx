@@ -3,19 +3,14 @@ import type {ComponentProps} from 'react';
 import {getDeadlineDetails} from '../../../domain/calendar/deadlineDetails';
 import type {TaxInput} from '../../../domain/tax/taxContext';
 import {renderScreen} from '../../../test/app/renderScreen';
-import {createCreditInput} from '../../../test/factories/calendar';
-import {
-  createPosition,
-  createSecondYearInput,
-  getEntry,
-  payEntry,
-} from '../../../test/factories/tax';
+import {buildCreditInput} from '../../../test/factories/calendar';
+import {buildPosition, buildSecondYearInput, getEntry, payEntry} from '../../../test/factories/tax';
 import type {DeadlineSync} from '../../components/calendar/EntryRefusals';
 import {DeadlineScreen} from './DeadlineScreen';
 
 const JUNE = '2027-06-30';
 
-function createSync(states: DeadlineSync['states'] = new Map()): DeadlineSync {
+function buildSync(states: DeadlineSync['states'] = new Map()): DeadlineSync {
   return {states, actions: {onRetry: jest.fn(), onDiscard: jest.fn()}};
 }
 
@@ -24,11 +19,11 @@ function renderDeadline(
   entryId: string,
   props: Partial<ComponentProps<typeof DeadlineScreen>> = {},
 ) {
-  const position = createPosition(input);
+  const position = buildPosition(input);
   return renderScreen(
     <DeadlineScreen
       details={getDeadlineDetails(position, getEntry(position, entryId))}
-      sync={createSync()}
+      sync={buildSync()}
       practiceName={null}
       reminderPermission={{status: 'granted', onChange: jest.fn()}}
       onBack={jest.fn()}
@@ -47,7 +42,7 @@ function renderDeadline(
 
 test('shares the F24 as text', async () => {
   const onShare = jest.fn();
-  await renderDeadline(createSecondYearInput(), '2027-11-30', {onShare});
+  await renderDeadline(buildSecondYearInput(), '2027-11-30', {onShare});
 
   await userEvent.press(screen.getByRole('button', {name: 'Share this F24'}));
 
@@ -69,20 +64,20 @@ test('shares the F24 as text', async () => {
 });
 
 test('warns that a bank cannot take an F24 with a credit', async () => {
-  await renderDeadline(createCreditInput(), JUNE);
+  await renderDeadline(buildCreditInput(), JUNE);
 
   expect(screen.getByText('Your bank cannot take this one')).toBeOnTheScreen();
 });
 
 test('names the tax practice that prepares the F24', async () => {
-  await renderDeadline(createSecondYearInput(), JUNE, {practiceName: 'Studio Bianchi'});
+  await renderDeadline(buildSecondYearInput(), JUNE, {practiceName: 'Studio Bianchi'});
 
   expect(screen.getByText(/Studio Bianchi prepares this F24/)).toBeOnTheScreen();
 });
 
 test('opens the breakdown of a paid total', async () => {
   const onShowBreakdown = jest.fn();
-  await renderDeadline(payEntry(createSecondYearInput(), JUNE), JUNE, {onShowBreakdown});
+  await renderDeadline(payEntry(buildSecondYearInput(), JUNE), JUNE, {onShowBreakdown});
 
   await userEvent.press(screen.getByRole('button', {name: '€13,727.54'}));
 
@@ -92,7 +87,7 @@ test('opens the breakdown of a paid total', async () => {
 test('undoes only the last of two payments', async () => {
   const onUndoPayment = jest.fn();
   const partialPayment = {amounts: {'2026-incomeTax-saldo': 1_000_00}, isFinal: false};
-  const input = payEntry(payEntry(createSecondYearInput(), JUNE, partialPayment), JUNE);
+  const input = payEntry(payEntry(buildSecondYearInput(), JUNE, partialPayment), JUNE);
   await renderDeadline(input, JUNE, {onUndoPayment});
 
   await userEvent.press(screen.getByRole('button', {name: 'Undo payment'}));
@@ -101,7 +96,7 @@ test('undoes only the last of two payments', async () => {
 });
 
 test('retries a payment that the server refused', async () => {
-  const sync = createSync(
+  const sync = buildSync(
     new Map([
       [
         'payment-2027-06-30-1',
@@ -109,7 +104,7 @@ test('retries a payment that the server refused', async () => {
       ],
     ]),
   );
-  await renderDeadline(payEntry(createSecondYearInput(), JUNE), JUNE, {sync});
+  await renderDeadline(payEntry(buildSecondYearInput(), JUNE), JUNE, {sync});
 
   await userEvent.press(screen.getByRole('button', {name: 'Try again'}));
 

@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import type {ComponentProps} from 'react';
 import {renderScreen} from '../../../test/app/renderScreen';
 import {buildReceipt} from '../../../test/factories/receipts';
-import {createPosition, createExpense} from '../../../test/factories/tax';
+import {buildPosition, buildExpense} from '../../../test/factories/tax';
 import {ReceiptReviewScreen} from './ReceiptReviewScreen';
 
 jest.useFakeTimers();
@@ -19,7 +19,7 @@ function buildScreen(props: Partial<ComponentProps<typeof ReceiptReviewScreen>> 
     <ReceiptReviewScreen
       receipt={buildReceipt()}
       suggestedCategory={null}
-      position={createPosition({today: '2026-10-15'})}
+      position={buildPosition({today: '2026-10-15'})}
       image={{uri: 'file:///photo.jpg', error: null, onRetry: jest.fn(), onEnlarge: jest.fn()}}
       syncState={undefined}
       transactions={[]}
@@ -62,7 +62,7 @@ test('refuses to file a receipt whose date is unread', async () => {
 });
 
 test('offers to attach the photo to an expense that already records it', async () => {
-  const expense = createExpense('2026-10-14', 28_50, {counterparty: 'Trattoria del Ponte'});
+  const expense = buildExpense('2026-10-14', 28_50, {counterparty: 'Trattoria del Ponte'});
   const onAttachTo = jest.fn();
   renderScreen(buildScreen({receipt: PARSED_RECEIPT, transactions: [expense], onAttachTo}));
   fireEvent.press(await screen.findByRole('button', {name: 'Attach the photo to it'}));

@@ -3,15 +3,15 @@ import {BackHandler} from 'react-native';
 import {AppError} from '../../../domain/errors/AppError';
 import {createQuestionnaire} from '../../../domain/taxProfile/questionnaire';
 import {renderScreen} from '../../../test/app/renderScreen';
-import {createTaxInput, createTaxProfile} from '../../../test/factories/tax';
+import {buildTaxInput, buildTaxProfile} from '../../../test/factories/tax';
 import {QuestionnaireScreen} from './QuestionnaireScreen';
 
 function renderOpeningFigures(startDate: string, onSave = jest.fn()) {
   const openingFigures = {cutoffDate: '2026-02-02', priorYear: {revenueCents: 30_000_00}};
-  const profile = createTaxProfile({startDate, openingFigures});
+  const profile = buildTaxProfile({startDate, openingFigures});
   const questionnaire = createQuestionnaire(
     'openingFigures',
-    createTaxInput({profile, today: '2026-02-02'}),
+    buildTaxInput({profile, today: '2026-02-02'}),
   );
   return renderScreen(
     <QuestionnaireScreen questionnaire={questionnaire} onSave={onSave} firstStepHeader={{}} />,
@@ -56,13 +56,13 @@ test('shows a failed save in Italian', async () => {
 
 test('saves the payment of a past deadline that the user ticks', async () => {
   const onSave = jest.fn();
-  const profile = createTaxProfile({
+  const profile = buildTaxProfile({
     inpsFund: 'artcom',
     openingFigures: {cutoffDate: '2026-06-01'},
   });
   const questionnaire = createQuestionnaire(
     'pastDeadlines',
-    createTaxInput({profile, today: '2026-06-01'}),
+    buildTaxInput({profile, today: '2026-06-01'}),
   );
   await renderScreen(
     <QuestionnaireScreen questionnaire={questionnaire} onSave={onSave} firstStepHeader={{}} />,

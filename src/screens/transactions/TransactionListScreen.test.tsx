@@ -1,14 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import type {Transaction} from '../../../domain/transactions/transaction';
 import {renderScreen} from '../../../test/app/renderScreen';
-import {createExpense} from '../../../test/factories/tax';
+import {buildExpense} from '../../../test/factories/tax';
 import {TransactionListScreen} from './TransactionListScreen';
 
 // FlashList lays its rows out on timers, which `findBy` queries then advance inside `act`.
 jest.useFakeTimers();
 
-function createPurchase() {
-  return createExpense('2026-10-05', 12_50, {counterparty: 'Cartoleria'});
+function buildPurchase() {
+  return buildExpense('2026-10-05', 12_50, {counterparty: 'Cartoleria'});
 }
 
 function renderList(transactions: Transaction[]) {
@@ -37,12 +37,12 @@ function renderList(transactions: Transaction[]) {
 }
 
 test('mounts only the visible rows of 10,000 transactions', async () => {
-  renderList(Array.from({length: 10_000}, createPurchase));
+  renderList(Array.from({length: 10_000}, buildPurchase));
   expect((await screen.findAllByText('Cartoleria')).length).toBeLessThan(30);
 });
 
 test('offers deletion to screen readers without a swipe', async () => {
-  const purchase = createPurchase();
+  const purchase = buildPurchase();
   const {onDelete} = renderList([purchase]);
   fireEvent(await screen.findByRole('button', {name: /Cartoleria/}), 'accessibilityAction', {
     nativeEvent: {actionName: 'delete'},

@@ -1,6 +1,6 @@
 import type {SeededAccount} from '../../../dev/seed/createAccount';
 import type {RecordInput} from '../../../domain/records/collections';
-import {createTaxProfile} from '../../factories/tax';
+import {buildTaxProfile} from '../../factories/tax';
 
 /** Saves one income, collected on the account's `today`. */
 export function seedIncome(
@@ -24,8 +24,8 @@ export function seedIncome(
 /** Replaces the account's tax profile. */
 export function seedTaxProfile(
   {userId, saveRecords}: SeededAccount,
-  fields: Parameters<typeof createTaxProfile>[0],
+  fields: Parameters<typeof buildTaxProfile>[0],
 ) {
-  const profile = {...createTaxProfile(fields), userId};
+  const profile = {...buildTaxProfile(fields), userId};
   return saveRecords('taxProfile', [profile]);
 }

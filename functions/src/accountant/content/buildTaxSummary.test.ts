@@ -1,15 +1,15 @@
 import {
-  createIncome,
-  createPosition,
-  createSecondYearInput,
-  createTaxProfile,
+  buildIncome,
+  buildPosition,
+  buildSecondYearInput,
+  buildTaxProfile,
 } from '../../../../test/factories/tax';
 import {buildTaxSummary} from './buildTaxSummary';
 
 const THIRD_QUARTER = {periodFrom: '2026-07-01', periodTo: '2026-09-30'};
 
 test('summarizes the whole year of a quarter', () => {
-  const position = createPosition({transactions: [createIncome('2026-02-10', 1_000_000)]});
+  const position = buildPosition({transactions: [buildIncome('2026-02-10', 1_000_000)]});
 
   const [yearSection] = buildTaxSummary(position, THIRD_QUARTER).sections;
 
@@ -23,9 +23,9 @@ test('summarizes the whole year of a quarter', () => {
 });
 
 test('lists the VAT of each quarter under regime ordinario', () => {
-  const position = createPosition({
-    profile: createTaxProfile({regime: 'ordinario'}),
-    transactions: [createIncome('2026-08-10', 122_000, {vatCents: 22_000})],
+  const position = buildPosition({
+    profile: buildTaxProfile({regime: 'ordinario'}),
+    transactions: [buildIncome('2026-08-10', 122_000, {vatCents: 22_000})],
   });
 
   const {sections} = buildTaxSummary(position, THIRD_QUARTER);
@@ -37,7 +37,7 @@ test('lists the VAT of each quarter under regime ordinario', () => {
 });
 
 test('lists an overdue deadline apart from the upcoming ones', () => {
-  const position = createPosition(createSecondYearInput({today: '2027-10-15'}));
+  const position = buildPosition(buildSecondYearInput({today: '2027-10-15'}));
 
   const {sections} = buildTaxSummary(position, THIRD_QUARTER);
 
@@ -49,12 +49,12 @@ test('lists an overdue deadline apart from the upcoming ones', () => {
 
 describe('the year before setup', () => {
   function listRows(priorYear: {revenueCents: number; taxCents?: number}) {
-    const position = createPosition({
-      profile: createTaxProfile({
+    const position = buildPosition({
+      profile: buildTaxProfile({
         startDate: '2025-01-01',
         openingFigures: {cutoffDate: '2027-02-01', priorYear},
       }),
-      transactions: [createIncome('2026-08-10', 10_000_00)],
+      transactions: [buildIncome('2026-08-10', 10_000_00)],
       today: '2027-02-01',
     });
     return buildTaxSummary(position, THIRD_QUARTER).sections[0]?.rows;
