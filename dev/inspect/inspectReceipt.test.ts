@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
-import {createBlankImage} from '../../test/factories/media';
+import {buildBlankImage} from '../../test/factories/media';
 import {renderReceiptPhoto} from '../receipts/renderReceiptPhoto';
 import {RESTAURANT_RECEIPT} from '../receipts/sampleReceipts';
 
@@ -39,7 +39,7 @@ test('reads a single-channel PNG scan', async () => {
 });
 
 test('leaves every field empty for a photo without text', async () => {
-  const photo = await createBlankImage('jpeg', 800, 600);
+  const photo = await buildBlankImage('jpeg', 800, 600);
 
   expect(inspectPhoto(photo)).toEqual({date: null, totalCents: null, supplier: null});
 });

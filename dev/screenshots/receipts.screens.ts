@@ -1,5 +1,5 @@
 import {expect, test} from '../../test/e2e/support/fixtures';
-import {chooseFile, createReceiptFile, getRow} from '../../test/e2e/support/transactionSteps';
+import {chooseFile, buildReceiptFile, getRow} from '../../test/e2e/support/transactionSteps';
 import {STORAGE_KEYS} from '../preview/device/storageKeys';
 import {RESTAURANT_RECEIPT} from '../receipts/sampleReceipts';
 import {seedReceipt, seedReceipts} from '../seed/receipts';
@@ -7,7 +7,7 @@ import {captureScreen} from './captureScreen';
 
 test('capture', async ({page, app, t, seedAccount}) => {
   const account = await seedAccount('empty');
-  const photo = await createReceiptFile(account.today);
+  const photo = await buildReceiptFile(account.today);
   await app.signIn(account);
   await app.openTab('Transactions');
   await app.goOffline();
@@ -103,7 +103,7 @@ test('incomplete and refused', async ({page, app, t, seedAccount}) => {
     route.fulfill({status: 403, json: {error: {code: 403, status: 'PERMISSION_DENIED'}}}),
   );
   await app.pressButton(t('receipts.capture.action'));
-  await chooseFile(app, t('receipts.capture.gallery'), await createReceiptFile(account.today));
+  await chooseFile(app, t('receipts.capture.gallery'), await buildReceiptFile(account.today));
   await expect(page.getByRole('alert')).toBeVisible();
   await app.pressButton(t('common.close'));
   await captureScreen(page, 'receipts-list-refused');

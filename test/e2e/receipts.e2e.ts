@@ -1,7 +1,7 @@
 import {expect, test} from './support/fixtures';
 import {
   chooseFile,
-  createReceiptFile,
+  buildReceiptFile,
   getRow,
   RECOGNITION_TIMEOUT,
   setCameraPermission,
@@ -17,7 +17,7 @@ test('a receipt captured offline survives a restart and is then recognized', asy
   await app.goOffline();
   await app.openTab('Transactions');
   await app.pressButton('Capture receipt');
-  await chooseFile(app, 'Choose from gallery', await createReceiptFile(account.today));
+  await chooseFile(app, 'Choose from gallery', await buildReceiptFile(account.today));
   await expect(app.getButton('Enlarge photo')).toBeVisible();
 
   await page.reload();

@@ -2,7 +2,7 @@ import {seedFiledReceipt} from '../../dev/seed/receipts';
 import {expect, test} from './support/fixtures';
 import {
   chooseFile,
-  createReceiptFile,
+  buildReceiptFile,
   getRow,
   listMediaKeys,
   swipeRow,
@@ -58,7 +58,7 @@ test('replacing an attachment leaves only the new file on the server', async ({
   await getRow(app, expense.counterparty).click();
   await app.pressButton('Replace');
   await app.pressButton('Take a photo');
-  await chooseFile(app, 'Choose from gallery', await createReceiptFile(account.today));
+  await chooseFile(app, 'Choose from gallery', await buildReceiptFile(account.today));
   await app.pressButton('Save');
 
   await expect.poll(() => listMediaKeys(account)).not.toContain(expense.attachmentKey);

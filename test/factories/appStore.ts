@@ -33,7 +33,7 @@ async function createSigner(extensionOid: string, issuer?: Signer): Promise<Sign
 }
 
 /** Creates a chain with the structure of the App Store's, under a new root. */
-export async function createCertificateChain({
+export async function buildCertificateChain({
   leafOid = '1.2.840.113635.100.6.11.1',
   intermediateOid = '1.2.840.113635.100.6.2.1',
 } = {}): Promise<CertificateChain> {

@@ -1,4 +1,4 @@
-import {buildPdfFile, createBlankImage} from '../../../test/factories/media';
+import {buildPdfFile, buildBlankImage} from '../../../test/factories/media';
 import {createMemoryMediaStore} from '../../../test/fakes/memoryMediaStore';
 import {getMediaUrl, removeMedia, uploadMedia} from './mediaHandlers';
 import type {MediaStore} from './MediaStore';
@@ -29,7 +29,7 @@ describe('uploadMedia', () => {
     ['jpeg', 'file-jpg'],
     ['png', 'file-png'],
   ] as const)('stores a %s image for the caller', async (format, key) => {
-    const bytes = await createBlankImage(format);
+    const bytes = await buildBlankImage(format);
 
     await uploadFile(key, `image/${format}`, bytes);
 
@@ -52,7 +52,7 @@ describe('uploadMedia', () => {
   });
 
   test('refuses an image over 50 megapixels', async () => {
-    const bytes = await createBlankImage('png', 10_000, 5_001);
+    const bytes = await buildBlankImage('png', 10_000, 5_001);
 
     await expectRefusal(uploadFile('file-png', 'image/png', bytes), 'mediaResolutionTooHigh');
   });
@@ -77,7 +77,7 @@ describe('uploadMedia', () => {
   });
 
   test('refuses an image with a truncated header', async () => {
-    const bytes = (await createBlankImage('jpeg')).subarray(0, 20);
+    const bytes = (await buildBlankImage('jpeg')).subarray(0, 20);
 
     await expectRefusal(uploadFile('file-jpg', 'image/jpeg', bytes), 'mediaCorrupt');
   });

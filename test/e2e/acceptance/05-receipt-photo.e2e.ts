@@ -1,7 +1,7 @@
 import {expect, test} from '../support/fixtures';
 import {
   chooseFile,
-  createReceiptFile,
+  buildReceiptFile,
   getRow,
   listMediaKeys,
   RECOGNITION_TIMEOUT,
@@ -16,7 +16,7 @@ test('acceptance 5: a photographed receipt becomes an expense with its image', a
   await app.openTab('Transactions');
 
   await app.pressButton('Capture receipt');
-  await chooseFile(app, 'Take photo', await createReceiptFile(account.today));
+  await chooseFile(app, 'Take photo', await buildReceiptFile(account.today));
   await app.pressButton('Use photo');
   await expect(app.getField('Amount')).toHaveValue('28.50', RECOGNITION_TIMEOUT);
   await app.pressButton('File expense');

@@ -22,7 +22,7 @@ export const PDF_FILE: ChosenFile = {
 };
 
 /** A photo of a €28.50 receipt from Trattoria del Ponte. */
-export async function createReceiptFile(date: IsoDate): Promise<ChosenFile> {
+export async function buildReceiptFile(date: IsoDate): Promise<ChosenFile> {
   const buffer = await renderReceiptPhoto({...RESTAURANT_RECEIPT, date});
   return {name: 'receipt.jpg', mimeType: 'image/jpeg', buffer};
 }

@@ -1,6 +1,6 @@
 import {generateKeyPairSync} from 'node:crypto';
 import {
-  createCertificateChain,
+  buildCertificateChain,
   signWithChain,
   type CertificateChain,
 } from '../../../../test/factories/appStore';
@@ -57,7 +57,7 @@ function getApiToken(): string {
 }
 
 beforeAll(async () => {
-  chain = await createCertificateChain();
+  chain = await buildCertificateChain();
 });
 beforeEach(() => setStatusResponse());
 

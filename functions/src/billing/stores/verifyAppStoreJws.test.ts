@@ -1,5 +1,5 @@
 import {
-  createCertificateChain,
+  buildCertificateChain,
   signWithChain,
   type CertificateChain,
 } from '../../../../test/factories/appStore';
@@ -9,8 +9,8 @@ let trusted: CertificateChain;
 let untrusted: CertificateChain;
 
 beforeAll(async () => {
-  trusted = await createCertificateChain();
-  untrusted = await createCertificateChain();
+  trusted = await buildCertificateChain();
+  untrusted = await buildCertificateChain();
 });
 
 function verifyJws(jws: string, {root} = trusted) {
@@ -42,7 +42,7 @@ test('rejects a leaf that the intermediate did not sign', () => {
 test.each([{leafOid: '1.2.3'}, {intermediateOid: '1.2.3'}])(
   'rejects a chain that was issued for another purpose: %j',
   async oids => {
-    const chain = await createCertificateChain(oids);
+    const chain = await buildCertificateChain(oids);
 
     expect(() => verifyJws(signWithChain(chain, {}), chain)).toThrow('lacks its extension');
   },
