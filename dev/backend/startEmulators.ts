@@ -33,6 +33,8 @@ export function startEmulators(registerCleanup: RegisterCleanup): Promise<void> 
         FUNCTIONS_DISCOVERY_TIMEOUT: '60',
         // The default starts up to 50 processes for a burst of Firestore triggers.
         FUNCTIONS_EMULATOR_PARALLEL: '6',
+        // Keeps the JVM's compiler and collector threads from competing with the tests.
+        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
         NO_UPDATE_NOTIFIER: '1',
         XDG_CONFIG_HOME: writeCliConfig(),
         npm_config_offline: 'true',

@@ -35,15 +35,7 @@ export function usePurchaseUpdates(): void {
   const needsRetry = useStore(store, state => state.interruptedPurchases.length > 0);
 
   useEffect(() => purchases.subscribeToPurchases(completePurchase), [purchases, completePurchase]);
-  useEffect(
-    () =>
-      network.subscribe(isConnected => {
-        if (isConnected) {
-          void resumePurchases();
-        }
-      }),
-    [network, resumePurchases],
-  );
+  useEffect(() => network.subscribe(resumePurchases), [network, resumePurchases]);
   useOnForeground(resumePurchases);
   usePolling(resumePurchases, RETRY_INTERVAL_MS, needsRetry);
   useUpgradeToast();
