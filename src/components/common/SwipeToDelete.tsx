@@ -77,6 +77,8 @@ const useStyles = createThemedStyles(({colors}) =>
     container: {overflow: 'visible'},
     action: {
       width: 84,
+      // Without the inset, red shows at the antialiased corners of the closed row.
+      margin: 1,
       marginLeft: 8,
       alignItems: 'center',
       justifyContent: 'center',
