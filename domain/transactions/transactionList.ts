@@ -31,6 +31,16 @@ export function listActiveMonths(transactions: readonly Transaction[]): IsoMonth
   return [...new Set(transactions.map(({date}) => getIsoMonth(date)))].sort();
 }
 
+/** Matches an amount that equals `word` or contains it. */
+function createAmountMatcher(word: string): (amountCents: number) => boolean {
+  const amount = parseAmount(word);
+  const decimalText = word.replace(',', '.');
+  const hasDigit = /\d/.test(word);
+  return amountCents =>
+    (amount.isValid && amount.amountCents === Math.abs(amountCents)) ||
+    (hasDigit && formatPlainAmount(amountCents, 'en').includes(decimalText));
+}
+
 /**
  * Indexes `transactions` once. The result returns those in which every word of `query` occurs in
  * the counterparty, the note, the category's label or the amount, newest first.
@@ -43,26 +53,20 @@ export function createTransactionSearch(
   const getSearchText = memoizeByText(toSearchText);
 
   const entries = [...transactions].sort(compareNewestFirst).map(transaction => {
-    const {counterparty, note, category, amountCents} = transaction;
-    return {
-      transaction,
-      text: [counterparty, note ?? '', categoryLabels[category]].map(getSearchText).join(' '),
-      amountText: formatPlainAmount(amountCents, 'en'),
-      magnitudeCents: Math.abs(amountCents),
-    };
+    const {counterparty, note, category} = transaction;
+    const label = categoryLabels[category];
+    const text = `${getSearchText(counterparty)} ${getSearchText(note ?? '')} ${getSearchText(label)}`;
+    return {transaction, text};
   });
 
   return function searchTransactions(query: string): Transaction[] {
     const terms = toSearchText(query.replace(/€/g, ' '))
       .split(/\s+/)
-      .map(word => ({word, decimalText: word.replace(',', '.'), amount: parseAmount(word)}));
+      .map(word => ({word, matchesAmount: createAmountMatcher(word)}));
     return entries
-      .filter(({text, amountText, magnitudeCents}) =>
+      .filter(({text, transaction}) =>
         terms.every(
-          ({word, decimalText, amount}) =>
-            text.includes(word) ||
-            amountText.includes(decimalText) ||
-            (amount.isValid && amount.amountCents === magnitudeCents),
+          ({word, matchesAmount}) => text.includes(word) || matchesAmount(transaction.amountCents),
         ),
       )
       .map(entry => entry.transaction);
