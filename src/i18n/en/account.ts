@@ -59,7 +59,7 @@ export const account = {
     requested: 'Your account will be deleted on {{date}}',
   },
   pending: {
-    title: 'Your account will be deleted on\n{{date}}',
+    title: 'Your account will be deleted\non {{date}}',
     message: 'You asked us to delete {{email}}. Until that day, everything is still here.',
     cancel: 'Keep my account',
     cancelled: 'Deletion cancelled',

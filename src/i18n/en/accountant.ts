@@ -107,7 +107,7 @@ export const accountant = {
     name: 'Name of the practice',
     email: 'E-mail of the practice',
     enable: 'Switch on',
-    disable: 'Switch off',
+    disable: 'Turn off',
     disabled: 'Tax practice switched off',
     packageTitle: '{{title}} is ready',
     packageContent: '{{documents}} for {{email}}',
@@ -124,7 +124,7 @@ export const accountant = {
       },
       ownership: {
         title: 'The app stays yours',
-        message: 'Nothing locks, and you can switch this off at any time.',
+        message: 'Nothing locks, and you can turn this off at any time.',
       },
     },
   },

@@ -266,7 +266,7 @@ export const calendar = {
     title: 'Reminders',
     status: {
       granted: '30, 7 and 1 day before',
-      undetermined: 'Off. Turn them on to be told in time',
+      undetermined: 'Off. Tap to turn them on',
       denied: 'Blocked in your phone’s settings',
     },
     explanation:
@@ -275,7 +275,7 @@ export const calendar = {
     denied:
       'Your phone blocks notifications from Daparte. Allow them in its settings to get reminders.',
     turnOn: 'Turn on reminders',
-    openSettings: 'Open phone settings',
+    openSettings: 'Open settings',
     notification_one: '{{title}}: due tomorrow',
     notification_other: '{{title}}: due in {{count}} days',
     body: {

@@ -12,7 +12,7 @@ export const home = {
   summary: {
     netIncomeSoFar: 'Yours so far',
     netIncomeInYear: 'Yours in {{year}}',
-    afterTax: 'after expenses and estimated tax and INPS',
+    afterTax: 'after expenses, estimated tax and INPS',
     beforeTax: 'before tax, which is not estimated for that year',
     negative: 'your costs are higher than your income',
     fixedInps: 'fixed INPS is due even with no income',
@@ -45,7 +45,7 @@ export const home = {
     message: 'Daparte works out what is yours and what to set aside for tax.',
     yearTitle: 'Nothing recorded in {{year}}',
     add: 'Add income or expense',
-    import: 'Import a statement or invoices',
+    import: 'Import statements or invoices',
   },
   notices: {
     missingRevenue: {

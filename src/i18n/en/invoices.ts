@@ -17,7 +17,7 @@ export const invoices = {
     rejected: 'Rejected',
     failed: 'Failed',
     unpaid: 'Unpaid',
-    partlyPaid: 'Part paid',
+    partlyPaid: 'Partly paid',
     paid: 'Paid',
     credited: 'Credited',
     refundDue: 'Refund due',
@@ -73,7 +73,7 @@ export const invoices = {
     iban: 'IBAN',
   },
   issuer: {
-    title: 'Your invoicing details',
+    title: 'Invoicing details',
     message: 'These appear on every invoice that you send from now on.',
     firstMessage: 'Your draft is saved. Before it is sent, SdI needs to know who it is from.',
     ibanHint: 'Where your clients pay you.',
@@ -112,7 +112,7 @@ export const invoices = {
     dueDate: 'Due date',
     summary: 'Summary',
     rivalsa: 'Add rivalsa INPS {{rate}}',
-    rivalsaHint: 'Only if your client has agreed to it.',
+    rivalsaHint: 'Only if your client agrees.',
     withholding: 'Ritenuta d’acconto {{rate}}',
     withholdingHint:
       'Your client keeps it and pays it towards your tax. Forfettario clients don’t.',
@@ -147,7 +147,6 @@ export const invoices = {
   detail: {
     actions: 'More actions',
     editDraft: 'Edit draft',
-    retry: 'Retry',
     cancelSend: 'Cancel send',
     sendCancelled: 'Send cancelled',
     sharePdf: 'Share PDF',

@@ -124,7 +124,7 @@ export const setAside = {
   },
   whatIf: {
     title: 'What if',
-    subtitle: 'Try a different income for {{year}}',
+    subtitle: 'Try another {{year}} income',
     amount: 'Total income in {{year}}',
     amountHint: 'Tap to change it. Leave out VAT.',
     presets: 'Starting points',

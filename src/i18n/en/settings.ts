@@ -3,9 +3,9 @@ export const settings = {
   taxSection: 'Your taxes',
   links: {
     TaxProfile: {title: 'Tax profile', hint: 'Regime, pension and opening figures'},
-    Issuer: {title: 'Invoice details', hint: 'Your name, address and IBAN'},
+    Issuer: {title: 'Invoicing details', hint: 'Your name, address and IBAN'},
     Glossary: {title: 'Glossary', hint: 'Italian tax terms in plain English'},
-    ExportData: {title: 'Export data', hint: 'Every record, invoice and receipt'},
+    ExportData: {title: 'Export your data', hint: 'Every record, invoice and receipt'},
     Privacy: {title: 'Privacy', hint: 'What is stored and sent'},
     DeleteAccount: {title: 'Delete account', hint: 'Remove your records for good'},
   },

@@ -5,7 +5,7 @@ export const taxProfile = {
   steps: {
     business: {title: 'Your business', subtitle: 'You can change any of this later.'},
     regime: {title: 'Your tax regime', subtitle: 'A regime always covers a whole calendar year.'},
-    activity: {title: 'What do you do?', subtitle: 'Choose the work that earns you the most.'},
+    activity: {title: 'What do you do?', subtitle: 'Choose the work that earns most.'},
     startupRate: {
       title: 'Do you qualify for {{startupRate}}?',
       subtitle:
@@ -180,7 +180,7 @@ export const taxProfile = {
     withholding: 'Ritenute d’acconto',
     withholdingHint: 'Tax that clients kept back from your invoices.',
     vat: 'VAT still to pay',
-    vatHint: 'VAT on sales minus VAT on purchases since 1 {{date}}; 0 if you are in credit.',
+    vatHint: 'VAT on sales minus VAT on purchases since 1\u00a0{{date}}; 0 if you are in credit.',
     lastQuarterVat: 'VAT for October to December',
     lastQuarterVatHint:
       'VAT on sales minus VAT on purchases, before the acconto; 0 if you were in credit. It sets the acconto IVA of December {{nextYear}}.',
@@ -245,7 +245,7 @@ export const taxProfile = {
     yearSeparator: ' and ',
     missingVat:
       'You left a VAT figure blank, so a VAT payment may be missing. You can add it later in your tax profile.',
-    nextYearAcconti: 'Next year’s acconti add {{amount}} on 1 January.',
+    nextYearAcconti: 'Next year’s acconti add {{amount}} on 1\u00a0January.',
     example: 'Of the next {{amount}} you earn',
     nextPayment: 'Next payment',
     import: 'Import statements or invoices',

@@ -118,7 +118,7 @@ export const invoiceErrors: ErrorTable<InvoiceErrorCode> = {
   },
   invoiceRetryAvailable: {
     message: 'Riprova pure: non può essere emessa due volte.',
-    gloss: 'Retry is safe: it sends the same file, which SdI accepts only once.',
+    gloss: 'Trying again is safe: it sends the same file, which SdI accepts only once.',
   },
   invoiceResendDue: {
     message: 'Correggila e inviala di nuovo entro {{italianDate}}.',

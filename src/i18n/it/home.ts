@@ -48,7 +48,7 @@ export const home: typeof english = {
     message: 'Daparte calcola quanto resta a te e quanto mettere da parte per le tasse.',
     yearTitle: 'Nessun movimento nel {{year}}',
     add: 'Aggiungi incasso o spesa',
-    import: 'Importa estratto conto o fatture',
+    import: 'Importa estratti conto o fatture',
   },
   notices: {
     missingRevenue: {

@@ -154,7 +154,6 @@ export const invoices: typeof english = {
   detail: {
     actions: 'Altre azioni',
     editDraft: 'Modifica bozza',
-    retry: 'Riprova',
     cancelSend: 'Annulla invio',
     sendCancelled: 'Invio annullato',
     sharePdf: 'Condividi PDF',

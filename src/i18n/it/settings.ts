@@ -7,7 +7,7 @@ export const settings: typeof english = {
     TaxProfile: {title: 'Profilo fiscale', hint: 'Regime e dati iniziali'},
     Issuer: {title: 'Dati di fatturazione', hint: 'Nome, indirizzo e IBAN'},
     Glossary: {title: 'Glossario', hint: 'Il fisco in parole semplici'},
-    ExportData: {title: 'Esporta i dati', hint: 'Movimenti e documenti'},
+    ExportData: {title: 'Esporta i tuoi dati', hint: 'Movimenti e documenti'},
     Privacy: {title: 'Privacy', hint: 'Dati salvati e inviati'},
     DeleteAccount: {title: 'Elimina l’account', hint: 'Cancella i tuoi dati'},
   },

@@ -103,7 +103,7 @@ export function InvoiceEditorScreen({
             icon="corner-up-left"
             message={t('invoices.editor.corrects', {
               number: creditedInvoice.number,
-              date: formatDate(creditedInvoice.date, 'numeric'),
+              date: formatDate(creditedInvoice.date),
             })}
           />
         )}

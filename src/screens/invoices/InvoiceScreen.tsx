@@ -35,7 +35,7 @@ export type InvoiceAction = PrimaryAction | MenuAction | 'preview' | 'cancelSend
 
 const PRIMARY_ACTION_LABELS = {
   edit: 'invoices.detail.editDraft',
-  retry: 'invoices.detail.retry',
+  retry: 'common.retry',
   payment: 'invoices.payment.title',
   refund: 'invoices.refund.title',
   sharePdf: 'invoices.detail.sharePdf',
