@@ -9,7 +9,7 @@ import {RADIUS, SIZE} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
 import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
-import type {ToastContent} from './toasts';
+import {hideToast, type ToastContent} from './toasts';
 
 /** Clears the tab bar, the add button above it, and a screen's footer. */
 const BOTTOM_CLEARANCE = 140;
@@ -32,7 +32,7 @@ function ToastView({message, action, icon, error}: ToastContent) {
         <Touchable
           style={styles.action}
           onPress={() => {
-            Toast.hide();
+            hideToast();
             button.onPress();
           }}>
           <AppText variant="detailStrong" color="accentOnDark">

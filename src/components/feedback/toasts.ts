@@ -26,6 +26,10 @@ export function showToast(message: string, action?: ButtonAction, icon?: IconNam
   presentToast({message, action, icon});
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** For a failure that has no field or row to appear beside. */
 export function showErrorToast(thrownError: unknown): void {
   const error = getErrorDetails(thrownError);

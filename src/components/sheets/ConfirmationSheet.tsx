@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {Confirmation} from '../../contexts/OverlayContext';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
@@ -18,7 +19,9 @@ export function ConfirmationSheet({confirmation, onAnswer}: Props) {
       onClose={() => onAnswer(false)}>
       {confirmation && (
         <>
-          <AppText color="secondary">{confirmation.message}</AppText>
+          <AppText color="secondary" style={styles.message}>
+            {confirmation.message}
+          </AppText>
           <Button
             variant={confirmation.isDestructive ? 'destructive' : 'primary'}
             label={confirmation.confirmLabel}
@@ -34,3 +37,7 @@ export function ConfirmationSheet({confirmation, onAnswer}: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  message: {marginBottom: 8},
+});

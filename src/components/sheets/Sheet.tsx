@@ -13,6 +13,7 @@ import {SIZE} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
 import {IconButton} from '../common/IconButton';
 import {Column, Row} from '../common/Stack';
+import {hideToast} from '../feedback/toasts';
 import {SheetBackdrop, SheetBackground, SheetHandle} from './SheetChrome';
 import {useSheetRegistration, useTopSheetId} from './sheetStack';
 
@@ -86,7 +87,12 @@ function SheetPanel({isOpen, onClose, title, onBack, children}: Props) {
   const isModal = isTopSheet && !isGuideOpen;
 
   useBackPress(onBack ?? onClose, isOpen);
-  useEffect(() => Keyboard.dismiss(), []);
+
+  // The keyboard or an earlier toast would cover the sheet's content.
+  useEffect(() => {
+    Keyboard.dismiss();
+    hideToast();
+  }, []);
 
   useEffect(() => {
     if (!isOpen) {
