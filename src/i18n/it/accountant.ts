@@ -34,7 +34,7 @@ export const accountant: typeof english = {
     },
   },
   form: {
-    editTitle: 'Modifica richiesta',
+    editTitle: 'Modifica la richiesta',
     title: 'Titolo',
     titlePlaceholder: 'Documenti per la dichiarazione',
     period: 'Periodo',

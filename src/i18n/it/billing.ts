@@ -181,7 +181,7 @@ export const billing: typeof english = {
       action: 'Annulla il bonifico',
       title: 'Annullare il bonifico?',
       message: 'Lo togli da Daparte. Un bonifico già disposto in banca non viene fermato.',
-      dismiss: 'Tienilo',
+      dismiss: 'Mantieni',
     },
     cancelled: {title: 'Bonifico annullato', message: 'Non conta per il tuo obiettivo.'},
   },

@@ -92,7 +92,7 @@ export const labels: typeof english = {
   reverseChargeVat: 'IVA su servizi esteri',
   vatCarriedIn: 'Dai trimestri precedenti',
   vatCarriedForward: 'Riportata al trimestre successivo',
-  vatBalance: 'IVA {{quarter}}º trimestre {{year}}',
+  vatBalance: 'IVA {{quarter}}° trimestre {{year}}',
   vatAcconto: 'Acconto IVA',
   vatWithInterest: 'Con interessi trimestrali',
   coveredByWithholding: 'Coperti dalle ritenute',

@@ -33,10 +33,10 @@ export const calendar: typeof english = {
     acconto: '{{levy}}, acconto {{year}}',
     acconto1: '{{levy}}, primo acconto {{year}}',
     acconto2: '{{levy}}, secondo acconto {{year}}',
-    q1: '{{levy}}, 1º trimestre {{year}}',
-    q2: '{{levy}}, 2º trimestre {{year}}',
-    q3: '{{levy}}, 3º trimestre {{year}}',
-    q4: '{{levy}}, 4º trimestre {{year}}',
+    q1: '{{levy}}, 1° trimestre {{year}}',
+    q2: '{{levy}}, 2° trimestre {{year}}',
+    q3: '{{levy}}, 3° trimestre {{year}}',
+    q4: '{{levy}}, 4° trimestre {{year}}',
     instalment: '{{row}}, rata {{number}}',
     interest: '{{row}}, interessi della rata {{number}}',
     penalty: 'Relativa sanzione',
@@ -138,9 +138,9 @@ export const calendar: typeof english = {
         'Il codice sede può dartelo solo l’INPS. Lo trovi nel Cassetto previdenziale su inps.it.',
       inpsCode:
         'Ogni riga richiede anche il suo codice INPS di 17 cifre, che trovi nello stesso posto.',
-      regionCode: 'Aggiungi il codice della regione in cui risiedevi il 1º gennaio di quell’anno.',
+      regionCode: 'Aggiungi il codice della regione in cui risiedevi il 1° gennaio di quell’anno.',
       municipalityCode:
-        'Aggiungi il codice del comune in cui risiedevi il 1º gennaio di quell’anno, ad esempio F205 per Milano.',
+        'Aggiungi il codice del comune in cui risiedevi il 1° gennaio di quell’anno, ad esempio F205 per Milano.',
     },
   },
   filings: {
@@ -155,7 +155,7 @@ export const calendar: typeof english = {
         'La dichiarazione IVA riepiloga l’anno. Va inviata online all’Agenzia delle Entrate, da te o dal commercialista.',
     },
     lipe: {
-      title: 'Liquidazione del {{quarter}}º trimestre {{year}}',
+      title: 'Liquidazione del {{quarter}}° trimestre {{year}}',
       message:
         'La LIPE comunica l’IVA del trimestre. Va inviata online all’Agenzia delle Entrate, da te o dal commercialista.',
     },

@@ -23,7 +23,7 @@ export const imports: typeof english = {
       formats: 'CSV o XLSX, di ogni banca',
       steps: [
         'Apri l’app o il sito della banca e vai ai movimenti del conto.',
-        'Scegli il periodo. Dal 1º gennaio dell’anno scorso la stima è più precisa.',
+        'Scegli il periodo. Dal 1° gennaio dell’anno scorso la stima è più precisa.',
         'Esporta in CSV o Excel, non in PDF, e salva il file sul telefono.',
       ],
       tip: 'I periodi possono sovrapporsi: Daparte riconosce ciò che hai già.',
@@ -49,7 +49,7 @@ export const imports: typeof english = {
     undoTitle: 'Annullare l’importazione?',
     undoMessage:
       'Tutto ciò che ha aggiunto viene eliminato, anche se poi l’hai modificato. Ciò che ha cambiato torna com’era.',
-    undoAction: 'Annulla importazione',
+    undoAction: 'Annulla l’importazione',
     keepAction: 'Mantieni',
     undone: 'Importazione annullata',
   },
@@ -137,7 +137,7 @@ export const imports: typeof english = {
   },
   summary: {
     targetAfter: 'Dovrai mettere da parte',
-    target: 'Da mettere da parte',
+    target: 'Ancora da accantonare',
     change: 'Stima · {{amount}} con questi dati',
     unchanged: 'Stima · invariata con questi dati',
     income: 'Incassi',

@@ -93,7 +93,7 @@ export const invoices: typeof english = {
   },
   editor: {
     titles: {invoice: 'Fattura', creditNote: 'Nota di credito'},
-    corrects: 'Rettifica la fattura {{number}} del {{date}}.',
+    corrects: 'Rettifica la fattura {{number}} ({{date}}).',
     regimeOutdated:
       'Hai superato il limite del regime forfettario, quindi questa fattura può richiedere l’IVA. Ne resta priva finché non cambi regime.',
     openTaxProfile: 'Apri il profilo fiscale',

@@ -25,7 +25,7 @@ export const setAside: typeof english = {
     legendUncovered: 'Da coprire',
   },
   nextYear: {
-    title: 'Nell’obiettivo dal 1º gennaio',
+    title: 'Nell’obiettivo dal 1° gennaio',
     accontiHint: 'Già nella quota mensile',
     noAccontiHint: 'Crescono con gli incassi',
     unsavedHint: 'Non ancora nella quota mensile',
@@ -39,7 +39,7 @@ export const setAside: typeof english = {
     sheetTitle: 'I due limiti',
     above: 'Oltre {{amount}}',
     limit:
-      'Resti nel regime forfettario per il {{year}} e passi al regime ordinario dal 1º gennaio.',
+      'Resti nel regime forfettario per il {{year}} e passi al regime ordinario dal 1° gennaio.',
     exitLimit:
       'Il regime forfettario cessa subito. Tutto l’anno è tassato con l’IRPEF, e applichi l’IVA dalla fattura che supera il limite.',
     basis:
@@ -67,7 +67,7 @@ export const setAside: typeof english = {
   },
   vat: {
     title: 'IVA per trimestre',
-    quarter: '{{quarter}}º trimestre {{year}}',
+    quarter: '{{quarter}}° trimestre {{year}}',
     states: {
       paid: 'Versata',
       due: 'Scadenza: {{date}}',
