@@ -8,7 +8,7 @@ import {AppText} from './AppText';
 import {Touchable} from './Touchable';
 
 const LABEL_COLORS = {
-  page: {selected: 'accent', unselected: 'text'},
+  page: {selected: 'onTint', unselected: 'secondary'},
   header: {selected: 'headerStart', unselected: 'onHeader'},
 } as const;
 

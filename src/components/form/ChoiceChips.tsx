@@ -1,4 +1,5 @@
 import {StyleSheet} from 'react-native';
+import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {createThemedStyles} from '../../styles/createThemedStyles';
 import {RADIUS, SIZE} from '../../styles/metrics';
 import {AppText} from '../common/AppText';
@@ -14,10 +15,15 @@ export interface ChoicesProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function ChoiceChips<Value>({label, options, value, onChange}: ChoicesProps<Value>) {
+interface Props<Value> extends ChoicesProps<Value> {
+  justify?: 'flex-start' | 'center';
+}
+
+export function ChoiceChips<Value>({label, options, value, justify, onChange}: Props<Value>) {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
-    <Row role="radiogroup" aria-label={label} wrap>
+    <Row role="radiogroup" aria-label={label} gap={isNarrow ? 6 : 8} justify={justify} wrap>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -25,7 +31,7 @@ export function ChoiceChips<Value>({label, options, value, onChange}: ChoicesPro
             key={option.label}
             role="radio"
             aria-checked={isSelected}
-            style={[styles.chip, isSelected && styles.selected]}
+            style={[styles.chip, isNarrow && styles.narrowChip, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}>
             <AppText
               variant="detailStrong"
@@ -53,6 +59,7 @@ const useStyles = createThemedStyles(({colors, tones}) =>
       borderRadius: RADIUS.chip,
       backgroundColor: tones.neutral.background,
     },
+    narrowChip: {paddingHorizontal: 8},
     selected: {borderColor: colors.progress, backgroundColor: colors.tint},
   }),
 );

@@ -85,11 +85,17 @@ const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
     screen: {flex: 1, backgroundColor: colors.page},
     fill: {flex: 1},
-    header: {minHeight: 56, paddingHorizontal: 10},
+    header: {minHeight: 56, paddingHorizontal: 10, paddingVertical: 6},
     headerWithoutBack: {paddingLeft: SIZE.gutter},
     content: {flexGrow: 1, padding: SIZE.gutter, paddingTop: 8},
     cards: {gap: SIZE.cardGap},
     form: {gap: SIZE.fieldGap},
-    footer: {gap: 8, paddingHorizontal: SIZE.gutter, paddingVertical: 12},
+    footer: {
+      gap: 8,
+      paddingHorizontal: SIZE.gutter,
+      paddingVertical: 12,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.border,
+    },
   }),
 );

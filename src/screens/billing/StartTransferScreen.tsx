@@ -2,7 +2,6 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {createStartTransferFormSchema} from '../../../domain/billing/transferForms';
 import {SavingsAccountCard} from '../../components/billing/SavingsAccountCard';
-import {Column} from '../../components/common/Stack';
 import {Notice} from '../../components/feedback/Notice';
 import {ChoiceChips} from '../../components/form/ChoiceChips';
 import {HeroAmountField} from '../../components/form/HeroAmountField';
@@ -56,14 +55,13 @@ export function StartTransferScreen({
         hint={t('billing.start.limit', {amount: formatAmount(limitCents)})}
       />
       {monthlyCents > 0 && monthlyCents < limitCents && (
-        <Column align="center">
-          <ChoiceChips
-            label={t('billing.start.suggestions.label')}
-            options={[buildSuggestion('month', monthlyCents), buildSuggestion('limit', limitCents)]}
-            value={amountText}
-            onChange={text => form.setValue('amountCents', text, {shouldValidate: true})}
-          />
-        </Column>
+        <ChoiceChips
+          justify="center"
+          label={t('billing.start.suggestions.label')}
+          options={[buildSuggestion('month', monthlyCents), buildSuggestion('limit', limitCents)]}
+          value={amountText}
+          onChange={text => form.setValue('amountCents', text, {shouldValidate: true})}
+        />
       )}
       {savingsIban !== undefined && (
         <SavingsAccountCard iban={savingsIban} onEdit={onEditAccount} />

@@ -122,6 +122,7 @@ export function TransferFormScreen({record, plan, onSave, onDelete, onClose}: Pr
       </GuideTarget>
       {isNewTransfer && suggestedAmounts.length > 0 && (
         <ChoiceChips
+          justify="center"
           label={t('setAside.form.suggestions')}
           options={suggestedAmounts}
           value={amountText}

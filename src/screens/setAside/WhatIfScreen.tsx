@@ -12,7 +12,6 @@ import {
   simulationFormSchema,
 } from '../../../domain/tax/simulateYear';
 import {AppText} from '../../components/common/AppText';
-import {Column} from '../../components/common/Stack';
 import {ChoiceChips} from '../../components/form/ChoiceChips';
 import {HeroAmountField} from '../../components/form/HeroAmountField';
 import {StackScreen} from '../../components/layout/StackScreen';
@@ -51,14 +50,13 @@ export function WhatIfScreen({position, onShowBreakdown, onBack}: Props) {
         label={t('setAside.whatIf.amount', {year: position.currentYear.year})}
         hint={t('setAside.whatIf.amountHint')}
       />
-      <Column align="center">
-        <ChoiceChips
-          label={t('setAside.whatIf.presets')}
-          options={presets}
-          value={revenueText}
-          onChange={text => setValue('revenueCents', text, {shouldValidate: true})}
-        />
-      </Column>
+      <ChoiceChips
+        justify="center"
+        label={t('setAside.whatIf.presets')}
+        options={presets}
+        value={revenueText}
+        onChange={text => setValue('revenueCents', text, {shouldValidate: true})}
+      />
       {simulation && (
         <SimulationResult
           simulation={simulation}
