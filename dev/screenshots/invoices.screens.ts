@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 import {addDays} from '../../domain/dates/isoDate';
-import {test} from '../../test/e2e/support/fixtures';
+import {expect, test} from '../../test/e2e/support/fixtures';
 import {
   chooseInvoiceAction,
   expectInvoiceStatus,
@@ -52,6 +52,7 @@ test('first invoice', async ({page, app, t, seedAccount}) => {
   await fillIssuer(app, t);
   await captureScreen(page, 'invoices-issuer', FULL_HEIGHT);
   await app.pressButton(t('common.continue'));
+  await expect(app.getButton(t('invoices.preview.send'))).toBeEnabled();
   await capturePreview(page, 'invoices-preview');
   await app.pressButton(t('invoices.preview.send'));
   await expectInvoiceStatus(app, t, 'submitted');

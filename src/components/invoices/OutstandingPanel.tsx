@@ -25,7 +25,7 @@ export function OutstandingPanel({items}: {items: readonly InvoiceListItem[]}) {
       <AppText variant="label" color="onHeaderSecondary">
         {t('invoices.list.outstanding')}
       </AppText>
-      <AmountText variant="amount" color="onHeader" amountCents={outstandingCents} />
+      <AmountText color="onHeader" widthShare={0.72} amountCents={outstandingCents} />
       <AppText variant="caption" color="onHeaderSecondary">
         {joinCaption(captionParts)}
       </AppText>

@@ -117,11 +117,9 @@ function InvoiceList({
         keyboardDismissMode="on-drag"
         ListHeaderComponent={listHeader}
         ListEmptyComponent={
-          <EmptyState
-            icon="search"
-            title={t('invoices.list.noMatch')}
-            action={{label: t('invoices.list.showAll'), onPress: clearFilters}}
-          />
+          <EmptyState icon="search" title={t('invoices.list.noMatch')}>
+            <Button variant="link" label={t('invoices.list.showAll')} onPress={clearFilters} />
+          </EmptyState>
         }
         renderItem={({item}) => (
           <InvoiceRow
