@@ -67,7 +67,7 @@ export function InvoicePreviewScreen({invoice, sendFooter, onSharePdf, onBack}: 
 
 const useStyles = createThemedStyles(({colors}) =>
   StyleSheet.create({
-    content: {paddingHorizontal: SIZE.gutter},
+    content: {paddingHorizontal: SIZE.gutter, paddingBottom: 10},
     document: {
       flex: 1,
       overflow: 'hidden',
