@@ -49,7 +49,11 @@ test('off the path', async ({page, app, t, seedAccount}) => {
   await app.signIn(await seedAccount('forfettario', {today}));
   await guide.open();
   await page.mouse.move(8, 500);
-  await page.mouse.wheel(0, 400);
+  // The guide scrolls its target into view as it opens, which can undo the first attempt.
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(app.getButton(t('guide.returnToStepLabel'))).toBeVisible({timeout: 1000});
+  }).toPass();
   await captureScreen(page, 'guide-scrolled-away');
   await guide.returnToStep();
   await guide.skipSteps(2);

@@ -2,7 +2,7 @@ import {getDefaultWithholdingRate} from './withholding';
 
 test.each([
   ['ordinario', 'separata', 0.2],
-  ['ordinario', 'artigiano', null],
+  ['ordinario', 'artcom', null],
   ['forfettario', 'separata', null],
 ] as const)(
   'a new invoice under %s and %s has the ritenuta rate %s',
