@@ -295,11 +295,12 @@ service cloud.firestore {
       match /taxProfile/main {
         function isValidOpeningYear(figures, additionalKeys) {
           return figures.keys().hasOnly(additionalKeys.concat([
-              'revenueCents', 'expenseCents', 'withholdingCents'
+              'revenueCents', 'expenseCents', 'withholdingCents', 'vatCreditCents'
             ]))
             && isOptionalCents(figures.revenueCents)
             && isOptionalCents(figures.expenseCents)
-            && isOptionalCents(figures.withholdingCents);
+            && isOptionalCents(figures.withholdingCents)
+            && isOptionalCents(figures.vatCreditCents);
         }
 
         function isValidPriorYear(figures) {

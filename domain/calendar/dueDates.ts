@@ -62,3 +62,8 @@ export function getIncomeTaxReturnDate(taxYear: number): IsoDate {
 export function getVatReturnDate(taxYear: number): IsoDate {
   return buildDueDate(taxYear + 1, 4, 30);
 }
+
+/** Returns the earliest quarter of `taxYear` whose VAT is due on or after `date`, or else the fourth. */
+export function getFirstUnpaidVatQuarter(taxYear: number, date: IsoDate): Quarter {
+  return QUARTERS.find(quarter => getVatDueDate(taxYear, quarter) >= date) ?? 4;
+}

@@ -1,4 +1,5 @@
 import {
+  buildExpense,
   buildIncome,
   buildPosition,
   buildTaxProfile,
@@ -35,6 +36,50 @@ test.each([
 
   expect(getOpenAmounts(buildPosition({profile, transactions}), 'vat')).toEqual({
     '2026-vat-q3': 2_020_00,
+  });
+});
+
+describe('a VAT credit from before setup', () => {
+  function buildProfileWithCredit(vatCreditCents: number) {
+    const currentYear = {unpaidVatCents: 2_000_00, vatCreditCents};
+    return buildTaxProfile({
+      regime: 'ordinario',
+      openingFigures: {cutoffDate: '2026-10-15', currentYear},
+    });
+  }
+
+  test('lowers the next VAT payment before its interest', () => {
+    const position = buildPosition({profile: buildProfileWithCredit(500_00)});
+
+    expect(getOpenAmounts(position, 'vat')).toEqual({'2026-vat-q3': 1_515_00});
+  });
+
+  test('carries its unused part into the following quarter', () => {
+    const transactions = [buildIncome('2026-10-15', 6_100_00, {vatCents: 1_100_00})];
+
+    const position = buildPosition({profile: buildProfileWithCredit(2_300_00), transactions});
+
+    expect(getOpenAmounts(position, 'vat')).toEqual({'2026-vat-q4': 808_00});
+  });
+
+  test('counts once when the purchase that produced it is recorded', () => {
+    const transactions = [buildExpense('2026-05-10', 2_772_73, {vatCents: 500_00})];
+
+    const position = buildPosition({profile: buildProfileWithCredit(500_00), transactions});
+
+    expect(getOpenAmounts(position, 'vat')).toEqual({'2026-vat-q3': 1_515_00});
+  });
+
+  test('lowers last year’s fourth quarter for a user who joins before it is due', () => {
+    const priorYear = {lastQuarterVatCents: 2_000_00, vatCreditCents: 500_00};
+    const openingFigures = {cutoffDate: '2026-01-15', priorYear};
+
+    const position = buildPosition({
+      profile: buildTaxProfile({regime: 'ordinario', startDate: '2020-01-01', openingFigures}),
+      today: '2026-01-15',
+    });
+
+    expect(getOpenAmounts(position, 'vat')['2025-vat-q4']).toBe(1_515_00);
   });
 });
 

@@ -1,4 +1,4 @@
-import {getVatDueDate, QUARTERS, type Quarter} from '../calendar/dueDates';
+import {getFirstUnpaidVatQuarter, QUARTERS, type Quarter} from '../calendar/dueDates';
 import {buildDate, getYear, type IsoDate} from '../dates/isoDate';
 import {sumCents} from '../money/cents';
 import type {OpeningFigures} from '../taxProfile/taxProfile';
@@ -10,9 +10,11 @@ export interface OpeningRemainder {
   revenueCents: number;
   expenseCents: number;
   withholdingCents: number;
-  /** The quarter that carries `vatCents`. */
+  /** The quarter that carries `vatCents` and `vatCreditCents`. */
   vatQuarter: Quarter;
   vatCents: number;
+  /** Never itemised, because the quarters that produced it carry nothing forward. */
+  vatCreditCents: number;
 }
 
 type OpeningTotals = Record<Exclude<keyof OpeningRemainder, 'vatQuarter'>, number | null>;
@@ -47,6 +49,7 @@ function computeRemainder(
     withholdingCents: subtractItemised(figures.withholdingCents, withholdingCents),
     vatQuarter,
     vatCents: subtractItemised(figures.vatCents, vatCents),
+    vatCreditCents: figures.vatCreditCents ?? 0,
   };
 }
 
@@ -64,12 +67,13 @@ export function computeOpeningRemainders(
   const firstDate = buildDate(year - 1, 1, 1);
   const isItemising = ({date}: {date: IsoDate}) => date >= firstDate && date < cutoffDate;
   const itemised = buildLedger(transactions.filter(isItemising), invoices.filter(isItemising));
-  const firstUnpaidQuarter =
-    QUARTERS.find(quarter => getVatDueDate(year, quarter) >= cutoffDate) ?? 4;
   const priorTotals = {...priorYear, vatCents: priorYear.lastQuarterVatCents};
   const currentTotals = {...currentYear, vatCents: currentYear.unpaidVatCents};
   return new Map([
     [year - 1, computeRemainder(priorTotals, itemised, year - 1, 4)],
-    [year, computeRemainder(currentTotals, itemised, year, firstUnpaidQuarter)],
+    [
+      year,
+      computeRemainder(currentTotals, itemised, year, getFirstUnpaidVatQuarter(year, cutoffDate)),
+    ],
   ]);
 }

@@ -48,6 +48,7 @@ const transactionArbitrary = fc
 const openingYearArbitrary = fc.record({
   revenueCents: fc.option(centsArbitrary),
   unpaidVatCents: fc.option(fc.nat(3_000_00)),
+  vatCreditCents: fc.option(fc.nat(3_000_00)),
   lastQuarterVatCents: fc.option(fc.nat(3_000_00)),
 });
 

@@ -57,6 +57,7 @@ const yearTotalsSchema = z.object({
   revenueCents: optionalAmountInputSchema,
   expenseCents: optionalAmountInputSchema,
   withholdingCents: optionalAmountInputSchema,
+  vatCreditCents: optionalAmountInputSchema,
 });
 
 const currentYearSchema = yearTotalsSchema.extend({unpaidVatCents: optionalAmountInputSchema});

@@ -72,11 +72,11 @@ function buildSetAsides(
   return [...otherRecords, openingBalance];
 }
 
-const BLANK_COSTS = {expenseCents: null, withholdingCents: null};
+const BLANK_ORDINARIO_TOTALS = {expenseCents: null, withholdingCents: null, vatCreditCents: null};
 
 const BLANK_ORDINARIO_FIGURES = {
-  priorYear: {...BLANK_COSTS, lastQuarterVatCents: null, vatAccontoPaidCents: null},
-  currentYear: {...BLANK_COSTS, unpaidVatCents: null},
+  priorYear: {...BLANK_ORDINARIO_TOTALS, lastQuarterVatCents: null, vatAccontoPaidCents: null},
+  currentYear: {...BLANK_ORDINARIO_TOTALS, unpaidVatCents: null},
 };
 
 const BLANK_PAYMENTS = {taxAccontiPaidCents: null, inpsAccontiPaidCents: null, inpsPaidCents: null};

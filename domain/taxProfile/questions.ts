@@ -4,7 +4,7 @@ import {sumLedger} from '../tax/ledger';
 import {getAnsweredRegime, listRegimeYears} from './answeredYears';
 import type {AnswerName, Answers} from './answers';
 import type {Questionnaire} from './questionnaire';
-import {getLastStartupYear} from './settingsOptions';
+import {getLastStartupYear, getUnpaidVatStartDate} from './settingsOptions';
 
 type ListQuestions = (questionnaire: Questionnaire, answers: Answers) => AnswerName[];
 
@@ -14,6 +14,15 @@ function includeIf(condition: boolean, ...names: AnswerName[]): AnswerName[] {
 
 function hasStartedBefore({profile: {startDate}}: Answers, year: number): boolean {
   return startDate !== '' && getYear(startDate) < year;
+}
+
+/** True if `year` holds the first quarter that was not yet due at the cutoff, and one preceded it. */
+function asksVatCredit({cutoffDate}: Questionnaire, answers: Answers, year: number): boolean {
+  return (
+    getVatDueDate(year - 1, 4) < cutoffDate &&
+    cutoffDate <= getVatDueDate(year, 4) &&
+    answers.profile.startDate < getUnpaidVatStartDate(year, cutoffDate)
+  );
 }
 
 /** The questions of each step that apply to this user. A step without any is skipped. */
@@ -75,6 +84,10 @@ const QUESTIONS_BY_STEP = {
         'priorYear.lastQuarterVatCents',
       ),
       ...includeIf(isOrdinario && isVatPending, 'priorYear.vatAccontoPaidCents'),
+      ...includeIf(
+        isOrdinario && asksVatCredit(questionnaire, answers, year),
+        'priorYear.vatCreditCents',
+      ),
       'priorYear.taxCents',
     );
   },
@@ -104,6 +117,7 @@ const QUESTIONS_BY_STEP = {
         'currentYear.expenseCents',
         'currentYear.withholdingCents',
         'currentYear.unpaidVatCents',
+        ...includeIf(asksVatCredit(questionnaire, answers, year), 'currentYear.vatCreditCents'),
       ),
       'opening.balanceCents',
     ];

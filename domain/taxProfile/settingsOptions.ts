@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {getVatDueDate, QUARTERS} from '../calendar/dueDates';
+import {getFirstUnpaidVatQuarter} from '../calendar/dueDates';
 import {buildDate, getYear, type IsoDate} from '../dates/isoDate';
 import {withErrorCode} from '../errors/AppError';
 import {percentInputSchema} from '../records/inputSchemas';
@@ -31,8 +31,6 @@ export function listInpsReductions(regime: Regime, startDate: IsoDate): InpsRedu
   return [...reductions, 'pensioner50'];
 }
 
-/** Returns the first day of the earliest quarter of `year` whose VAT was not yet due at the cutoff. */
 export function getUnpaidVatStartDate(year: number, cutoffDate: IsoDate): IsoDate {
-  const quarter = QUARTERS.find(candidate => getVatDueDate(year, candidate) >= cutoffDate) ?? 4;
-  return buildDate(year, quarter * 3 - 2, 1);
+  return buildDate(year, getFirstUnpaidVatQuarter(year, cutoffDate) * 3 - 2, 1);
 }

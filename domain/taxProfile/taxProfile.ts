@@ -41,6 +41,8 @@ const openingYearSchema = z.object({
   revenueCents: optionalCentsSchema,
   expenseCents: optionalCentsSchema,
   withholdingCents: optionalCentsSchema,
+  /** The credit carried into the year's first quarter that was not yet due on the cutoff date. */
+  vatCreditCents: optionalCentsSchema,
 });
 
 export const openingFiguresSchema = z.object({

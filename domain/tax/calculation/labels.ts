@@ -118,6 +118,7 @@ type VatLabel =
   | 'incomeVat'
   | 'inputVat'
   | 'reverseChargeVat'
+  | 'openingVatCredit'
   | 'vatCarriedIn'
   | 'vatCarriedForward'
   | 'vatBalance'

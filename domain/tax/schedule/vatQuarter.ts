@@ -37,8 +37,8 @@ export interface VatQuarter {
 function computeBalance(context: TaxContext, {rules, quarter, carriedInCents}: VatPeriod) {
   const {ledger, openingRemainders} = context;
   const vatPeriod = {year: rules.taxYear, quarter};
-  const opening = openingRemainders.get(rules.taxYear);
-  const openingCents = opening?.vatQuarter === quarter ? opening.vatCents : 0;
+  const remainder = openingRemainders.get(rules.taxYear);
+  const opening = remainder?.vatQuarter === quarter ? remainder : {vatCents: 0, vatCreditCents: 0};
   // In the year of an immediate exit, only the annual return can tell which input VAT counts.
   const recoversVat = rules.regime === 'ordinario' && rules.regimeChangeReason !== 'aboveExitLimit';
   const inputVatCents = recoversVat ? sumLedger(ledger, 'inputVatCents', vatPeriod) : 0;
@@ -59,7 +59,8 @@ function computeBalance(context: TaxContext, {rules, quarter, carriedInCents}: V
       kind: 'transactions',
       filter: {type: 'expense', vatPeriod},
     })
-    .addAmount('openingRemainder', openingCents, {kind: 'openingFigures'})
+    .addAmount('openingRemainder', opening.vatCents, {kind: 'openingFigures'})
+    .subtractAmount('openingVatCredit', opening.vatCreditCents, {kind: 'openingFigures'})
     .addAmount('vatCarriedIn', carriedInCents, citeRule('quarterlyVat'))
     .build('vatBalance');
 }

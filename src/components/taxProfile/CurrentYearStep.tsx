@@ -5,6 +5,7 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {Notice} from '../feedback/Notice';
 import {AmountQuestion} from './AmountQuestion';
 import type {StepProps} from './StepProps';
+import {VatCreditQuestion} from './VatCreditQuestion';
 import {YearTotalsFields} from './YearTotalsFields';
 
 export function CurrentYearStep(step: StepProps) {
@@ -21,6 +22,7 @@ export function CurrentYearStep(step: StepProps) {
         label={t('taxProfile.figures.vat')}
         hint={t('taxProfile.figures.vatHint', {date: formatDate(vatStartDate, 'month')})}
       />
+      <VatCreditQuestion step={step} group="currentYear" year={year} />
       <AmountQuestion
         step={step}
         name="opening.balanceCents"

@@ -4,6 +4,7 @@ import {getAnsweredRegime} from '../../../domain/taxProfile/answeredYears';
 import {Notice} from '../feedback/Notice';
 import {AmountQuestion} from './AmountQuestion';
 import type {StepProps} from './StepProps';
+import {VatCreditQuestion} from './VatCreditQuestion';
 import {YearTotalsFields} from './YearTotalsFields';
 
 export function PriorYearStep(step: StepProps) {
@@ -26,6 +27,7 @@ export function PriorYearStep(step: StepProps) {
         label={t('taxProfile.figures.vatAcconto')}
         hint={t('taxProfile.figures.vatAccontoHint', {year})}
       />
+      <VatCreditQuestion step={step} group="priorYear" year={year} />
       <AmountQuestion
         step={step}
         name="priorYear.taxCents"

@@ -90,6 +90,7 @@ export const labels: Record<Label, string> = {
   incomeVat: 'VAT on recorded income',
   inputVat: 'VAT on expenses',
   reverseChargeVat: 'VAT on services from abroad',
+  openingVatCredit: 'Credit from before you joined',
   vatCarriedIn: 'From earlier quarters',
   vatCarriedForward: 'Carried to the next quarter',
   vatBalance: 'VAT for Q{{quarter}} {{year}}',

@@ -184,6 +184,8 @@ export const taxProfile = {
     lastQuarterVat: 'VAT for October to December',
     lastQuarterVatHint:
       'VAT on sales minus VAT on purchases, before the acconto; 0 if you were in credit. It sets the acconto IVA of December {{nextYear}}.',
+    vatCredit: 'VAT credit carried forward',
+    vatCreditHint: 'Any unused credit from the quarters before 1\u00a0{{date}}.',
     vatAcconto: 'Acconto IVA paid',
     vatAccontoHint: 'Code 6035 on your F24 of December {{year}}.',
     tax: 'Tax for {{year}}',

@@ -90,6 +90,7 @@ export const labels: typeof english = {
   incomeVat: 'IVA sugli incassi registrati',
   inputVat: 'IVA sugli acquisti',
   reverseChargeVat: 'IVA su servizi esteri',
+  openingVatCredit: 'Credito dai dati iniziali',
   vatCarriedIn: 'Dai trimestri precedenti',
   vatCarriedForward: 'Riportata al trimestre successivo',
   vatBalance: 'IVA {{quarter}}° trimestre {{year}}',

@@ -188,6 +188,8 @@ export const taxProfile: typeof english = {
     lastQuarterVat: 'IVA da ottobre a dicembre',
     lastQuarterVatHint:
       'IVA sulle vendite meno IVA sugli acquisti, senza togliere l’acconto; 0 se eri a credito. Determina l’acconto IVA di dicembre {{nextYear}}.',
+    vatCredit: 'Credito IVA riportato',
+    vatCreditHint: 'L’eventuale credito non ancora usato dei trimestri prima del 1° {{date}}.',
     vatAcconto: 'Acconto IVA versato',
     vatAccontoHint: 'Codice 6035 nell’F24 di dicembre {{year}}.',
     tax: 'Imposta del {{year}}',

@@ -5,6 +5,7 @@ const openingYear = {
   revenueCents: 4_000_000,
   expenseCents: 500_000,
   withholdingCents: 800_000,
+  vatCreditCents: 30_000,
 };
 
 export const taxProfileCase: RuleCase = {
