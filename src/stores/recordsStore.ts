@@ -1,6 +1,7 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {ErrorDetails} from '../../domain/errors/AppError';
 import type {CollectionName, RecordOf} from '../../domain/records/collections';
+import type {SetupDraft} from '../../domain/taxProfile/setupDraft';
 import type {ChangePosition} from '../services/backend/RemoteStore';
 import type {OutboxEntry} from '../services/sync/outbox';
 
@@ -23,6 +24,8 @@ export interface StoredState {
   cursors: Partial<Record<CollectionName, PullCursor>>;
   /** False until this device has downloaded every collection once. */
   hasCompletedPull: boolean;
+  /** Never synchronized. */
+  setupDraft: SetupDraft | null;
 }
 
 export interface RecordsState extends StoredState {

@@ -44,6 +44,16 @@ test('gives a setup in October a correct target and nothing overdue', async ({
   await expect(app.getText(/overdue/i)).toHaveCount(0);
 });
 
+test('keeps the answers of an unfinished setup across a restart', async ({app, seedAccount}) => {
+  await app.openSignIn();
+  await app.submitPassword(await seedAccount('withoutProfile'));
+  await enterTranslatorProfile(app, '2025-01-01');
+
+  await app.open();
+
+  await expect(app.getField('Partita IVA')).toHaveValue('12345678903');
+});
+
 test('advances one step on a double tap', async ({app, seedAccount}) => {
   await app.openSignIn();
   await app.submitPassword(await seedAccount('withoutProfile'));

@@ -1,6 +1,8 @@
-import {Fragment, useState} from 'react';
+import {Fragment, useCallback, useState} from 'react';
+import type {Answers} from '../../../domain/taxProfile/answers';
 import {getInitialAnswers} from '../../../domain/taxProfile/initialAnswers';
 import type {Questionnaire} from '../../../domain/taxProfile/questionnaire';
+import {restoreAnswers, type SetupDraft} from '../../../domain/taxProfile/setupDraft';
 import {asksFromYear} from '../../../domain/taxProfile/steps';
 import {DoubleTapGuard} from '../../components/taxProfile/DoubleTapGuard';
 import {StepProgress} from '../../components/taxProfile/StepProgress';
@@ -12,22 +14,41 @@ import {ResultStepScreen, type SaveProfile} from './ResultStepScreen';
 
 interface Props {
   questionnaire: Questionnaire;
+  initialDraft?: SetupDraft | null;
+  onChangeDraft?: (draft: SetupDraft) => void;
   onSave: SaveProfile;
   /** The header controls of the first step, which has no step to go back to. */
   firstStepHeader: Omit<StepHeader, 'title'>;
 }
 
 /** The steps of setup, or of an edit to one part of the profile. */
-export function QuestionnaireScreen({questionnaire, onSave, firstStepHeader}: Props) {
+export function QuestionnaireScreen({
+  questionnaire,
+  initialDraft,
+  onChangeDraft,
+  onSave,
+  firstStepHeader,
+}: Props) {
+  const {cutoffDate} = questionnaire;
   const formatters = useFormatters();
   const [initialAnswers] = useState(() => getInitialAnswers(questionnaire, formatters));
-  const [answers, setAnswers] = useState(initialAnswers);
+  const [answers, setAnswers] = useState(() =>
+    initialDraft ? restoreAnswers(initialAnswers, initialDraft, cutoffDate) : initialAnswers,
+  );
   const {page, isFirstPage, sectionFractions, goForward, goBack} = useQuestionnairePages(
     questionnaire,
     answers,
   );
   const hasEdits = JSON.stringify(answers) !== JSON.stringify(initialAnswers);
   const runUnguarded = useDiscardGuard(hasEdits && questionnaire.scope !== 'setup');
+
+  const changeAnswers = useCallback(
+    (changedAnswers: Answers) => {
+      setAnswers(changedAnswers);
+      onChangeDraft?.({cutoffDate, answers: changedAnswers});
+    },
+    [cutoffDate, onChangeDraft],
+  );
 
   const header: StepHeader = {
     title: <StepProgress sectionFractions={sectionFractions} />,
@@ -43,7 +64,7 @@ export function QuestionnaireScreen({questionnaire, onSave, firstStepHeader}: Pr
           questionnaire={questionnaire}
           answers={answers}
           showsFromYear={isFirstPage && asksFromYear(questionnaire)}
-          onChange={setAnswers}
+          onChange={changeAnswers}
           onContinue={goForward}
         />
       ) : (

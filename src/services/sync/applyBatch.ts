@@ -18,5 +18,6 @@ export function applyBatch(state: StoredState, batch: StorageBatch): StoredState
     outbox: batch.entries ? upsertEntries(state.outbox, batch.entries) : state.outbox,
     cursors: {...state.cursors, ...batch.cursors},
     hasCompletedPull: batch.hasCompletedPull ?? state.hasCompletedPull,
+    setupDraft: batch.setupDraft === undefined ? state.setupDraft : batch.setupDraft,
   };
 }

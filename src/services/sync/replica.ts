@@ -1,5 +1,6 @@
 import type {ErrorDetails} from '../../../domain/errors/AppError';
 import {COLLECTIONS, type CollectionName} from '../../../domain/records/collections';
+import type {SetupDraft} from '../../../domain/taxProfile/setupDraft';
 import type {AnyRecord, PullCursor, RecordsStore} from '../../stores/recordsStore';
 import {createSerialQueue} from '../../utils/createSerialQueue';
 import {pickFields} from '../../utils/pickFields';
@@ -151,6 +152,7 @@ export function createReplica(userId: string, store: RecordsStore, userStorage: 
     clearRefusals: serializeChange(clearRefusals),
     cancelCalls: serializeChange(cancelCalls),
     markPullCompleted: serializeChange(() => saveBatch({hasCompletedPull: true})),
+    saveSetupDraft: serializeChange((setupDraft: SetupDraft | null) => saveBatch({setupDraft})),
     /** Waits for the queued changes and rejects later ones. */
     close: () =>
       enqueueChange(async () => {

@@ -47,6 +47,7 @@ export async function openRepository(userId: string, services: SyncServices) {
     commitRequests: replica.commitRequests,
     retryRefused: replica.clearRefusals,
     cancelCalls: replica.cancelCalls,
+    saveSetupDraft: replica.saveSetupDraft,
     discardChanges: synchronizer.discardChanges,
     synchronize: synchronizer.synchronize,
     pullChanges: synchronizer.pullChanges,

@@ -16,6 +16,7 @@ export interface StorageBatch {
   entries?: OutboxEntry[];
   cursors?: StoredState['cursors'];
   hasCompletedPull?: true;
+  setupDraft?: StoredState['setupDraft'];
 }
 
 function splitKeys(keys: string[]): string[][] {
@@ -40,6 +41,7 @@ export function openUserStorage(storage: KeyValueStorage, userId: string) {
     const outbox: OutboxEntry[] = [];
     const cursors: StoredState['cursors'] = {};
     let hasCompletedPull = false;
+    let setupDraft: StoredState['setupDraft'] = null;
     const pages = await Promise.all(splitKeys(await listKeys()).map(keys => storage.getMany(keys)));
     for (const [key, json] of pages.flatMap(page => Object.entries(page))) {
       const [section, collection] = key.slice(prefix.length).split('/') as [string, CollectionName];
@@ -52,10 +54,18 @@ export function openUserStorage(storage: KeyValueStorage, userId: string) {
         cursors[collection] = value;
       } else if (section === 'hasCompletedPull') {
         hasCompletedPull = value;
+      } else if (section === 'setupDraft') {
+        setupDraft = value;
       }
     }
     outbox.sort((left, right) => left.sequence - right.sequence);
-    return {tables: tables as unknown as RecordTables, outbox, cursors, hasCompletedPull};
+    return {
+      tables: tables as unknown as RecordTables,
+      outbox,
+      cursors,
+      hasCompletedPull,
+      setupDraft,
+    };
   }
 
   /** Writes all of `batch` or none of it. */
@@ -64,6 +74,7 @@ export function openUserStorage(storage: KeyValueStorage, userId: string) {
     entries = [],
     cursors = {},
     hasCompletedPull,
+    setupDraft,
   }: StorageBatch) {
     const values: Record<string, string> = {};
     for (const {collection, record} of records) {
@@ -77,6 +88,9 @@ export function openUserStorage(storage: KeyValueStorage, userId: string) {
     }
     if (hasCompletedPull) {
       values[`${prefix}hasCompletedPull`] = 'true';
+    }
+    if (setupDraft !== undefined) {
+      values[`${prefix}setupDraft`] = JSON.stringify(setupDraft);
     }
     await storage.setMany(values).catch(throwStorageError);
   }
