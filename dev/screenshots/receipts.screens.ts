@@ -99,9 +99,7 @@ test('incomplete and refused', async ({page, app, t, seedAccount}) => {
   await captureScreen(page, 'receipts-review-missing-date');
   await app.pressButton(t('common.close'));
 
-  await page.route(/documents:commit/, route =>
-    route.fulfill({status: 403, json: {error: {code: 403, status: 'PERMISSION_DENIED'}}}),
-  );
+  await app.refuseWrites();
   await app.pressButton(t('receipts.capture.action'));
   await chooseFile(app, t('receipts.capture.gallery'), await buildReceiptFile(account.today));
   await expect(page.getByRole('alert')).toBeVisible();

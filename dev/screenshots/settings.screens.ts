@@ -1,5 +1,6 @@
 import {expect, test} from '../../test/e2e/support/fixtures';
 import {getLocalUrl} from '../config';
+import {seedIssuer} from '../seed/invoiceRecords';
 import {captureScreen} from './captureScreen';
 
 test('settings', async ({page, app, t, seedAccount}) => {
@@ -15,6 +16,18 @@ test('settings', async ({page, app, t, seedAccount}) => {
   await captureScreen(page, 'settings-glossary');
   await page.getByRole('button', {name: /^Acconto/}).click();
   await captureScreen(page, 'settings-gloss');
+});
+
+test('refused setting', async ({page, app, t, seedAccount}) => {
+  const account = await seedAccount('empty');
+  await seedIssuer(account);
+  await app.signIn(account);
+  await app.openTab('Account', 'settings');
+  await app.refuseWrites();
+  await page.getByRole('button', {name: t('settings.links.Issuer.title')}).click();
+  await app.pressButton(t('common.save'));
+  await expect(app.getButton(t('common.discardChange'))).toBeVisible();
+  await captureScreen(page, 'settings-refused');
 });
 
 test('first load', async ({page, app, t, seedAccount}) => {

@@ -48,9 +48,7 @@ test('empty, offline and refused', async ({page, app, t, seedAccount}) => {
   await expect(app.getText(t('common.waitingForConnection'))).toBeVisible();
   await captureScreen(page, 'transactions-waiting');
 
-  await page.route(/documents:commit/, route =>
-    route.fulfill({status: 403, json: {error: {code: 403, status: 'PERMISSION_DENIED'}}}),
-  );
+  await app.refuseWrites();
   await app.goOnline();
   await expect(app.getButton(t('common.discardChange'))).toBeVisible();
   await expect(page.getByRole('status')).toBeHidden();

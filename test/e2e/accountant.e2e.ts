@@ -14,6 +14,13 @@ async function openAccountantTab(app: AppDriver, account: SeededAccount) {
   await app.openTab('Taxes', 'accountant');
 }
 
+async function enablePractice(app: AppDriver, practiceEmail: string) {
+  await app.pressButton(/^My tax practice handles it/);
+  await app.fillField('Name of the practice', 'Studio Esempio');
+  await app.fillField('E-mail of the practice', practiceEmail);
+  await app.pressButton('Switch on');
+}
+
 test('an accountant opens the mailed link without a session and downloads the ZIP', async ({
   app,
   browser,
@@ -67,6 +74,25 @@ test('a revoked link shows the expired page', async ({app, page, seedAccount}) =
   await expect(page.getByRole('heading')).toHaveText('Questo link è scaduto');
 });
 
+test('a send that is cancelled offline mails nothing', async ({app, seedAccount}) => {
+  const recipientEmail = createEmailAddress();
+  const account = await seedAccount('empty', {plan: 'premium'});
+  await account.saveRecords('accountantRequests', [buildRequest({recipientEmail})]);
+  await openAccountantTab(app, account);
+  await app.pressButton(/^Terzo trimestre/);
+  await app.goOffline();
+  await app.pressButton('Send link');
+
+  await app.pressButton('Cancel send');
+  await app.getButton('Send link').waitFor();
+  await app.goOnline();
+
+  // Calls go out in order, so a mail from the cancelled send would precede this one.
+  await app.pressButton('Send link');
+  await app.getText('Not opened yet').waitFor();
+  expect(await listMail(recipientEmail)).toHaveLength(1);
+});
+
 test('a quarter’s package that is sent offline reaches the practice after reconnecting', async ({
   app,
   seedAccount,
@@ -74,10 +100,7 @@ test('a quarter’s package that is sent offline reaches the practice after reco
   const practiceEmail = createEmailAddress();
   await openAccountantTab(app, await seedAccount('empty', {plan: 'premium'}));
   await app.goOffline();
-  await app.pressButton(/^My tax practice handles it/);
-  await app.fillField('Name of the practice', 'Studio Esempio');
-  await app.fillField('E-mail of the practice', practiceEmail);
-  await app.pressButton('Switch on');
+  await enablePractice(app, practiceEmail);
 
   await app.pressButton('Send');
   await expect(app.getText('Waiting for connection')).toBeVisible();
@@ -85,4 +108,14 @@ test('a quarter’s package that is sent offline reaches the practice after reco
   await app.goOnline();
 
   expect((await waitForMail(practiceEmail)).subject).toBe('Documenti di Mario Rossi: Q3 2026');
+});
+
+test('a refused change to the tax practice can be discarded', async ({app, seedAccount}) => {
+  await openAccountantTab(app, await seedAccount('empty', {plan: 'premium'}));
+  await app.refuseWrites();
+  await enablePractice(app, createEmailAddress());
+
+  await app.pressButton('Discard change');
+
+  await expect(app.getButton(/^My tax practice handles it/)).toBeVisible();
 });

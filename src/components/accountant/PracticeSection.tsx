@@ -9,12 +9,14 @@ import {ListCard} from '../common/Card';
 import {ListRow} from '../common/ListRow';
 import {Column} from '../common/Stack';
 import {ErrorMessage} from '../feedback/ErrorMessage';
+import {RefusalMessage, type RefusalProps} from '../feedback/SyncStatus';
 import {QuarterPackageCard, type PackageActions} from './QuarterPackageCard';
 
 export interface PracticeSectionProps extends PackageActions {
   practice: TaxPractice | null;
   packages: QuarterPackage[];
   error: ErrorDetails | null;
+  refusal: RefusalProps;
   onOpenPractice: () => void;
 }
 
@@ -22,6 +24,7 @@ export function PracticeSection({
   practice,
   packages,
   error,
+  refusal,
   isPremium,
   onOpenPractice,
   ...actions
@@ -46,7 +49,10 @@ export function PracticeSection({
       ))}
       <ErrorMessage error={error} />
       <ListCard>
-        <ListRow icon="briefcase" {...text} onPress={onOpenPractice} />
+        <>
+          <ListRow icon="briefcase" {...text} onPress={onOpenPractice} />
+          <RefusalMessage {...refusal} />
+        </>
       </ListCard>
     </Column>
   );

@@ -20,7 +20,7 @@ export function WaitingLabel() {
   );
 }
 
-interface RefusalProps {
+export interface RefusalProps {
   recordId: string;
   syncState: RecordSyncState | undefined;
   actions: RefusalActions;

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import type {AccountantRequest} from '../../../domain/accountant/accountantRequest';
 import {createShareLinkContract} from '../../../domain/accountant/contracts';
 import {SHARE_LIFETIME_DAYS} from '../../../domain/accountant/shareLink';
+import {showToast} from '../../components/feedback/toasts';
 import {useOverlays} from '../../contexts/OverlayContext';
 import {useRepository} from '../../contexts/SessionContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
@@ -14,7 +15,7 @@ import {buildRevokeRequests, buildShareRequests} from './shareRequests';
 export function useLinkActions(request: AccountantRequest, documentIds: string[]): LinkActions {
   const {t} = useTranslation();
   const {requestConfirmation} = useOverlays();
-  const {store, commitRequests, callFunction} = useRepository();
+  const {store, commitRequests, cancelCalls, callFunction} = useRepository();
   const copyText = useCopyText();
   const isPremium = useIsPremium();
   const openSubscription = useOpenSubscription();
@@ -31,6 +32,11 @@ export function useLinkActions(request: AccountantRequest, documentIds: string[]
     if (isConfirmed) {
       await commitRequests(buildShareRequests(request, documentIds, store.getState().outbox));
     }
+  });
+
+  const cancellation = useAsyncAction(async () => {
+    await cancelCalls({collection: 'accountantRequests', id: requestId});
+    showToast(t('common.sendCancelled'));
   });
 
   const revocation = useAsyncAction(async () => {
@@ -56,8 +62,9 @@ export function useLinkActions(request: AccountantRequest, documentIds: string[]
   const sendError = isSendErrorResolved ? null : sending.error;
   return {
     isCopying: copying.isRunning,
-    error: sendError ?? revocation.error ?? copying.error,
+    error: sendError ?? cancellation.error ?? revocation.error ?? copying.error,
     onSend: isPremium ? sending.run : openSubscription,
+    onCancelSend: cancellation.run,
     onCopy: copying.run,
     onRevoke: revocation.run,
   };

@@ -8,6 +8,7 @@ import {useRepository} from '../../contexts/SessionContext';
 import {useToday} from '../../contexts/TodayContext';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useIsPremium, useRecordsStore, useSingleton} from '../../hooks/useRecords';
+import {useSingletonRefusal} from '../../hooks/useSingletonRefusal';
 import {buildShareRequests} from './shareRequests';
 import {useReviewSources} from './useReviewSources';
 
@@ -44,6 +45,7 @@ export function usePracticeSection(): PracticeSectionProps {
     practice,
     packages: isPremium ? packages : [],
     error: sending.error ?? reviewing.error,
+    refusal: useSingletonRefusal('taxPractice'),
     onOpenPractice: () => navigation.navigate('TaxPractice'),
     onReviewPackage: reviewing.run,
     onSendPackage: sending.run,

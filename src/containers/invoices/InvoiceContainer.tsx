@@ -55,7 +55,7 @@ export function InvoiceContainer({navigation, route}: RootScreenProps<'Invoice'>
     cancelSend: () =>
       repository
         .cancelCalls({collection: 'invoices', id: invoiceId})
-        .then(() => showToast(t('invoices.detail.sendCancelled')), showErrorToast),
+        .then(() => showToast(t('common.sendCancelled')), showErrorToast),
     retry: () => repository.commitRequests([buildRetryRequest(invoiceId)]).catch(showErrorToast),
     sharePdf: () => fileShare.run('pdf', clientLocale),
     shareXml: () => fileShare.run('xml', clientLocale),

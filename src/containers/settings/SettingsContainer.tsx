@@ -5,6 +5,7 @@ import {useSession} from '../../contexts/SessionContext';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useIsPremium, useSingleton} from '../../hooks/useRecords';
 import {useSignOut} from '../../hooks/useSignOut';
+import {useSingletonRefusal} from '../../hooks/useSingletonRefusal';
 import type {SectionProps} from '../../navigation/types';
 import {SettingsScreen} from '../../screens/settings/SettingsScreen';
 
@@ -28,6 +29,8 @@ export function SettingsContainer({sectionTabs}: SectionProps) {
       refresh={refresh}
       email={email}
       isPremium={isPremium}
+      issuerRefusal={useSingletonRefusal('issuer')}
+      accountRefusal={useSingletonRefusal('account')}
       onOpen={route => navigation.navigate(route)}
       onChangeLocale={saveLocale}
       onSignOut={signOut}

@@ -9,6 +9,8 @@ export const common = {
   copied: '{{name}} copied',
   copy: 'Copy {{name}}',
   delete: 'Delete',
+  cancelSend: 'Cancel send',
+  sendCancelled: 'Send cancelled',
   discardChange: 'Discard change',
   done: 'Done',
   edit: 'Edit',

@@ -147,8 +147,6 @@ export const invoices = {
   detail: {
     actions: 'More actions',
     editDraft: 'Edit draft',
-    cancelSend: 'Cancel send',
-    sendCancelled: 'Send cancelled',
     sharePdf: 'Share PDF',
     pdfLanguages: {
       en: 'A copy for your client, in English',

@@ -11,6 +11,8 @@ export const common: typeof english = {
   copied: 'Negli appunti: {{name}}',
   copy: 'Copia {{name}}',
   delete: 'Elimina',
+  cancelSend: 'Annulla invio',
+  sendCancelled: 'Invio annullato',
   discardChange: 'Scarta la modifica',
   done: 'Fatto',
   edit: 'Modifica',

@@ -154,8 +154,6 @@ export const invoices: typeof english = {
   detail: {
     actions: 'Altre azioni',
     editDraft: 'Modifica bozza',
-    cancelSend: 'Annulla invio',
-    sendCancelled: 'Invio annullato',
     sharePdf: 'Condividi PDF',
     pdfLanguages: {en: 'Copia di cortesia, in inglese', it: 'Copia di cortesia, in italiano'},
     shareXml: 'Condividi XML',

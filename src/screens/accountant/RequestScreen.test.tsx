@@ -21,6 +21,7 @@ function renderRequest(syncState?: RecordSyncState) {
         isCopying: false,
         error: null,
         onSend: jest.fn(),
+        onCancelSend: jest.fn(),
         onCopy: jest.fn(),
         onRevoke: jest.fn(),
       }}
@@ -44,4 +45,10 @@ test('locks the selection while a send is queued', async () => {
   await renderRequest({status: 'waiting', functionNames: ['createShare']});
 
   expect(screen.queryByRole('button', {name: /Transactions/})).toBeNull();
+});
+
+test('offers no way to cancel a queued revocation', async () => {
+  await renderRequest({status: 'waiting', functionNames: ['revokeShare']});
+
+  expect(screen.queryByRole('button', {name: 'Cancel send'})).toBeNull();
 });

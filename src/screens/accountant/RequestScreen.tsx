@@ -26,6 +26,7 @@ export interface LinkActions {
   error: ErrorDetails | null;
   /** Sends the first link, or renews it. */
   onSend: () => void;
+  onCancelSend: () => void;
   onCopy: () => void;
   onRevoke: () => void;
 }
@@ -56,7 +57,19 @@ function PrimaryButton(props: Props) {
   if (isQueued && syncState?.status === 'waiting') {
     const isRevoking = syncState.functionNames.includes(revokeShareContract.name);
     const message = t(isRevoking ? 'accountant.link.revokeQueued' : 'accountant.link.sendQueued');
-    return <Notice tone="neutral" icon="cloud-off" message={message} />;
+    return (
+      <>
+        <Notice tone="neutral" icon="cloud-off" message={message} />
+        {!isRevoking && (
+          <Button
+            variant="link"
+            icon="x"
+            label={t('common.cancelSend')}
+            onPress={linkActions.onCancelSend}
+          />
+        )}
+      </>
+    );
   }
   if (link?.isActive) {
     const isLoading = isQueued || linkActions.isCopying;

@@ -102,7 +102,7 @@ export function InvoiceScreen({
         <Button
           variant="link"
           icon="x"
-          label={t('invoices.detail.cancelSend')}
+          label={t('common.cancelSend')}
           onPress={actions.cancelSend}
         />
       )}

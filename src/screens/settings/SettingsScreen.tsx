@@ -7,6 +7,7 @@ import {IconCircle} from '../../components/common/IconCircle';
 import {ListRow} from '../../components/common/ListRow';
 import {SectionHeader} from '../../components/common/SectionHeader';
 import {Column, Row} from '../../components/common/Stack';
+import {RefusalMessage, type RefusalProps} from '../../components/feedback/SyncStatus';
 import {HeaderPanel} from '../../components/layout/HeaderPanel';
 import {TabScreen} from '../../components/layout/TabScreen';
 import {LANGUAGE_NAMES, LanguageSheet} from '../../components/settings/LanguageSheet';
@@ -29,6 +30,8 @@ interface Props {
   refresh: PullToRefresh;
   email: string;
   isPremium: boolean;
+  issuerRefusal: RefusalProps;
+  accountRefusal: RefusalProps;
   onOpen: (route: SettingsRoute) => void;
   onChangeLocale: (locale: Locale) => void;
   onSignOut: () => void;
@@ -39,6 +42,8 @@ export function SettingsScreen({
   refresh,
   email,
   isPremium,
+  issuerRefusal,
+  accountRefusal,
   onOpen,
   onChangeLocale,
   onSignOut,
@@ -77,18 +82,24 @@ export function SettingsScreen({
       <SectionHeader title={t('settings.taxSection')} />
       <ListCard>
         {renderLink('TaxProfile')}
-        {renderLink('Issuer')}
+        <>
+          {renderLink('Issuer')}
+          <RefusalMessage {...issuerRefusal} />
+        </>
         {renderLink('Glossary')}
       </ListCard>
       <SectionHeader title={t('settings.appSection')} />
       <ListCard>
-        <ListRow
-          icon="globe"
-          tone="blue"
-          title={t('settings.language')}
-          subtitle={LANGUAGE_NAMES[locale]}
-          onPress={() => setIsLanguageOpen(true)}
-        />
+        <>
+          <ListRow
+            icon="globe"
+            tone="blue"
+            title={t('settings.language')}
+            subtitle={LANGUAGE_NAMES[locale]}
+            onPress={() => setIsLanguageOpen(true)}
+          />
+          <RefusalMessage {...accountRefusal} />
+        </>
         <ListRow
           icon="log-out"
           tone="neutral"

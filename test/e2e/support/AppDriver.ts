@@ -98,6 +98,13 @@ export class AppDriver {
     await this.dispatchNetworkChange(true);
   }
 
+  /** Answers every Firestore write as the security rules answer a forbidden one. */
+  async refuseWrites() {
+    await this.page.route(/documents:commit/, route =>
+      route.fulfill({status: 403, json: {error: {code: 403, status: 'PERMISSION_DENIED'}}}),
+    );
+  }
+
   private async dispatchNetworkChange(isOnline: boolean) {
     await this.page.evaluate(value => {
       Object.defineProperty(navigator, 'onLine', {value, configurable: true});
