@@ -40,8 +40,8 @@ test.each([
 });
 
 describe('a VAT credit from before setup', () => {
-  function buildProfileWithCredit(vatCreditCents: number) {
-    const currentYear = {unpaidVatCents: 2_000_00, vatCreditCents};
+  function buildProfileWithCredit(vatCreditCents: number, unpaidVatCents = 2_000_00) {
+    const currentYear = {unpaidVatCents, vatCreditCents};
     return buildTaxProfile({
       regime: 'ordinario',
       openingFigures: {cutoffDate: '2026-10-15', currentYear},
@@ -62,8 +62,22 @@ describe('a VAT credit from before setup', () => {
     expect(getOpenAmounts(position, 'vat')).toEqual({'2026-vat-q4': 808_00});
   });
 
-  test('counts once when the purchase that produced it is recorded', () => {
-    const transactions = [buildExpense('2026-05-10', 2_772_73, {vatCents: 500_00})];
+  test.each([
+    ['an earlier quarter', '2026-05-10'],
+    ['the unpaid quarter', '2026-08-10'],
+  ])('counts once when a purchase of %s itemises it', (_title, date) => {
+    const transactions = [
+      buildExpense(date, 6_100_00, {vatCents: 1_100_00}),
+      buildIncome('2026-10-15', 18_300_00, {vatCents: 3_300_00}),
+    ];
+
+    const position = buildPosition({profile: buildProfileWithCredit(1_100_00, 0), transactions});
+
+    expect(getOpenAmounts(position, 'vat')).toEqual({'2026-vat-q4': 2_222_00});
+  });
+
+  test('stays whole when a purchase itemises the unpaid VAT', () => {
+    const transactions = [buildExpense('2026-08-10', 1_220_00, {vatCents: 220_00})];
 
     const position = buildPosition({profile: buildProfileWithCredit(500_00), transactions});
 

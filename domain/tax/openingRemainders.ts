@@ -13,7 +13,6 @@ export interface OpeningRemainder {
   /** The quarter that carries `vatCents` and `vatCreditCents`. */
   vatQuarter: Quarter;
   vatCents: number;
-  /** Never itemised, because the quarters that produced it carry nothing forward. */
   vatCreditCents: number;
 }
 
@@ -41,6 +40,8 @@ function computeRemainder(
       sumLedger(itemised, 'reverseChargeVatCents', {year, quarter}) -
       sumLedger(itemised, 'inputVatCents', {year, quarter}),
   );
+  // Purchases itemise the credit only if these quarters produced part of it, so owe no VAT.
+  const itemisedCreditCents = figures.vatCents ? 0 : Math.max(0, -vatCents);
   const revenueCents = sumLedger(itemised, 'revenueCents', {year});
   const withholdingCents = sumLedger(itemised, 'withholdingCents', {year});
   return {
@@ -49,7 +50,7 @@ function computeRemainder(
     withholdingCents: subtractItemised(figures.withholdingCents, withholdingCents),
     vatQuarter,
     vatCents: subtractItemised(figures.vatCents, vatCents),
-    vatCreditCents: figures.vatCreditCents ?? 0,
+    vatCreditCents: subtractItemised(figures.vatCreditCents, itemisedCreditCents),
   };
 }
 

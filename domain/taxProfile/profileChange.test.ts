@@ -188,6 +188,21 @@ describe('a change of opening figures', () => {
   });
 });
 
+test('drops the VAT credit of a year that is corrected to forfettario', () => {
+  const input = completeSetup({
+    settings: {regime: 'ordinario'},
+    currentYear: {vatCreditCents: '500'},
+  });
+
+  const {position} = editProfile(
+    'regime',
+    {settings: {regime: 'forfettario', coefficient: 0.78}},
+    input,
+  );
+
+  expect(position.context.profile.openingFigures?.currentYear.vatCreditCents).toBeNull();
+});
+
 test('drops the opening ritenute of a year that is corrected to forfettario', () => {
   const input = completeSetup({
     settings: {regime: 'ordinario'},

@@ -1,10 +1,9 @@
-import {getVatDueDate} from '../calendar/dueDates';
 import {buildDate, getYear} from '../dates/isoDate';
 import {sumLedger} from '../tax/ledger';
 import {getAnsweredRegime, listRegimeYears} from './answeredYears';
 import type {AnswerName, Answers} from './answers';
 import type {Questionnaire} from './questionnaire';
-import {getLastStartupYear, getUnpaidVatStartDate} from './settingsOptions';
+import {getLastStartupYear, isPriorYearVatPending} from './settingsOptions';
 
 type ListQuestions = (questionnaire: Questionnaire, answers: Answers) => AnswerName[];
 
@@ -14,15 +13,6 @@ function includeIf(condition: boolean, ...names: AnswerName[]): AnswerName[] {
 
 function hasStartedBefore({profile: {startDate}}: Answers, year: number): boolean {
   return startDate !== '' && getYear(startDate) < year;
-}
-
-/** True if `year` holds the first quarter that was not yet due at the cutoff, and one preceded it. */
-function asksVatCredit({cutoffDate}: Questionnaire, answers: Answers, year: number): boolean {
-  return (
-    getVatDueDate(year - 1, 4) < cutoffDate &&
-    cutoffDate <= getVatDueDate(year, 4) &&
-    answers.profile.startDate < getUnpaidVatStartDate(year, cutoffDate)
-  );
 }
 
 /** The questions of each step that apply to this user. A step without any is skipped. */
@@ -73,7 +63,6 @@ const QUESTIONS_BY_STEP = {
   priorYear: (questionnaire, answers) => {
     const year = getYear(questionnaire.cutoffDate) - 1;
     const isOrdinario = getAnsweredRegime(questionnaire, answers, year) === 'ordinario';
-    const isVatPending = getVatDueDate(year, 4) >= questionnaire.cutoffDate;
     return includeIf(
       hasStartedBefore(answers, year + 1),
       'priorYear.revenueCents',
@@ -83,10 +72,10 @@ const QUESTIONS_BY_STEP = {
         'priorYear.withholdingCents',
         'priorYear.lastQuarterVatCents',
       ),
-      ...includeIf(isOrdinario && isVatPending, 'priorYear.vatAccontoPaidCents'),
       ...includeIf(
-        isOrdinario && asksVatCredit(questionnaire, answers, year),
+        isOrdinario && isPriorYearVatPending(questionnaire.cutoffDate),
         'priorYear.vatCreditCents',
+        'priorYear.vatAccontoPaidCents',
       ),
       'priorYear.taxCents',
     );
@@ -117,7 +106,7 @@ const QUESTIONS_BY_STEP = {
         'currentYear.expenseCents',
         'currentYear.withholdingCents',
         'currentYear.unpaidVatCents',
-        ...includeIf(asksVatCredit(questionnaire, answers, year), 'currentYear.vatCreditCents'),
+        'currentYear.vatCreditCents',
       ),
       'opening.balanceCents',
     ];

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {getFirstUnpaidVatQuarter} from '../calendar/dueDates';
+import {getFirstUnpaidVatQuarter, getVatDueDate} from '../calendar/dueDates';
 import {buildDate, getYear, type IsoDate} from '../dates/isoDate';
 import {withErrorCode} from '../errors/AppError';
 import {percentInputSchema} from '../records/inputSchemas';
@@ -33,4 +33,9 @@ export function listInpsReductions(regime: Regime, startDate: IsoDate): InpsRedu
 
 export function getUnpaidVatStartDate(year: number, cutoffDate: IsoDate): IsoDate {
   return buildDate(year, getFirstUnpaidVatQuarter(year, cutoffDate) * 3 - 2, 1);
+}
+
+/** True if the fourth quarter of the year before `cutoffDate` was not yet due on that date. */
+export function isPriorYearVatPending(cutoffDate: IsoDate): boolean {
+  return getVatDueDate(getYear(cutoffDate) - 1, 4) >= cutoffDate;
 }

@@ -5,7 +5,12 @@ import {restoreAnswers} from './setupDraft';
 
 function restoreOctoberDraft(today: IsoDate) {
   const [{cutoffDate}, answers] = buildSetup(
-    {priorYear: {revenueCents: '30000'}, currentYear: {revenueCents: '36000'}},
+    {
+      priorYear: {revenueCents: '30000'},
+      currentYear: {revenueCents: '36000'},
+      period: {hasChangedRegime: true},
+      opening: {unpaidEntryIds: ['june']},
+    },
     '2026-10-15',
   );
   const initialAnswers = buildAnswers(createSetupQuestionnaire('user', today));
@@ -30,4 +35,12 @@ test('clears last year’s revenue in a new year', () => {
 
 test('restores the partita IVA in a new year', () => {
   expect(restoreOctoberDraft('2027-01-01').profile.partitaIva).toBe('12345678903');
+});
+
+test('clears the change of regime in a new year', () => {
+  expect(restoreOctoberDraft('2027-01-01').period.hasChangedRegime).toBe(false);
+});
+
+test('keeps a deadline unticked on a later day', () => {
+  expect(restoreOctoberDraft('2026-10-16').opening.unpaidEntryIds).toEqual(['june']);
 });

@@ -17,7 +17,8 @@ export function restoreAnswers(
   if (draft.cutoffDate === cutoffDate) {
     return draft.answers;
   }
-  const {profile, settings, activity, period, priorYear} = draft.answers;
-  const isSameYear = getYear(draft.cutoffDate) === getYear(cutoffDate);
-  return {...initialAnswers, profile, settings, activity, ...(isSameYear && {period, priorYear})};
+  const {currentYear, priorYear, period} = initialAnswers;
+  return getYear(draft.cutoffDate) === getYear(cutoffDate)
+    ? {...draft.answers, currentYear}
+    : {...draft.answers, currentYear, priorYear, period};
 }

@@ -41,7 +41,7 @@ const openingYearSchema = z.object({
   revenueCents: optionalCentsSchema,
   expenseCents: optionalCentsSchema,
   withholdingCents: optionalCentsSchema,
-  /** The credit carried into the year's first quarter that was not yet due on the cutoff date. */
+  /** The credit that was carried into, or arose in, the quarters not yet due at the cutoff. */
   vatCreditCents: optionalCentsSchema,
 });
 

@@ -91,3 +91,15 @@ test('shows the next user nothing of the last', async ({page, app, seedAccount})
   await expect(app.getTabBar()).toBeVisible();
   await expect(page.getByText('7,777')).toHaveCount(0);
 });
+
+test('restores the language when its refused change is discarded', async ({app, seedAccount}) => {
+  await app.signIn(await seedAccount('empty'));
+  await app.openTab('Account', 'settings');
+  await app.refuseWrites();
+  await app.pressButton(/^Language/);
+  await app.page.getByRole('radio', {name: 'Italiano'}).click();
+
+  await app.pressButton('Scarta la modifica');
+
+  await expect(app.getButton(/^Language/)).toBeVisible();
+});

@@ -106,3 +106,16 @@ test('signs out from the first step of setup', async ({app, seedAccount}) => {
 
   await expect(app.getField('E-mail')).toBeVisible();
 });
+
+test('removes the answers of an unfinished setup on sign-out', async ({app, seedAccount}) => {
+  const account = await seedAccount('withoutProfile');
+  await app.openSignIn();
+  await app.submitPassword(account);
+  await app.fillField('Partita IVA', '12345678903');
+
+  await app.pressButton('Account');
+  await app.pressButton(/^Sign out/);
+  await app.submitPassword(account);
+
+  await expect(app.getField('Partita IVA')).toHaveValue('');
+});

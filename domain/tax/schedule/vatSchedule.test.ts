@@ -117,6 +117,17 @@ describe('a service bought from abroad', () => {
     expect(buildPosition({transactions: [subscription]}).setAside.target.amountCents).toBe(22_00);
   });
 
+  test('stays payable for a forfettario with a VAT credit from regime ordinario', () => {
+    const yearSettings = [...profile.yearSettings, ...buildTaxProfile().yearSettings];
+    const transactions = [buildPurchase('2025-11-03', 500_00), subscription];
+
+    const position = buildPosition({profile: {...profile, yearSettings}, transactions});
+
+    expect(getOpenAmounts(position, 'reverseChargeVat')).toEqual({
+      '2026-reverseChargeVat-q4': 22_00,
+    });
+  });
+
   test('is neutral for an ordinario', () => {
     expect(getVatRows(subscription)).toEqual({});
   });

@@ -33,6 +33,10 @@ export function computeVatSchedule(context: TaxContext, years: readonly YearRule
   let carriedInCents = 0;
   for (const rules of years) {
     const levy = rules.regime === 'ordinario' ? 'vat' : 'reverseChargeVat';
+    if (levy === 'reverseChargeVat' && quarters.at(-1)?.levy === 'vat') {
+      // A forfettario has no VAT settlement that could absorb the credit of regime ordinario.
+      carriedInCents = Math.max(0, carriedInCents);
+    }
     const accontoRows = resolveRow(context, buildVatAccontoRow(rules, quarters));
     rows.push(...accontoRows);
     const accontoCents =

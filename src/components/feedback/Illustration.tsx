@@ -4,7 +4,7 @@ import {useTheme} from '../../contexts/ThemeContext';
 import {useIsNarrow} from '../../hooks/useIsNarrow';
 import {Icon, type IconName} from '../common/Icon';
 
-/** Keeps the state's action above the fold of a small phone. */
+/** Leaves more of a small screen to the state's text and action. */
 const NARROW_SCALE = 0.55;
 
 /** The app's mark around `icon`, for empty, error and success states. */

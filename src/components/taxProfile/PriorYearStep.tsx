@@ -4,7 +4,6 @@ import {getAnsweredRegime} from '../../../domain/taxProfile/answeredYears';
 import {Notice} from '../feedback/Notice';
 import {AmountQuestion} from './AmountQuestion';
 import type {StepProps} from './StepProps';
-import {VatCreditQuestion} from './VatCreditQuestion';
 import {YearTotalsFields} from './YearTotalsFields';
 
 export function PriorYearStep(step: StepProps) {
@@ -12,6 +11,9 @@ export function PriorYearStep(step: StepProps) {
   const nextYear = getYear(step.questionnaire.cutoffDate);
   const year = nextYear - 1;
   const regime = getAnsweredRegime(step.questionnaire, step.answers, year);
+  const creditHandling = step.questions.includes('priorYear.vatCreditCents')
+    ? 'beforeCredit'
+    : 'afterCredit';
   return (
     <>
       <YearTotalsFields step={step} group="priorYear" year={year} />
@@ -19,7 +21,13 @@ export function PriorYearStep(step: StepProps) {
         step={step}
         name="priorYear.lastQuarterVatCents"
         label={t('taxProfile.figures.lastQuarterVat')}
-        hint={t('taxProfile.figures.lastQuarterVatHint', {nextYear})}
+        hint={t(`taxProfile.figures.lastQuarterVatHint.${creditHandling}`, {nextYear})}
+      />
+      <AmountQuestion
+        step={step}
+        name="priorYear.vatCreditCents"
+        label={t('taxProfile.figures.vatCredit')}
+        hint={t('taxProfile.figures.vatCreditHint.lastQuarter')}
       />
       <AmountQuestion
         step={step}
@@ -27,7 +35,6 @@ export function PriorYearStep(step: StepProps) {
         label={t('taxProfile.figures.vatAcconto')}
         hint={t('taxProfile.figures.vatAccontoHint', {year})}
       />
-      <VatCreditQuestion step={step} group="priorYear" year={year} />
       <AmountQuestion
         step={step}
         name="priorYear.taxCents"

@@ -182,10 +182,21 @@ export const taxProfile = {
     vat: 'VAT still to pay',
     vatHint: 'VAT on sales minus VAT on purchases since 1\u00a0{{date}}; 0 if you are in credit.',
     lastQuarterVat: 'VAT for October to December',
-    lastQuarterVatHint:
-      'VAT on sales minus VAT on purchases, before the acconto; 0 if you were in credit. It sets the acconto IVA of December {{nextYear}}.',
-    vatCredit: 'VAT credit carried forward',
-    vatCreditHint: 'Any unused credit from the quarters before 1\u00a0{{date}}.',
+    lastQuarterVatHint: {
+      beforeCredit:
+        'VAT on sales minus VAT on purchases, before the acconto; 0 if you were in credit. It sets the acconto IVA of December {{nextYear}}.',
+      afterCredit:
+        'VAT on sales minus VAT on purchases and any earlier credit, before the acconto; 0 if you were in credit. It sets the acconto IVA of December {{nextYear}}.',
+    },
+    vatCredit: 'VAT credit',
+    vatCreditHint: {
+      withCarried:
+        'Unused credit from earlier quarters. If you are in credit since 1\u00a0{{date}}, add that too.',
+      withoutCarried:
+        'Only if you are in credit since 1\u00a0{{date}}. Leave out last year’s credit.',
+      lastQuarter:
+        'Unused credit from before October. If October to December was in credit, add that too, without the acconto.',
+    },
     vatAcconto: 'Acconto IVA paid',
     vatAccontoHint: 'Code 6035 on your F24 of December {{year}}.',
     tax: 'Tax for {{year}}',

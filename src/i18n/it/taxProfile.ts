@@ -186,10 +186,20 @@ export const taxProfile: typeof english = {
     vat: 'IVA ancora da versare',
     vatHint: 'IVA sulle vendite meno IVA sugli acquisti dal 1° {{date}}; 0 se sei a credito.',
     lastQuarterVat: 'IVA da ottobre a dicembre',
-    lastQuarterVatHint:
-      'IVA sulle vendite meno IVA sugli acquisti, senza togliere l’acconto; 0 se eri a credito. Determina l’acconto IVA di dicembre {{nextYear}}.',
-    vatCredit: 'Credito IVA riportato',
-    vatCreditHint: 'L’eventuale credito non ancora usato dei trimestri prima del 1° {{date}}.',
+    lastQuarterVatHint: {
+      beforeCredit:
+        'IVA sulle vendite meno IVA sugli acquisti, senza togliere l’acconto; 0 se eri a credito. Determina l’acconto IVA di dicembre {{nextYear}}.',
+      afterCredit:
+        'IVA sulle vendite meno IVA sugli acquisti e crediti precedenti, senza togliere l’acconto; 0 se eri a credito. Determina l’acconto IVA di dicembre {{nextYear}}.',
+    },
+    vatCredit: 'Credito IVA',
+    vatCreditHint: {
+      withCarried:
+        'Il credito non usato dei trimestri precedenti. Se dal 1° {{date}} sei a credito, aggiungi anche quello.',
+      withoutCarried: 'Solo se dal 1° {{date}} sei a credito. Escludi il credito dell’anno scorso.',
+      lastQuarter:
+        'Il credito non usato fino a settembre. Se da ottobre a dicembre eri a credito, aggiungi anche quello, senza l’acconto.',
+    },
     vatAcconto: 'Acconto IVA versato',
     vatAccontoHint: 'Codice 6035 nell’F24 di dicembre {{year}}.',
     tax: 'Imposta del {{year}}',

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {revokeShareContract} from '../../../domain/accountant/contracts';
+import {createShareContract, revokeShareContract} from '../../../domain/accountant/contracts';
 import {formatPeriod} from '../../../domain/accountant/formatPeriod';
 import type {ErrorDetails} from '../../../domain/errors/AppError';
 import {
@@ -57,19 +57,7 @@ function PrimaryButton(props: Props) {
   if (isQueued && syncState?.status === 'waiting') {
     const isRevoking = syncState.functionNames.includes(revokeShareContract.name);
     const message = t(isRevoking ? 'accountant.link.revokeQueued' : 'accountant.link.sendQueued');
-    return (
-      <>
-        <Notice tone="neutral" icon="cloud-off" message={message} />
-        {!isRevoking && (
-          <Button
-            variant="link"
-            icon="x"
-            label={t('common.cancelSend')}
-            onPress={linkActions.onCancelSend}
-          />
-        )}
-      </>
-    );
+    return <Notice tone="neutral" icon="cloud-off" message={message} />;
   }
   if (link?.isActive) {
     const isLoading = isQueued || linkActions.isCopying;
@@ -86,10 +74,12 @@ function PrimaryButton(props: Props) {
   return <Button icon="send" label={label} isLoading={isQueued} onPress={linkActions.onSend} />;
 }
 
-function RequestOverview({request, link, syncState, review}: Props) {
+function RequestOverview({request, link, syncState, review, linkActions}: Props) {
   const {t} = useTranslation();
   const {locale} = useFormatters();
   const documentIds = link ? request.documentIds : review.documentIds;
+  const isSendWaiting =
+    syncState?.status === 'waiting' && syncState.functionNames.includes(createShareContract.name);
   return (
     <Column gap={10} align="center" style={styles.overview}>
       <Column gap={2}>
@@ -106,6 +96,15 @@ function RequestOverview({request, link, syncState, review}: Props) {
       <Row>
         <RequestState request={request} link={link} syncState={syncState} />
       </Row>
+      {/* In the footer, a double tap would also press the Send button that replaces it. */}
+      {isSendWaiting && (
+        <Button
+          variant="link"
+          icon="x"
+          label={t('common.cancelSend')}
+          onPress={linkActions.onCancelSend}
+        />
+      )}
     </Column>
   );
 }

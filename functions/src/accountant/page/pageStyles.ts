@@ -44,7 +44,7 @@ h1 { margin: 4px 0 6px; font-size: clamp(28px, 5vw, 42px); font-weight: 300; lin
 .button:hover { background: #EEF2FF; }
 .button span { display: flex; flex: 1; align-items: center; justify-content: space-between; }
 .button small { color: #5F6673; }
-.multipart { grid-column: 1 / -1; grid-template-columns: repeat(auto-fill, minmax(136px, 1fr)); text-align: left; }
+.multipart { grid-column: 1 / -1; grid-template-columns: repeat(auto-fill, minmax(164px, 1fr)); text-align: left; }
 .multipart .button { gap: 8px; padding: 0 12px; font-size: 14px; }
 .multipart span { display: block; line-height: 1.25; }
 .multipart p { grid-column: 1 / -1; }
