@@ -11,6 +11,14 @@ async function captureAndContinue(app: AppDriver, t: TFunction, name: string) {
   await app.pressButton(t('common.continue'));
 }
 
+async function enterOrdinarioBusiness(app: AppDriver, t: TFunction) {
+  await app.fillField(t('taxProfile.business.partitaIva'), '12345678903');
+  await app.pickDate(t('taxProfile.business.startDate'), '2025-07-01');
+  await chooseOption(app, t('taxProfile.regime.ordinario.name'));
+  await app.pressButton(t('common.continue'));
+  await app.page.getByRole('button', {name: t('taxProfile.activity.unlisted')}).click();
+}
+
 test.beforeEach(({app}) => app.setDeviceDate(TODAY));
 
 test('setup of a forfettario', async ({page, app, t, seedAccount}) => {
@@ -60,11 +68,7 @@ test('setup of a forfettario', async ({page, app, t, seedAccount}) => {
 test('setup of an artigiano under ordinario', async ({page, app, t, seedAccount}) => {
   await app.openSignIn();
   await app.submitPassword(await seedAccount('withoutProfile'));
-  await app.fillField(t('taxProfile.business.partitaIva'), '12345678903');
-  await app.pickDate(t('taxProfile.business.startDate'), '2025-07-01');
-  await chooseOption(app, t('taxProfile.regime.ordinario.name'));
-  await app.pressButton(t('common.continue'));
-  await page.getByRole('button', {name: t('taxProfile.activity.unlisted')}).click();
+  await enterOrdinarioBusiness(app, t);
   await captureAndContinue(app, t, 'setup-activity-unlisted');
   await captureAndContinue(app, t, 'setup-addizionali');
   await chooseOption(app, t('taxProfile.pension.funds.artigiano.label'));
@@ -75,6 +79,19 @@ test('setup of an artigiano under ordinario', async ({page, app, t, seedAccount}
   await page.getByRole('checkbox').nth(-2).click();
   await captureAndContinue(app, t, 'setup-past-deadlines');
   await captureScreen(page, 'setup-result-incomplete', {isFullHeight: true});
+});
+
+test('setup before last year’s VAT is due', async ({app, t, seedAccount}) => {
+  await app.setDeviceDate('2026-01-15');
+  await app.openSignIn();
+  await app.submitPassword(await seedAccount('withoutProfile'));
+  await enterOrdinarioBusiness(app, t);
+  await app.pressButton(t('common.continue'));
+  await app.pressButton(t('common.continue'));
+  await chooseOption(app, t('taxProfile.pension.funds.separata.label'));
+  await app.pressButton(t('common.continue'));
+  await captureAndContinue(app, t, 'setup-prior-year-january');
+  await captureAndContinue(app, t, 'setup-current-year-january');
 });
 
 test('editing the tax profile', async ({page, app, t, seedAccount}) => {
