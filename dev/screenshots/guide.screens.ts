@@ -48,12 +48,10 @@ test('off the path', async ({page, app, t, seedAccount}) => {
   const guide = new GuideDriver(app, t, targetId => captureScreen(page, `guide-${targetId}`));
   await app.signIn(await seedAccount('forfettario', {today}));
   await guide.open();
+  await guide.expectSpotlight('addButton', app.getButton(t('home.add.action')));
   await page.mouse.move(8, 500);
-  // The guide scrolls its target into view as it opens, which can undo the first attempt.
-  await expect(async () => {
-    await page.mouse.wheel(0, 400);
-    await expect(app.getButton(t('guide.returnToStepLabel'))).toBeVisible({timeout: 1000});
-  }).toPass();
+  await page.mouse.wheel(0, 400);
+  await expect(app.getButton(t('guide.returnToStepLabel'))).toBeVisible();
   await captureScreen(page, 'guide-scrolled-away');
   await guide.returnToStep();
   await guide.skipSteps(2);
