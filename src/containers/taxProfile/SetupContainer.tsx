@@ -20,7 +20,9 @@ export function SetupContainer({navigation}: RootScreenProps<'Setup'>) {
 
   // Users leave to look up their figures, and the system can end the app in the meantime.
   const saveDraft = useCallback(
-    (draft: SetupDraft | null) => void repository.saveSetupDraft(draft).catch(showErrorToast),
+    (draft: SetupDraft | null) => {
+      repository.saveSetupDraft(draft).catch(showErrorToast);
+    },
     [repository],
   );
 
