@@ -75,6 +75,16 @@ test('keeps showing the credit that the previous year ended with', () => {
   });
 });
 
+test('shows no credit as carried into a year under regime forfettario', () => {
+  const profile = buildTaxProfile({regime: 'ordinario', startDate: '2025-01-01'});
+  const yearSettings = [...profile.yearSettings, ...buildTaxProfile().yearSettings];
+  const transactions = [buildExpense('2025-11-10', 244_00, {vatCents: 44_00})];
+
+  const position = buildPosition({profile: {...profile, yearSettings}, transactions});
+
+  expect(listVatQuarters(position)).toEqual([]);
+});
+
 test('lists no quarter for a forfettario', () => {
   expect(listVatQuarters(buildPosition())).toEqual([]);
 });

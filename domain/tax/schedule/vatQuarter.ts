@@ -17,6 +17,8 @@ export interface VatPeriod {
   levy: 'vat' | 'reverseChargeVat';
   carriedInCents: number;
   accontoCents: number;
+  /** True before a change to regime forfettario, which has no settlement to carry a credit into. */
+  isLastSettlement: boolean;
 }
 
 export interface VatQuarter {
@@ -130,6 +132,7 @@ export function settleVatQuarter(context: TaxContext, period: VatPeriod): VatQua
   const isSettledBeforeSetup = isBeforeSetup(context, dueDate);
   const rows = isSettledBeforeSetup ? [] : resolveRow(context, row);
   const netCents = balance.amountCents - period.accontoCents;
+  const carryCents = computeCarry(context, period, rows, netCents);
   return {
     taxYear,
     quarter,
@@ -137,7 +140,7 @@ export function settleVatQuarter(context: TaxContext, period: VatPeriod): VatQua
     dueDate,
     balance,
     payable: row.amount,
-    carriedForwardCents: computeCarry(context, period, rows, netCents),
+    carriedForwardCents: period.isLastSettlement ? Math.max(0, carryCents) : carryCents,
     isSettledBeforeSetup,
     rows,
   };

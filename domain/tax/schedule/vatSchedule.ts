@@ -31,12 +31,9 @@ export function computeVatSchedule(context: TaxContext, years: readonly YearRule
   const quarters: VatQuarter[] = [];
   const rows: TaxRow[] = [];
   let carriedInCents = 0;
-  for (const rules of years) {
+  for (const [index, rules] of years.entries()) {
     const levy = rules.regime === 'ordinario' ? 'vat' : 'reverseChargeVat';
-    if (levy === 'reverseChargeVat' && quarters.at(-1)?.levy === 'vat') {
-      // A forfettario has no VAT settlement that could absorb the credit of regime ordinario.
-      carriedInCents = Math.max(0, carriedInCents);
-    }
+    const isLastOrdinarioYear = levy === 'vat' && years[index + 1]?.regime === 'forfettario';
     const accontoRows = resolveRow(context, buildVatAccontoRow(rules, quarters));
     rows.push(...accontoRows);
     const accontoCents =
@@ -49,6 +46,7 @@ export function computeVatSchedule(context: TaxContext, years: readonly YearRule
         levy,
         carriedInCents,
         accontoCents: quarter === 4 ? accontoCents : 0,
+        isLastSettlement: quarter === 4 && isLastOrdinarioYear,
       });
       quarters.push(settled);
       rows.push(...settled.rows);
