@@ -6,8 +6,8 @@ import {showErrorToast} from '../../components/feedback/toasts';
 import {useRepository} from '../../contexts/SessionContext';
 import {useOpenSubscription} from '../../hooks/useOpenSubscription';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
-import {useSingleton, useSyncStates} from '../../hooks/useRecords';
-import {useRefusalActions} from '../../hooks/useRefusalActions';
+import {useSingleton} from '../../hooks/useRecords';
+import {useSingletonRefusal} from '../../hooks/useSingletonRefusal';
 import {useTaxPosition} from '../../hooks/useTaxPosition';
 import type {RootScreenProps} from '../../navigation/types';
 import {AutomaticSetAsideScreen} from '../../screens/billing/AutomaticSetAsideScreen';
@@ -28,8 +28,7 @@ export function AutomaticSetAsideContainer({navigation}: RootScreenProps<'Automa
   const repository = useRepository();
   const missingRequirement = findMissingRequirement(useSingleton('account'));
   const settings = useSingleton('transferSettings');
-  const syncStates = useSyncStates('transferSettings');
-  const refusalActions = useRefusalActions('transferSettings');
+  const refusal = useSingletonRefusal('transferSettings');
   const position = useTaxPosition();
   const billing = useBillingSwitch();
   const refresh = usePullToRefresh();
@@ -56,8 +55,7 @@ export function AutomaticSetAsideContainer({navigation}: RootScreenProps<'Automa
     <AutomaticSetAsideScreen
       {...navigationActions}
       settings={settings}
-      syncState={syncStates.get(settings.id)}
-      refusalActions={refusalActions}
+      refusal={refusal}
       limitCents={getTransferLimitCents(position.setAside)}
       pendingCents={position.setAside.pendingCents}
       exampleSplit={splitExampleIncome(position)}

@@ -1,22 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import type {TransferGroups} from '../../../domain/billing/groupTransfers';
 import type {TransferSettings} from '../../../domain/billing/transferSettings';
-import type {RecordSyncState} from '../../../domain/records/RecordSyncState';
 import type {IncomeSplit} from '../../../domain/tax/splitIncome';
 import {RuleCard} from '../../components/billing/RuleCard';
 import {SavingsAccountCard} from '../../components/billing/SavingsAccountCard';
 import {TransferLimitSummary} from '../../components/billing/TransferLimitSummary';
 import {TransferList} from '../../components/billing/TransferList';
 import {Button} from '../../components/common/Button';
-import {RefusalMessage, WaitingLabel} from '../../components/feedback/SyncStatus';
+import {
+  RefusalMessage,
+  WaitingLabel,
+  type RefusalProps,
+} from '../../components/feedback/SyncStatus';
 import {StackScreen} from '../../components/layout/StackScreen';
 import type {PullToRefresh} from '../../hooks/usePullToRefresh';
-import type {RefusalActions} from '../../hooks/useRefusalActions';
 
 interface Props {
   settings: TransferSettings;
-  syncState: RecordSyncState | undefined;
-  refusalActions: RefusalActions;
+  refusal: RefusalProps;
   limitCents: number;
   pendingCents: number;
   exampleSplit: IncomeSplit;
@@ -31,8 +32,7 @@ interface Props {
 
 export function AutomaticSetAsideScreen({
   settings,
-  syncState,
-  refusalActions,
+  refusal,
   limitCents,
   pendingCents,
   exampleSplit,
@@ -66,8 +66,8 @@ export function AutomaticSetAsideScreen({
         onChange={actions.onChangeRule}
       />
       <SavingsAccountCard iban={settings.savingsIban} onEdit={actions.onEditAccount} />
-      {syncState?.status === 'waiting' && <WaitingLabel />}
-      <RefusalMessage recordId={settings.id} syncState={syncState} actions={refusalActions} />
+      {refusal.syncState?.status === 'waiting' && <WaitingLabel />}
+      <RefusalMessage {...refusal} />
       <TransferList
         title={t('billing.automatic.recentTransfers')}
         transfers={transfers.recent}

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import type {RecordSyncState} from '../../../domain/records/RecordSyncState';
 import type {TaxPosition} from '../../../domain/tax/computeTaxPosition';
 import type {ProfilePart} from '../../../domain/taxProfile/questionnaire';
 import {getLastStartupYear} from '../../../domain/taxProfile/settingsOptions';
@@ -7,7 +6,11 @@ import {listPeriods} from '../../../domain/taxProfile/yearSettings';
 import {ListCard} from '../../components/common/Card';
 import {SectionHeader} from '../../components/common/SectionHeader';
 import {ListRow} from '../../components/common/ListRow';
-import {RefusalMessage, WaitingLabel} from '../../components/feedback/SyncStatus';
+import {
+  RefusalMessage,
+  WaitingLabel,
+  type RefusalProps,
+} from '../../components/feedback/SyncStatus';
 import {StackScreen} from '../../components/layout/StackScreen';
 import {RegimeNotice} from '../../components/setAside/RegimeNotice';
 import {CoverageNotice} from '../../components/taxProfile/CoverageNotice';
@@ -16,14 +19,12 @@ import {PeriodList} from '../../components/taxProfile/PeriodList';
 import {useForfettarioFigures} from '../../components/taxProfile/useForfettarioFigures';
 import {useSettingsText} from '../../components/taxProfile/useSettingsText';
 import {useFormatters} from '../../hooks/useFormatters';
-import type {RefusalActions} from '../../hooks/useRefusalActions';
 
 interface Props {
   position: TaxPosition;
   showsStartupRate: boolean;
   showsAddizionali: boolean;
-  syncState: RecordSyncState | undefined;
-  refusalActions: RefusalActions;
+  refusal: RefusalProps;
   onEdit: (part: ProfilePart) => void;
   onBack: () => void;
 }
@@ -32,8 +33,7 @@ export function TaxProfileScreen({
   position,
   showsStartupRate,
   showsAddizionali,
-  syncState,
-  refusalActions,
+  refusal,
   onEdit,
   onBack,
 }: Props) {
@@ -45,8 +45,8 @@ export function TaxProfileScreen({
   const eligibility = profile.isStartupRateEligible ? 'eligible' : 'ineligible';
   return (
     <StackScreen title={t('taxProfile.title')} onBack={onBack}>
-      {syncState?.status === 'waiting' && <WaitingLabel />}
-      <RefusalMessage recordId={profile.id} syncState={syncState} actions={refusalActions} />
+      {refusal.syncState?.status === 'waiting' && <WaitingLabel />}
+      <RefusalMessage {...refusal} />
       <ListCard>
         <ListRow
           icon="hash"
