@@ -76,7 +76,7 @@ describe('a VAT credit from before setup', () => {
     expect(getOpenAmounts(position, 'vat')).toEqual({'2026-vat-q4': 2_222_00});
   });
 
-  test('stays whole when a purchase itemises the unpaid VAT', () => {
+  test('is not reduced when a purchase itemises the unpaid VAT', () => {
     const transactions = [buildExpense('2026-08-10', 1_220_00, {vatCents: 220_00})];
 
     const position = buildPosition({profile: buildProfileWithCredit(500_00), transactions});

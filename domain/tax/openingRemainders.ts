@@ -40,7 +40,7 @@ function computeRemainder(
       sumLedger(itemised, 'reverseChargeVatCents', {year, quarter}) -
       sumLedger(itemised, 'inputVatCents', {year, quarter}),
   );
-  // Purchases itemise the credit only if these quarters produced part of it, so owe no VAT.
+  // If these quarters owe VAT, all of the credit is older, and their purchases cannot itemise it.
   const itemisedCreditCents = figures.vatCents ? 0 : Math.max(0, -vatCents);
   const revenueCents = sumLedger(itemised, 'revenueCents', {year});
   const withholdingCents = sumLedger(itemised, 'withholdingCents', {year});

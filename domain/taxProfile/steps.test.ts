@@ -51,25 +51,14 @@ describe('which questions apply', () => {
   });
 
   test.each([
-    ['2026-03-16', true],
-    ['2026-03-17', false],
-  ])('on %s, asking for last year’s VAT acconto is %s', (today, expected) => {
+    ['2026-03-16', 'priorYear.vatAccontoPaidCents', true],
+    ['2026-03-17', 'priorYear.vatAccontoPaidCents', false],
+    ['2026-03-16', 'priorYear.vatCreditCents', true],
+    ['2026-03-17', 'priorYear.vatCreditCents', false],
+  ] as const)('on %s, asking for %s is %s', (today, name, expected) => {
     const setup = buildSetup({settings: {regime: 'ordinario'}}, today);
 
-    expect(listQuestions('priorYear', ...setup).includes('priorYear.vatAccontoPaidCents')).toBe(
-      expected,
-    );
-  });
-
-  test.each([
-    ['2026-03-16', true],
-    ['2026-03-17', false],
-  ])('on %s, asking for last year’s VAT credit is %s', (today, expected) => {
-    const setup = buildSetup({settings: {regime: 'ordinario'}}, today);
-
-    expect(listQuestions('priorYear', ...setup).includes('priorYear.vatCreditCents')).toBe(
-      expected,
-    );
+    expect(listQuestions('priorYear', ...setup).includes(name)).toBe(expected);
   });
 
   test('asks a business that starts today only for money set aside', () => {
