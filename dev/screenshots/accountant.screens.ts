@@ -108,6 +108,18 @@ test('requests and a tax practice', async ({page, app, t, seedAccount}) => {
   await captureScreen(page, 'accountant-request-expired');
 });
 
+test('refused tax practice', async ({page, app, t, seedAccount}) => {
+  const account = await seedAccount('empty', {plan: 'premium', today: TODAY});
+  await account.saveRecords('taxPractice', [buildTaxPractice()]);
+  await app.signIn(account);
+  await app.openTab('Taxes', 'accountant');
+  await app.refuseWrites();
+  await app.pressButton(/^Studio Esempio/);
+  await app.pressButton(t('accountant.practice.disable'));
+  await expect(app.getButton(t('common.discardChange'))).toBeVisible();
+  await captureScreen(page, 'accountant-practice-refused');
+});
+
 test('locked', async ({page, app, seedAccount}) => {
   const account = await seedAccount('empty', {today: TODAY});
   await app.signIn(account);

@@ -80,6 +80,20 @@ test('ordinario', async ({page, app, seedAccount}) => {
   await captureScreen(page, 'setAside-ordinario', {isFullHeight: true});
 });
 
+test('a VAT credit from before setup', async ({page, app, seedAccount}) => {
+  const account = await seedAccount('empty', {today});
+  const currentYear = {revenueCents: 30_000_00, unpaidVatCents: 2_000_00, vatCreditCents: 500_00};
+  await seedTaxProfile(account, {
+    regime: 'ordinario',
+    openingFigures: {cutoffDate: today, currentYear},
+  });
+  await app.signIn(account);
+  await app.openTab('Taxes');
+  await app.pressButton(/1[.,]515/);
+  await app.pressButton(/1[.,]500/);
+  await captureScreen(page, 'breakdown-vat-credit');
+});
+
 test('artigiano', async ({page, app, t, seedAccount}) => {
   await app.signIn(await seedAccount('artigiano', {today}));
   await app.openTab('Taxes');

@@ -30,6 +30,16 @@ test('refused setting', async ({page, app, t, seedAccount}) => {
   await captureScreen(page, 'settings-refused');
 });
 
+test('refused language', async ({page, app, t, appLocale, seedAccount}) => {
+  await app.signIn(await seedAccount('empty'));
+  await app.openTab('Account', 'settings');
+  await app.refuseWrites();
+  await page.getByRole('button', {name: t('settings.language')}).click();
+  await page.getByRole('radio', {name: appLocale === 'en' ? 'Italiano' : 'English'}).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'settings-language-refused', {isFullHeight: true});
+});
+
 test('first load', async ({page, app, t, seedAccount}) => {
   await page.route(`${getLocalUrl('firestore')}/**`, () => {});
   await app.openSignIn();
